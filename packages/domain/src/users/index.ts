@@ -1,0 +1,4 @@
+export * from './contracts';
+export * from './profile';
+export * from './profileForm';
+export * from './reliability';
