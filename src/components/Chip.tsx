@@ -1,0 +1,81 @@
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  MAX_BAR_FONT_SCALE,
+  radius,
+  shadow,
+  sizes,
+  spacing,
+  useTheme,
+} from '../libs/theme';
+import { AppText } from './AppText';
+import type { ButtonAction } from './Button';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+interface ChipProps extends ButtonAction {
+  /** With a value the chip is a checkbox, without one a button. */
+  isSelected?: boolean;
+  isFloating?: boolean;
+  isDisabled?: boolean;
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Chip({
+  label,
+  onPress,
+  icon,
+  isSelected,
+  isFloating = false,
+  isDisabled,
+  accessibilityLabel = label,
+  style,
+}: ChipProps) {
+  const { colors } = useTheme();
+  const labelColor = isSelected ? colors.onPrimary : colors.text;
+  const backgroundColor = isSelected ? colors.primary : colors.background;
+  const borderColor =
+    isSelected || isFloating ? backgroundColor : colors.borderStrong;
+
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-label={accessibilityLabel}
+      aria-checked={isSelected}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={[
+        styles.chip,
+        { backgroundColor, borderColor },
+        isFloating && shadow.floating,
+        style,
+      ]}
+    >
+      {icon && <Icon name={icon} size={18} color={labelColor} />}
+      <AppText
+        variant="subheadStrong"
+        color={labelColor}
+        maxFontSizeMultiplier={isFloating ? MAX_BAR_FONT_SCALE : 2}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.md,
+    borderWidth: 1,
+    borderRadius: radius.pill,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,5 @@
+export * from './createI18n';
+export * from './useErrorMessage';
+export * from './useFormat';
+export * from './useLanguage';
+export * from './useValidationMessage';
