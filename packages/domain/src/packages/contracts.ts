@@ -1,5 +1,9 @@
 import { z } from 'zod';
-import { type CallableContract, documentIdSchema } from '../common';
+import {
+  type CallableContract,
+  documentIdSchema,
+  timestampSchema,
+} from '../common';
 import { packageCountsSchema } from '../containers';
 import { packageDetailsSchema } from './packageDetails';
 import { packageFormSchema, photoBase64Schema } from './packageForm';
@@ -29,6 +33,8 @@ export const postPackageContract = {
   request: packageIdSchema.extend({
     form: packageFormSchema,
     photoBase64: photoBase64Schema.nullable(),
+    /** The phone's time at this attempt. It orders attempts that arrive out of order. */
+    submittedAt: timestampSchema,
   }),
   response: packageReplySchema,
 } satisfies CallableContract;

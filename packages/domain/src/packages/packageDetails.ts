@@ -30,6 +30,8 @@ export const packageDetailsSchema = packageAccessSchema.extend({
   photoPath: z.string().nullable(),
   giver: partySchema,
   collector: partySchema.nullable(),
+  /** The collector whose reservation ended without a pickup, until the next one. */
+  formerCollectorName: z.string().nullable(),
   /** Unique to each reservation; it also identifies the message thread. */
   reservationId: documentIdSchema.nullable(),
 });

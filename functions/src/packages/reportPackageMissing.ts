@@ -1,0 +1,25 @@
+import {
+  reportMissing,
+  reportPackageMissingContract,
+} from '@kapsel/domain/packages';
+import { defineCallable } from '../runtime/defineCallable';
+import { hasJustEndedReservation } from './hasJustEndedReservation';
+import { runPackageCall } from './runPackageCall';
+
+export const reportPackageMissingCallable = defineCallable(
+  reportPackageMissingContract,
+  { access: 'member' },
+  ({ packageId }, context) =>
+    runPackageCall(context, packageId, async (state, transaction) => {
+      const isRetry = await hasJustEndedReservation(
+        context,
+        transaction,
+        state,
+        'reported_missing',
+      );
+      if (isRetry) {
+        return state;
+      }
+      return reportMissing(state, context.caller.id, context.now);
+    }),
+);

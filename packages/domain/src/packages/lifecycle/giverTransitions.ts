@@ -1,0 +1,94 @@
+import { DomainError } from '../../common';
+import { type ContainerCounts, getDepositValue } from '../../containers';
+import type { PackageStatus } from '../packageListing';
+import {
+  applyChanges,
+  assertGiver,
+  hasStatus,
+  type PackageState,
+} from './packageState';
+import {
+  closePackage,
+  recordPickup,
+  releaseReservation,
+  setOutcome,
+} from './statusChanges';
+
+function assertEditable(state: PackageState, statuses: PackageStatus[]): void {
+  if (!hasStatus(state, ...statuses)) {
+    throw new DomainError(
+      'package_not_editable',
+      `Status is ${state.listing.status}; expected ${statuses.join(' or ')}.`,
+    );
+  }
+}
+
+/** Ends the current reservation, if any, with no penalty for the collector. */
+export function revokeReservation(
+  state: PackageState,
+  giverId: string,
+  now: number,
+): PackageState {
+  assertGiver(state, giverId);
+  return hasStatus(state, 'reserved')
+    ? releaseReservation(setOutcome(state, 'cancelled_by_giver'), now)
+    : state;
+}
+
+export function cancelPackage(
+  state: PackageState,
+  giverId: string,
+  expectedStatus: 'open' | 'reserved',
+  now: number,
+): PackageState {
+  assertGiver(state, giverId);
+  if (hasStatus(state, 'cancelled')) {
+    return state;
+  }
+  assertEditable(state, ['open', expectedStatus]);
+  return closePackage(revokeReservation(state, giverId, now), 'cancelled', now);
+}
+
+/** After the collector's own "picked up", it only records the confirmation. */
+export function confirmHandover(
+  state: PackageState,
+  giverId: string,
+  now: number,
+): PackageState {
+  assertGiver(state, giverId);
+  if (!hasStatus(state, 'reserved', 'picked_up', 'completed')) {
+    throw new DomainError(
+      'reservation_ended',
+      `Cannot hand over a package with status ${state.listing.status}.`,
+    );
+  }
+  const confirmedState = setOutcome(state, 'confirmed_by_giver');
+  return hasStatus(state, 'reserved')
+    ? recordPickup(confirmedState, now)
+    : confirmedState;
+}
+
+export function correctCounts(
+  state: PackageState,
+  giverId: string,
+  counts: ContainerCounts,
+  now: number,
+): PackageState {
+  assertGiver(state, giverId);
+  assertEditable(state, ['open', 'reserved', 'picked_up']);
+  const estValue = getDepositValue(counts);
+  return applyChanges(state, { listing: { counts, estValue } }, now);
+}
+
+export function confirmPresent(
+  state: PackageState,
+  giverId: string,
+  now: number,
+): PackageState {
+  assertGiver(state, giverId);
+  if (state.listing.missingReportedAt === null) {
+    return state;
+  }
+  assertEditable(state, ['open', 'reserved']);
+  return applyChanges(state, { listing: { missingReportedAt: null } }, now);
+}
