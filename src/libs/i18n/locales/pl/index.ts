@@ -11,6 +11,7 @@ import { machines } from './machines';
 import { map } from './map';
 import { messages } from './messages';
 import { moderation } from './moderation';
+import { navigation } from './navigation';
 import { notifications } from './notifications';
 import { packages } from './packages';
 import { post } from './post';
@@ -35,6 +36,7 @@ export const pl = {
   map,
   messages,
   moderation,
+  navigation,
   notifications,
   packages,
   post,

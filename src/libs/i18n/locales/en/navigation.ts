@@ -1,0 +1,11 @@
+export const navigation = {
+  tabs: {
+    Map: { label: 'Map', title: 'Map' },
+    MyPackages: { label: 'Packages', title: 'My packages' },
+    Scanner: { label: 'Scanner', title: 'Scanner' },
+    Profile: { label: 'Profile', title: 'Profile' },
+  },
+  post: 'Post',
+  postUnavailable: 'Post, unavailable offline',
+  postOffline: 'You are offline. Connect to the internet to post a package.',
+};

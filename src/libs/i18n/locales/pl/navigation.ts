@@ -1,0 +1,11 @@
+export const navigation = {
+  tabs: {
+    Map: { label: 'Mapa', title: 'Mapa' },
+    MyPackages: { label: 'Paczki', title: 'Moje paczki' },
+    Scanner: { label: 'Skaner', title: 'Skaner' },
+    Profile: { label: 'Profil', title: 'Profil' },
+  },
+  post: 'Wystaw paczkę',
+  postUnavailable: 'Wystaw paczkę, niedostępne offline',
+  postOffline: 'Jesteś offline. Połącz się z internetem, aby wystawić paczkę.',
+};
