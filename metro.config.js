@@ -1,7 +1,13 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
 const defaultConfig = getDefaultConfig(__dirname);
-const { assetExts, sourceExts } = defaultConfig.resolver;
+const { assetExts, blockList, sourceExts } = defaultConfig.resolver;
+
+function matchDirectory(directory) {
+  const prefix = path.join(__dirname, directory, path.sep);
+  return new RegExp(`^${prefix.replace(/\W/g, '\\$&')}`);
+}
 
 module.exports = mergeConfig(defaultConfig, {
   transformer: {
@@ -11,5 +17,9 @@ module.exports = mergeConfig(defaultConfig, {
   resolver: {
     assetExts: assetExts.filter(extension => extension !== 'svg'),
     sourceExts: [...sourceExts, 'svg'],
+    blockList: [
+      blockList,
+      ...['build', 'functions'].map(matchDirectory),
+    ].flat(),
   },
 });

@@ -1,1 +1,42 @@
-export const auth = {};
+export const auth = {
+  welcome: {
+    tagline:
+      'Post your bottles. A neighbour collects them and keeps the deposit.',
+    title: 'Sign in or create an account',
+    subtitle: 'We will send you a 6-digit code. No password.',
+    email: 'E-mail address',
+    emailPlaceholder: 'you@example.com',
+    sendCode: 'Send code',
+    tryAgain: 'Try again',
+    terms: 'Terms',
+    privacy: 'Privacy',
+    otherLanguage: 'Polski',
+  },
+  code: {
+    header: 'Sign in',
+    title: 'Check your e-mail',
+    sentTo: 'We sent a 6-digit code to {{email}}. It is valid for 10 minutes.',
+    label: 'Code from the e-mail',
+    submit: 'Sign in',
+    resend: 'Send a new code',
+    resendIn: 'Send a new code in {{seconds}} s',
+    resent: 'We sent a new code',
+    spamHint: 'No message? Look in your spam folder.',
+  },
+  profile: {
+    header: 'Your profile',
+    title: 'What should neighbours call you?',
+    subtitle: 'Only the other person in a reservation sees this name.',
+    displayName: 'Display name',
+    accountType: 'Account type',
+    private: 'Private',
+    privateDescription: 'Give away and collect containers.',
+    business: 'Business',
+    businessDescription: 'The same, plus reports of what you hand over.',
+    companyName: 'Company name',
+    taxId: 'Tax ID (NIP)',
+    submit: 'Get started',
+    useAnotherEmail: 'Use another e-mail address',
+    signInAgain: 'Sign in again',
+  },
+};

@@ -1,1 +1,42 @@
-export const auth = {};
+export const auth = {
+  welcome: {
+    tagline: 'Wystaw butelki. Sąsiad je odbierze i\u00a0zatrzyma kaucję.',
+    title: 'Zaloguj się lub załóż konto',
+    subtitle: 'Wyślemy Ci 6-cyfrowy kod. Bez hasła.',
+    email: 'Adres e-mail',
+    emailPlaceholder: 'ty@example.com',
+    sendCode: 'Wyślij kod',
+    tryAgain: 'Spróbuj ponownie',
+    terms: 'Regulamin',
+    privacy: 'Prywatność',
+    otherLanguage: 'English',
+  },
+  code: {
+    header: 'Logowanie',
+    title: 'Sprawdź pocztę',
+    sentTo:
+      'Wysłaliśmy 6-cyfrowy kod na adres {{email}}. Jest ważny przez 10 minut.',
+    label: 'Kod z wiadomości',
+    submit: 'Zaloguj się',
+    resend: 'Wyślij nowy kod',
+    resendIn: 'Nowy kod za {{seconds}} s',
+    resent: 'Wysłaliśmy nowy kod',
+    spamHint: 'Nie ma wiadomości? Zajrzyj do spamu.',
+  },
+  profile: {
+    header: 'Twój profil',
+    title: 'Jak mają Cię nazywać sąsiedzi?',
+    subtitle: 'Tę nazwę zobaczy tylko druga strona rezerwacji.',
+    displayName: 'Imię lub nazwa',
+    accountType: 'Rodzaj konta',
+    private: 'Prywatne',
+    privateDescription: 'Oddawaj i odbieraj opakowania.',
+    business: 'Firmowe',
+    businessDescription: 'To samo oraz raporty z oddanych opakowań.',
+    companyName: 'Nazwa firmy',
+    taxId: 'NIP',
+    submit: 'Zaczynamy',
+    useAnotherEmail: 'Użyj innego adresu e-mail',
+    signInAgain: 'Zaloguj się ponownie',
+  },
+};

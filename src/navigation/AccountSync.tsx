@@ -1,0 +1,9 @@
+import { useLocationTracking } from '../libs/hooks/useLocationTracking';
+import { useProfileLanguageSync } from '../libs/hooks/useProfileLanguageSync';
+
+/** Runs the subscriptions that last for as long as a user is signed in. */
+export function AccountSync() {
+  useLocationTracking();
+  useProfileLanguageSync();
+  return null;
+}

@@ -1,0 +1,73 @@
+import { SIGN_IN_CODE_LENGTH } from '@kapsel/domain/auth';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Header } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+import { CodeInput } from '../../components/signInCode/CodeInput';
+import { ResendCodeButton } from '../../components/signInCode/ResendCodeButton';
+import { useErrorMessage } from '../../libs/i18n';
+import type { RootScreenProps } from '../../navigation/routes.types';
+import { useSignInWithCodeMutation } from '../../store/auth.api';
+import { StepHeading } from './StepHeading';
+
+export function VerifyCodeScreen({
+  navigation,
+  route,
+}: RootScreenProps<'VerifyCode'>) {
+  const { email, challengeId } = route.params;
+  const { t } = useTranslation('auth');
+  const getErrorMessage = useErrorMessage();
+  const [code, setCode] = useState('');
+  const [signIn, { isLoading, isSuccess, error, reset }] =
+    useSignInWithCodeMutation();
+  const isBusy = isLoading || isSuccess;
+
+  function handleCodeChange(nextCode: string) {
+    if (isBusy || nextCode === code) {
+      return;
+    }
+    setCode(nextCode);
+    reset();
+    if (nextCode.length === SIGN_IN_CODE_LENGTH) {
+      signIn({ challengeId, code: nextCode });
+    }
+  }
+
+  function handleResent(nextChallengeId: string) {
+    navigation.setParams({ challengeId: nextChallengeId });
+    handleCodeChange('');
+  }
+
+  return (
+    <Screen
+      isScrollable
+      header={
+        <Header title={t('code.header')} onLeadingPress={navigation.goBack} />
+      }
+      footer={
+        <Button
+          label={t(error ? 'welcome.tryAgain' : 'code.submit')}
+          isDisabled={code.length < SIGN_IN_CODE_LENGTH}
+          isLoading={isBusy}
+          onPress={() => signIn({ challengeId, code })}
+        />
+      }
+    >
+      <StepHeading
+        title={t('code.title')}
+        subtitle={t('code.sentTo', { email })}
+      />
+      <CodeInput
+        value={code}
+        error={error && getErrorMessage(error)}
+        onChange={handleCodeChange}
+      />
+      <AppText variant="footnote" tone="muted" align="center">
+        {t('code.spamHint')}
+      </AppText>
+      <ResendCodeButton email={email} onResent={handleResent} />
+    </Screen>
+  );
+}
