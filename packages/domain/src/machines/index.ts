@@ -1,0 +1,4 @@
+export * from './contracts';
+export * from './machine';
+export * from './machineStatus';
+export * from './resolveReports';
