@@ -1,0 +1,64 @@
+import { getPackageStatus, type PackageListing } from '@kapsel/domain/packages';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '../../libs/i18n';
+import { spacing } from '../../libs/theme';
+import { AppText } from '../AppText';
+import { CountsSummary } from '../CountsSummary';
+import { IconLine } from './IconLine';
+import { MissingWarning } from './MissingWarning';
+import { PackageHeadline } from './PackageHeadline';
+import { joinTextParts } from './packageText.utils';
+import { PickupTerms } from './PickupTerms';
+import { useDistanceText } from './useDistanceText';
+
+interface PackageSummaryProps {
+  listing: PackageListing;
+  now: number;
+  /** Omits the line about what a reservation reveals. */
+  isOwn?: boolean;
+}
+
+/** The public part of a package. */
+export function PackageSummary({
+  listing,
+  now,
+  isOwn = false,
+}: PackageSummaryProps) {
+  const { t } = useTranslation(['packages', 'common']);
+  const format = useFormat();
+  const distanceText = useDistanceText(listing);
+  const isOpen = getPackageStatus(listing, now) === 'open';
+
+  return (
+    <View style={styles.summary}>
+      <View>
+        <PackageHeadline listing={listing} now={now} />
+        <AppText variant="subhead" tone="muted">
+          {joinTextParts(
+            listing.areaLabel,
+            distanceText,
+            t('common:bagCount', { count: listing.bags }),
+            isOpen && format.deadline(listing.availableUntil, now),
+          )}
+        </AppText>
+      </View>
+      <MissingWarning listing={listing} now={now} />
+      <CountsSummary counts={listing.counts} />
+      <View style={styles.lines}>
+        <PickupTerms listing={listing} />
+        {isOpen && !isOwn && (
+          <IconLine
+            icon="lock-closed-outline"
+            text={t(listing.hasPhoto ? 'privacyHintWithPhoto' : 'privacyHint')}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.md },
+  lines: { gap: spacing.sm },
+});
