@@ -1,11 +1,11 @@
 import { MINUTE_MS } from '@kapsel/domain/common';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
-import { renderComponent } from '../../test/support/renderComponent';
+import { renderWithProviders } from '../../test/support/renderWithProviders';
 import { AsyncContent } from './AsyncContent';
 
 function renderContent(props) {
-  renderComponent(
+  renderWithProviders(
     <AsyncContent data={undefined} onRetry={jest.fn()} {...props}>
       {data => <Text>{data}</Text>}
     </AsyncContent>,

@@ -1,10 +1,10 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { renderComponent } from '../../test/support/renderComponent';
+import { renderWithProviders } from '../../test/support/renderWithProviders';
 import { Button } from './Button';
 
 async function pressButton(props) {
   const onPress = jest.fn();
-  renderComponent(<Button label="Post" onPress={onPress} {...props} />);
+  renderWithProviders(<Button label="Post" onPress={onPress} {...props} />);
   await userEvent.press(screen.getByRole('button', { name: 'Post' }));
   return onPress;
 }
@@ -21,7 +21,7 @@ test.each(['isDisabled', 'isLoading'])(
 );
 
 test('reports loading to screen readers', () => {
-  renderComponent(<Button label="Post" onPress={jest.fn()} isLoading />);
+  renderWithProviders(<Button label="Post" onPress={jest.fn()} isLoading />);
 
   expect(screen.getByRole('button', { name: 'Post' })).toBeBusy();
 });

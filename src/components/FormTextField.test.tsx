@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { renderComponent } from '../../test/support/renderComponent';
+import { renderWithProviders } from '../../test/support/renderWithProviders';
 import { FormTextField } from './FormTextField';
 
 const MASK = [/\d/, /\d/, '-', /\d/];
@@ -25,7 +25,7 @@ function CodeForm({ schema }) {
 }
 
 function typeCode(schema, text) {
-  renderComponent(<CodeForm schema={schema} />);
+  renderWithProviders(<CodeForm schema={schema} />);
   fireEvent.changeText(screen.getByLabelText('Code'), text);
 }
 

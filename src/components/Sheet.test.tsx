@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Modal, Text } from 'react-native';
-import { renderComponent } from '../../test/support/renderComponent';
+import { renderWithProviders } from '../../test/support/renderWithProviders';
 import { Sheet } from './Sheet';
 
 function renderSheet(isOpen) {
   const onClose = jest.fn();
-  renderComponent(
+  renderWithProviders(
     <Sheet isOpen={isOpen} title="Filters" onClose={onClose}>
       <Text>Content</Text>
     </Sheet>,
@@ -39,4 +39,20 @@ test('the Android back button calls onClose', () => {
   fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
 
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('a swipe down calls onClose', () => {
+  const onClose = renderSheet(true);
+
+  fireEvent(screen.getByTestId('bottom-sheet'), 'swipeDown');
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('reopens after a swipe down while isOpen stays true', () => {
+  renderSheet(true);
+
+  fireEvent(screen.getByTestId('bottom-sheet'), 'swipeDown');
+
+  expect(screen.getByText('Content')).toBeVisible();
 });

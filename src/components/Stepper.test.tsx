@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { renderComponent } from '../../test/support/renderComponent';
+import { renderWithProviders } from '../../test/support/renderWithProviders';
 import { Stepper } from './Stepper';
 
 function BagStepper({ initialValue }) {
@@ -11,7 +11,7 @@ function BagStepper({ initialValue }) {
 }
 
 function renderStepper(initialValue) {
-  renderComponent(<BagStepper initialValue={initialValue} />);
+  renderWithProviders(<BagStepper initialValue={initialValue} />);
   return screen.getByLabelText('Bags');
 }
 

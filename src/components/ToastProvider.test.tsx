@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, Modal } from 'react-native';
-import { renderComponent } from '../../test/support/renderComponent';
+import { renderWithProviders } from '../../test/support/renderWithProviders';
 import { Button } from './Button';
 import { FullScreenModal } from './FullScreenModal';
 import { useToast } from './ToastContext';
@@ -11,7 +11,7 @@ function SaveButton() {
 }
 
 function renderAndSave(element) {
-  renderComponent(element);
+  renderWithProviders(element);
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
 }
 
