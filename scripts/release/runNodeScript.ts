@@ -1,0 +1,14 @@
+import { execFileSync } from 'node:child_process';
+import { PROJECT_ROOT } from './projectRoot';
+
+const MAX_OUTPUT_BYTES = 16_000_000;
+
+/** Runs `scriptPath` in the project root and returns its standard output. */
+export function runNodeScript(scriptPath: string, args: string[]): string {
+  return execFileSync(process.execPath, [scriptPath, ...args], {
+    cwd: PROJECT_ROOT,
+    encoding: 'utf8',
+    maxBuffer: MAX_OUTPUT_BYTES,
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+}
