@@ -1,0 +1,116 @@
+import { getDistanceMeters, type Coordinates } from '@kapsel/domain/geo';
+import type { Place } from '@kapsel/domain/geocoding';
+import { useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type {
+  MapHandle,
+  MapMarker,
+  MapViewport,
+} from '../../device/map/map.types';
+import { useUserLocation } from '../../libs/hooks/useUserLocation';
+import { spacing } from '../../libs/theme';
+import { BaseMap } from '../map/BaseMap';
+import { UserLocationDot } from '../map/UserLocationDot';
+import { CITY_ZOOM, MAX_ZOOM, STREET_ZOOM } from '../map/zoomLevels';
+import { AddressSearchModal } from './AddressSearchModal';
+import { CenterPin } from './CenterPin';
+import { MyLocationButton } from './MyLocationButton';
+import { SearchBarButton } from './SearchBarButton';
+
+const ZOOM_BY_PLACE_KIND: Record<Place['kind'], number> = {
+  locality: CITY_ZOOM,
+  street: STREET_ZOOM,
+  address: MAX_ZOOM,
+};
+
+/** The map rounds its centre to the screen. A shift this small is not a drag. */
+const ROUNDING_POINTS = 2;
+/** Metres that one screen point spans at zoom 0, at Poland's latitude. */
+const METERS_PER_POINT_AT_ZOOM_0 = 96_000;
+
+interface PinMapProps {
+  pin: Coordinates;
+  initialZoom: number;
+  onPinChange: (pin: Coordinates) => void;
+}
+
+/** A map that moves under a fixed pin. */
+export function PinMap({ pin, initialZoom, onPinChange }: PinMapProps) {
+  const { t } = useTranslation('location');
+  const { position } = useUserLocation();
+  const mapRef = useRef<MapHandle>(null);
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+
+  const markers = useMemo<MapMarker[]>(
+    () =>
+      position
+        ? [
+            {
+              id: 'user',
+              coordinates: position,
+              content: <UserLocationDot />,
+              accessibilityLabel: t('picker.userPosition'),
+              anchor: 'center',
+            },
+          ]
+        : [],
+    [position, t],
+  );
+
+  function movePin(center: Coordinates, zoom: number) {
+    onPinChange(center);
+    mapRef.current?.moveTo({ center, zoom });
+  }
+
+  function followViewport({ center, zoom }: MapViewport) {
+    const metersPerPoint = METERS_PER_POINT_AT_ZOOM_0 / 2 ** zoom;
+    if (getDistanceMeters(center, pin) > ROUNDING_POINTS * metersPerPoint) {
+      onPinChange(center);
+    }
+  }
+
+  function selectPlace(place: Place) {
+    setIsSearchOpen(false);
+    movePin(place.coordinates, ZOOM_BY_PLACE_KIND[place.kind]);
+  }
+
+  return (
+    <View style={styles.container}>
+      <BaseMap
+        ref={mapRef}
+        initialCamera={{ center: pin, zoom: initialZoom }}
+        isInteractive
+        markers={markers}
+        onViewportChange={followViewport}
+      />
+      <CenterPin />
+      <SearchBarButton
+        label={t('picker.search')}
+        onPress={() => setIsSearchOpen(true)}
+        style={styles.search}
+      />
+      <MyLocationButton
+        onLocate={center => movePin(center, MAX_ZOOM)}
+        style={styles.myLocation}
+      />
+      <AddressSearchModal
+        isOpen={isSearchOpen}
+        near={pin}
+        onSelect={selectPlace}
+        onClose={() => setIsSearchOpen(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  search: {
+    position: 'absolute',
+    top: spacing.md,
+    left: spacing.lg,
+    right: spacing.lg,
+  },
+  myLocation: { position: 'absolute', right: spacing.lg, bottom: spacing.lg },
+});

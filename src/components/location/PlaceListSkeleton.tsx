@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { radius, spacing } from '../../libs/theme';
+import { Skeleton } from '../Skeleton';
+
+const TITLE_WIDTHS = ['55%', '40%', '65%', '45%'] as const;
+
+export function PlaceListSkeleton() {
+  const { t } = useTranslation();
+
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('loading')}
+      style={styles.list}
+    >
+      {TITLE_WIDTHS.map(width => (
+        <View key={width} style={styles.row}>
+          <Skeleton width={36} height={36} borderRadius={radius.pill} />
+          <View style={styles.texts}>
+            <Skeleton width={width} />
+            <Skeleton width="30%" height={12} />
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: spacing.lg },
+  row: {
+    height: 59,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  texts: { flex: 1, gap: spacing.sm },
+});
