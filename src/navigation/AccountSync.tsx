@@ -1,9 +1,11 @@
 import { useLocationTracking } from '../libs/hooks/useLocationTracking';
 import { useProfileLanguageSync } from '../libs/hooks/useProfileLanguageSync';
+import { useMyPackagesSync } from '../store/myPackages.sync';
 
 /** Runs the subscriptions that last for as long as a user is signed in. */
 export function AccountSync() {
   useLocationTracking();
   useProfileLanguageSync();
+  useMyPackagesSync();
   return null;
 }

@@ -26,6 +26,7 @@ import { LogReturnScreen } from '../screens/Returns/LogReturnScreen';
 import { ReturnHistoryScreen } from '../screens/Returns/ReturnHistoryScreen';
 import { SuggestProductScreen } from '../screens/Scanner/SuggestProductScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { MapDataProvider } from '../store/map/MapDataProvider';
 import { RootStack, STACK_SCREEN_OPTIONS } from './RootStack';
 import { TabNavigator } from './TabNavigator';
 
@@ -37,100 +38,108 @@ const FORM_SCREEN_OPTIONS: NativeStackNavigationOptions = {
 export function SignedInNavigator() {
   const { isModerator } = useProfile();
   return (
-    <RootStack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
-      <RootStack.Screen name="Tabs" component={TabNavigator} />
-      <RootStack.Screen
-        name="PackageList"
-        getComponent={() => PackageListScreen}
-      />
-      <RootStack.Screen
-        name="PackageDetail"
-        getId={({ params }) => params.packageId}
-        getComponent={() => PackageDetailScreen}
-      />
-      <RootStack.Screen
-        name="PostPackage"
-        getComponent={() => PostPackageScreen}
-        options={FORM_SCREEN_OPTIONS}
-      />
-      <RootStack.Screen
-        name="EditPackage"
-        getComponent={() => EditPackageScreen}
-        options={FORM_SCREEN_OPTIONS}
-      />
-      <RootStack.Screen
-        name="Conversation"
-        getId={({ params }) => params.packageId}
-        getComponent={() => ConversationScreen}
-      />
-      <RootStack.Screen
-        name="PickupRoute"
-        getComponent={() => PickupRouteScreen}
-      />
-      <RootStack.Screen
-        name="NearbyAlerts"
-        getComponent={() => NearbyAlertsScreen}
-      />
-      <RootStack.Screen
-        name="MachineList"
-        getComponent={() => MachineListScreen}
-      />
-      <RootStack.Screen
-        name="MachineDetail"
-        getComponent={() => MachineDetailScreen}
-      />
-      <RootStack.Screen
-        name="AddMachine"
-        getComponent={() => AddMachineScreen}
-      />
-      <RootStack.Screen name="LogReturn" getComponent={() => LogReturnScreen} />
-      <RootStack.Screen
-        name="ReturnHistory"
-        getComponent={() => ReturnHistoryScreen}
-      />
-      <RootStack.Screen
-        name="SuggestProduct"
-        getComponent={() => SuggestProductScreen}
-      />
-      <RootStack.Screen
-        name="Inspectorates"
-        getComponent={() => InspectoratesScreen}
-      />
-      <RootStack.Screen name="Complaint" getComponent={() => ComplaintScreen} />
-      <RootStack.Screen name="Inbox" getComponent={() => InboxScreen} />
-      <RootStack.Screen
-        name="NotificationSettings"
-        getComponent={() => NotificationSettingsScreen}
-      />
-      <RootStack.Screen
-        name="BusinessReport"
-        getComponent={() => BusinessReportScreen}
-      />
-      <RootStack.Screen
-        name="EditProfile"
-        getComponent={() => EditProfileScreen}
-      />
-      <RootStack.Screen name="Settings" getComponent={() => SettingsScreen} />
-      <RootStack.Screen
-        name="BlockedUsers"
-        getComponent={() => BlockedUsersScreen}
-      />
-      <RootStack.Screen
-        name="HowItWorks"
-        getComponent={() => HowItWorksScreen}
-      />
-      <RootStack.Screen name="Licences" getComponent={() => LicencesScreen} />
-      <RootStack.Screen name="Legal" getComponent={() => LegalScreen} />
-      <RootStack.Screen
-        name="DeleteAccount"
-        getComponent={() => DeleteAccountScreen}
-      />
-      {isModerator && (
+    <MapDataProvider>
+      <RootStack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
+        <RootStack.Screen name="Tabs" component={TabNavigator} />
         <RootStack.Screen
-          name="Moderation"
-          getComponent={() => ModerationScreen}
+          name="PackageList"
+          getComponent={() => PackageListScreen}
         />
-      )}
-    </RootStack.Navigator>
+        <RootStack.Screen
+          name="PackageDetail"
+          getId={({ params }) => params.packageId}
+          getComponent={() => PackageDetailScreen}
+        />
+        <RootStack.Screen
+          name="PostPackage"
+          getComponent={() => PostPackageScreen}
+          options={FORM_SCREEN_OPTIONS}
+        />
+        <RootStack.Screen
+          name="EditPackage"
+          getComponent={() => EditPackageScreen}
+          options={FORM_SCREEN_OPTIONS}
+        />
+        <RootStack.Screen
+          name="Conversation"
+          getId={({ params }) => params.packageId}
+          getComponent={() => ConversationScreen}
+        />
+        <RootStack.Screen
+          name="PickupRoute"
+          getComponent={() => PickupRouteScreen}
+        />
+        <RootStack.Screen
+          name="NearbyAlerts"
+          getComponent={() => NearbyAlertsScreen}
+        />
+        <RootStack.Screen
+          name="MachineList"
+          getComponent={() => MachineListScreen}
+        />
+        <RootStack.Screen
+          name="MachineDetail"
+          getComponent={() => MachineDetailScreen}
+        />
+        <RootStack.Screen
+          name="AddMachine"
+          getComponent={() => AddMachineScreen}
+        />
+        <RootStack.Screen
+          name="LogReturn"
+          getComponent={() => LogReturnScreen}
+        />
+        <RootStack.Screen
+          name="ReturnHistory"
+          getComponent={() => ReturnHistoryScreen}
+        />
+        <RootStack.Screen
+          name="SuggestProduct"
+          getComponent={() => SuggestProductScreen}
+        />
+        <RootStack.Screen
+          name="Inspectorates"
+          getComponent={() => InspectoratesScreen}
+        />
+        <RootStack.Screen
+          name="Complaint"
+          getComponent={() => ComplaintScreen}
+        />
+        <RootStack.Screen name="Inbox" getComponent={() => InboxScreen} />
+        <RootStack.Screen
+          name="NotificationSettings"
+          getComponent={() => NotificationSettingsScreen}
+        />
+        <RootStack.Screen
+          name="BusinessReport"
+          getComponent={() => BusinessReportScreen}
+        />
+        <RootStack.Screen
+          name="EditProfile"
+          getComponent={() => EditProfileScreen}
+        />
+        <RootStack.Screen name="Settings" getComponent={() => SettingsScreen} />
+        <RootStack.Screen
+          name="BlockedUsers"
+          getComponent={() => BlockedUsersScreen}
+        />
+        <RootStack.Screen
+          name="HowItWorks"
+          getComponent={() => HowItWorksScreen}
+        />
+        <RootStack.Screen name="Licences" getComponent={() => LicencesScreen} />
+        <RootStack.Screen name="Legal" getComponent={() => LegalScreen} />
+        <RootStack.Screen
+          name="DeleteAccount"
+          getComponent={() => DeleteAccountScreen}
+        />
+        {isModerator && (
+          <RootStack.Screen
+            name="Moderation"
+            getComponent={() => ModerationScreen}
+          />
+        )}
+      </RootStack.Navigator>
+    </MapDataProvider>
   );
 }

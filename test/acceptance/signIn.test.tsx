@@ -1,0 +1,122 @@
+import { randomUUID } from 'node:crypto';
+import { fireEvent, userEvent } from '@testing-library/react-native';
+import { adminAuth, adminFirestore } from '../support/admin';
+import { waitForSignInCode } from '../support/mail';
+import { renderApp } from '../support/renderApp';
+
+function createEmail() {
+  return `${randomUUID()}@example.com`;
+}
+
+async function pressButton(phone, name) {
+  await userEvent.press(await phone.findByRole('button', { name }));
+}
+
+async function enterText(phone, label, text) {
+  fireEvent.changeText(await phone.findByLabelText(label), text);
+}
+
+async function requestCode(email) {
+  const phone = await renderApp({ user: null });
+  await enterText(phone, 'E-mail address', email);
+  await pressButton(phone, 'Send code');
+  return { phone, code: await waitForSignInCode(email) };
+}
+
+async function openProfileStep(email = createEmail()) {
+  const { phone, code } = await requestCode(email);
+  await enterText(phone, 'Code from the e-mail', code);
+  await phone.findByLabelText('Display name');
+  return phone;
+}
+
+async function submitBusinessProfile(phone, taxId) {
+  await enterText(phone, 'Display name', 'Kawiarnia');
+  await userEvent.press(phone.getByRole('radio', { name: 'Business' }));
+  await enterText(phone, 'Company name', 'Kawiarnia sp. z o.o.');
+  await enterText(phone, 'Tax ID (NIP)', taxId);
+  await pressButton(phone, 'Get started');
+}
+
+test('a new user signs in with the mailed code and reaches the map', async () => {
+  const phone = await openProfileStep();
+
+  await enterText(phone, 'Display name', 'Ola');
+  await pressButton(phone, 'Get started');
+
+  expect(await phone.findByRole('tab', { name: 'Map' })).toBeSelected();
+});
+
+test('a code pasted with a space is submitted once', async () => {
+  const { phone, code } = await requestCode(createEmail());
+  const pastedCode = `${code.slice(0, 3)} ${code.slice(3)}`;
+
+  await enterText(phone, 'Code from the e-mail', pastedCode);
+  await phone.findByLabelText('Display name');
+
+  expect(phone.getCalledFunctionNames()).toEqual([
+    'requestSignInCode',
+    'verifySignInCode',
+  ]);
+});
+
+test('a wrong code gets an inline error', async () => {
+  const { phone, code } = await requestCode(createEmail());
+  const wrongCode = code === '000000' ? '000001' : '000000';
+
+  await enterText(phone, 'Code from the e-mail', wrongCode);
+
+  expect(await phone.findByText(/That code isn't right/)).toBeOnTheScreen();
+});
+
+test('an unreachable server offers "Try again" and keeps the email', async () => {
+  const phone = await renderApp({ user: null });
+  phone.setCallableMode('offline');
+
+  await enterText(phone, 'E-mail address', 'ola@example.com');
+  await pressButton(phone, 'Send code');
+
+  await phone.findByRole('button', { name: 'Try again' });
+  expect(phone.getByLabelText('E-mail address')).toHaveDisplayValue(
+    'ola@example.com',
+  );
+});
+
+test('the profile step resumes after a restart', async () => {
+  const phone = await openProfileStep();
+
+  const restartedPhone = await phone.restart();
+
+  expect(
+    await restartedPhone.findByLabelText('Display name'),
+  ).toBeOnTheScreen();
+});
+
+test('a pasted NIP is stored as 10 digits', async () => {
+  const email = createEmail();
+  const phone = await openProfileStep(email);
+
+  await submitBusinessProfile(phone, 'PL 526-025-02-74');
+  await phone.findByRole('tab', { name: 'Map' });
+
+  const { uid } = await adminAuth.getUserByEmail(email);
+  const profile = await adminFirestore.doc(`users/${uid}`).get();
+  expect(profile.get('taxId')).toBe('5260250274');
+});
+
+test('a NIP with a wrong checksum gets an inline error', async () => {
+  const phone = await openProfileStep();
+
+  await submitBusinessProfile(phone, '526-025-02-75');
+
+  expect(await phone.findByText(/NIP.*10 digits/)).toBeOnTheScreen();
+});
+
+test('the user is still signed in when the app starts offline', async () => {
+  const phone = await renderApp();
+  await phone.findByRole('tab', { name: 'Map' });
+
+  const offlinePhone = await phone.restart({ isOnline: false });
+
+  expect(await offlinePhone.findByRole('tab', { name: 'Map' })).toBeSelected();
+});
