@@ -1,0 +1,4 @@
+import { createRoot } from 'react-dom/client';
+import { Panel } from './Panel';
+
+createRoot(document.getElementById('root') as HTMLElement).render(<Panel />);

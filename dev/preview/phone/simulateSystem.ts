@@ -1,0 +1,49 @@
+import type { PhoneController } from '../phoneController';
+import { FRAMES } from '../phoneSettings';
+
+const DARK_SCHEME_QUERY = '(prefers-color-scheme: dark)';
+
+/** react-native-web reads the system's colour scheme from this media query. */
+function simulateColorScheme(phone: PhoneController): void {
+  const matchBrowserMedia = window.matchMedia.bind(window);
+  const schemeQuery = matchBrowserMedia('not all');
+  Object.defineProperty(schemeQuery, 'matches', {
+    get: () => phone.getState().settings.theme === 'dark',
+  });
+  window.matchMedia = query =>
+    query === DARK_SCHEME_QUERY ? schemeQuery : matchBrowserMedia(query);
+
+  phone.watchSetting('theme', theme => {
+    document.documentElement.dataset.theme = theme;
+    schemeQuery.dispatchEvent(
+      new MediaQueryListEvent('change', { matches: theme === 'dark' }),
+    );
+  });
+}
+
+/** A permission changes in Settings, from which the app returns to the foreground. */
+function simulateReturnFromSettings(phone: PhoneController): void {
+  for (const kind of ['location', 'camera', 'notifications'] as const) {
+    phone.watchSetting(kind, () =>
+      document.dispatchEvent(new Event('visibilitychange')),
+    );
+  }
+}
+
+/** Must run before react-native-web loads. */
+export function simulateSystem(phone: PhoneController): void {
+  const { documentElement } = document;
+  simulateColorScheme(phone);
+  simulateReturnFromSettings(phone);
+  phone.watchSetting('frame', frame => {
+    const { topInset, bottomInset } = FRAMES[frame];
+    documentElement.style.setProperty('--top-inset', `${topInset}px`);
+    documentElement.style.setProperty('--bottom-inset', `${bottomInset}px`);
+  });
+  phone.watchSetting('textScale', scale =>
+    documentElement.style.setProperty('--text-scale', scale),
+  );
+  phone.watchSetting('language', language => {
+    documentElement.lang = language;
+  });
+}

@@ -1,0 +1,16 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Kapsel preview</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="/inter/opsz.css" />
+    <link rel="stylesheet" href="/common.css" />
+    <link rel="stylesheet" href="/panel.css" />
+  </head>
+  <body>
+    <div id="root"></div>
+    <script src="/dev/preview/panel/main.bundle?platform=web"></script>
+  </body>
+</html>

@@ -1,0 +1,122 @@
+:root {
+  color-scheme: light;
+  color: #2a2a2a;
+  background: #fff;
+}
+
+:root[data-theme='dark'] {
+  color-scheme: dark;
+  color: #f2f2f2;
+  background: #2a2a2a;
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+}
+
+* {
+  scrollbar-width: none;
+}
+
+input:focus,
+textarea:focus {
+  outline: none;
+}
+
+/* The probe from which react-native-safe-area-context reads the insets. */
+body > [style*='safe-area-inset-top'] {
+  padding: var(--top-inset) 0 var(--bottom-inset) !important;
+}
+
+/* Approximates the system's text size. Every outermost Text has this attribute. */
+[dir='auto'] {
+  zoom: var(--text-scale, 1);
+}
+
+#splash {
+  position: fixed;
+  inset: 0;
+  display: grid;
+  place-content: center;
+  margin: 0;
+  padding: 24px;
+  font-size: 13px;
+  white-space: pre-wrap;
+  overflow-wrap: anywhere;
+  background: Canvas;
+}
+
+.status-bar,
+.home-indicator {
+  position: fixed;
+  z-index: 100000;
+  pointer-events: none;
+}
+
+.status-bar {
+  inset: 0 0 auto;
+  height: var(--top-inset, 0);
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  padding: 0 7% 0 9%;
+  overflow: hidden;
+  font-size: 15px;
+  font-weight: 600;
+}
+
+.status-time::before {
+  content: '9:41';
+}
+
+.home-indicator {
+  bottom: 8px;
+  left: calc(50% - 67px);
+  width: 134px;
+  height: min(5px, var(--bottom-inset, 0px));
+  border-radius: 3px;
+  background: currentColor;
+}
+
+.camera {
+  position: absolute;
+  inset: 0;
+  background: radial-gradient(circle at 50% 38%, #5b5f63, #17181a 75%);
+}
+
+.camera[data-torch='true'] {
+  filter: brightness(1.7);
+}
+
+.picker {
+  padding: 20px;
+  border: 0;
+  border-radius: 20px;
+}
+
+.picker form {
+  display: grid;
+  grid-template-columns: 1fr 1fr;
+  gap: 12px;
+}
+
+.picker input {
+  grid-column: 1 / -1;
+  padding: 0 12px;
+}
+
+.picker input,
+.picker button {
+  min-height: 44px;
+  border: 1px solid #8886;
+  border-radius: 12px;
+  font-size: 17px;
+}

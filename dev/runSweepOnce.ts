@@ -1,0 +1,10 @@
+import { createServerContext } from '../functions/src/runtime/createServerContext';
+import { runSweep } from '../functions/src/sweep/runSweep';
+import { connectToDevServices } from './environment/devSettings';
+import { runCommand } from './environment/runCommand';
+
+runCommand(async () => {
+  connectToDevServices();
+  await runSweep(createServerContext());
+  return 0;
+});

@@ -1,0 +1,26 @@
+import { connectToDevServices } from '../environment/devSettings';
+import { runCommand } from '../environment/runCommand';
+import { SetupError } from '../environment/SetupError';
+import { SEEDS } from './seeds';
+
+// Adds demo data to the emulators of `npm run dev`: the named seeds, or all.
+runCommand(async () => {
+  connectToDevServices();
+  const requestedNames = process.argv.slice(2);
+  const names = requestedNames.length > 0 ? requestedNames : Object.keys(SEEDS);
+  let exitCode = 0;
+
+  for (const name of names) {
+    const seed = SEEDS[name];
+    if (!seed) {
+      throw new SetupError(
+        `Unknown seed "${name}". Seeds: ${Object.keys(SEEDS).join(', ')}.`,
+      );
+    }
+    await seed(Date.now()).catch(error => {
+      console.error(`Seed "${name}" failed:`, error);
+      exitCode = 1;
+    });
+  }
+  return exitCode;
+});

@@ -1,0 +1,4 @@
+import { buildSync } from 'esbuild';
+import { createBundleOptions } from './bundle';
+
+buildSync(createBundleOptions(__dirname));

@@ -1,0 +1,47 @@
+import type { Browser } from 'playwright-core';
+import { launchBrowser, openPhone } from '../../../dev/environment/browser';
+import { findFreePorts, LOOPBACK_HOST } from '../../../dev/environment/ports';
+import { compilePreview, startPreview } from '../../../dev/environment/preview';
+import type { Cleanup } from '../../../dev/environment/runCommand';
+import type { PhoneSettings } from '../../../dev/preview/phoneSettings';
+import { getTestPorts, TEST_PROJECT_ID } from '../../support/testServices';
+
+// With an empty cache, Metro compiles the app and all its libraries.
+const START_TIMEOUT_MS = 600_000;
+
+/** Serves the preview against the test emulators. Call it once at the top of a file. */
+export function setUpPreview() {
+  const cleanups: Cleanup[] = [];
+  let browser: Browser;
+  let origin: string;
+
+  beforeAll(async () => {
+    browser = await launchBrowser();
+    cleanups.push(() => browser.close());
+    const ports = { ...getTestPorts(), ...(await findFreePorts(['preview'])) };
+    origin = await startPreview(
+      { projectId: TEST_PROJECT_ID, emulatorHost: LOOPBACK_HOST, ports },
+      cleanup => cleanups.push(cleanup),
+    );
+    const buildError = await compilePreview(origin);
+    if (buildError) {
+      throw new Error(buildError);
+    }
+  }, START_TIMEOUT_MS);
+
+  afterEach(() =>
+    Promise.all(browser.contexts().map(context => context.close())),
+  );
+  afterAll(() => Promise.all(cleanups.map(cleanup => cleanup())));
+
+  return {
+    /** Each call opens a separate phone. `login` takes the id from `createUser`. */
+    openPhone: (settings?: Partial<PhoneSettings>) =>
+      openPhone(browser, origin, settings),
+    async openPanel() {
+      const page = await browser.newPage();
+      await page.goto(origin, { timeout: START_TIMEOUT_MS });
+      return page;
+    },
+  };
+}

@@ -1,0 +1,152 @@
+import type { Coordinates } from '@kapsel/domain/geo';
+import { act } from '@testing-library/react-native';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useState,
+} from 'react';
+import { Pressable, View } from 'react-native';
+import type {
+  MapCamera,
+  MapClustering,
+  MapMarker,
+  MapViewport,
+  MapViewProps,
+} from '../../src/device/map/map.types';
+
+const VIEW_SIZE = { width: 390, height: 700 };
+const TILE_SIZE = 256;
+const FITTED_ZOOM = 16;
+
+interface MountedMap {
+  props: MapViewProps;
+  camera: MapCamera;
+  setCamera(camera: MapCamera): void;
+}
+
+function getViewport({ center, zoom }: MapCamera): MapViewport {
+  const degreesPerPoint = 360 / (TILE_SIZE * 2 ** zoom);
+  const latitudeScale = Math.cos((center.lat * Math.PI) / 180);
+  const lngRadius = (degreesPerPoint * VIEW_SIZE.width) / 2;
+  const latRadius = (degreesPerPoint * latitudeScale * VIEW_SIZE.height) / 2;
+  const bounds = {
+    south: center.lat - latRadius,
+    north: center.lat + latRadius,
+    west: center.lng - lngRadius,
+    east: center.lng + lngRadius,
+  };
+  return { center, zoom, bounds };
+}
+
+function getCentroid(points: readonly Coordinates[]): Coordinates {
+  return {
+    lat: points.reduce((sum, { lat }) => sum + lat, 0) / points.length,
+    lng: points.reduce((sum, { lng }) => sum + lng, 0) / points.length,
+  };
+}
+
+function groupByCoordinates(markers: readonly MapMarker[]): MapMarker[][] {
+  const groups = new Map<string, MapMarker[]>();
+  for (const marker of markers) {
+    const key = `${marker.coordinates.lat},${marker.coordinates.lng}`;
+    groups.set(key, [...(groups.get(key) ?? []), marker]);
+  }
+  return [...groups.values()];
+}
+
+function renderMarker(marker: MapMarker, { onMarkerPress }: MapViewProps) {
+  return (
+    <Pressable
+      key={marker.id}
+      testID={`map-marker-${marker.id}`}
+      accessibilityRole="button"
+      accessibilityLabel={marker.accessibilityLabel}
+      onPress={() => onMarkerPress?.(marker.id)}
+    >
+      {marker.content}
+    </Pressable>
+  );
+}
+
+function renderCluster(markers: MapMarker[], clustering: MapClustering) {
+  const markerIds = markers.map(({ id }) => id);
+  return (
+    <Pressable
+      key={markerIds.join()}
+      testID="map-cluster"
+      accessibilityRole="button"
+      accessibilityLabel={clustering.getClusterLabel(markers.length)}
+      onPress={() => clustering.onClusterPress(markerIds)}
+    >
+      {clustering.renderCluster(markers.length)}
+    </Pressable>
+  );
+}
+
+/** Markers are buttons, and markers with equal coordinates form a cluster. */
+export function createFakeMap() {
+  const mountedMaps = new Map<unknown, MountedMap>();
+
+  function MapView(props: MapViewProps) {
+    const { ref, clustering, markers, style } = props;
+    const [camera, setCamera] = useState(props.initialCamera);
+
+    useImperativeHandle(
+      ref,
+      () => ({
+        moveTo: setCamera,
+        fitCoordinates: points =>
+          setCamera({ center: getCentroid(points), zoom: FITTED_ZOOM }),
+      }),
+      [],
+    );
+
+    const reportViewport = useEffectEvent((viewport: MapViewport) =>
+      props.onViewportChange?.(viewport),
+    );
+    useEffect(() => {
+      reportViewport(getViewport(camera));
+    }, [camera]);
+
+    useEffect(() => {
+      mountedMaps.set(setCamera, { props, camera, setCamera });
+    });
+    useEffect(
+      () => () => {
+        mountedMaps.delete(setCamera);
+      },
+      [],
+    );
+
+    return (
+      <View testID="map-view" style={style}>
+        {clustering &&
+          groupByCoordinates(clustering.markers).map(group =>
+            group.length === 1
+              ? renderMarker(group[0], props)
+              : renderCluster(group, clustering),
+          )}
+        {markers?.map(marker => renderMarker(marker, props))}
+      </View>
+    );
+  }
+
+  function getTopMap(): MountedMap {
+    const topMap = [...mountedMaps.values()].at(-1);
+    if (!topMap) {
+      throw new Error('No MapView is mounted.');
+    }
+    return topMap;
+  }
+
+  /** Reads and controls the most recently mounted map. */
+  const map = {
+    getProps: () => getTopMap().props,
+    getCamera: () => getTopMap().camera,
+    panTo: (center: Coordinates, zoom = getTopMap().camera.zoom) =>
+      act(() => getTopMap().setCamera({ center, zoom })),
+    pressBackground: () => act(() => getTopMap().props.onPress?.()),
+  };
+  return { MapView, map };
+}

@@ -1,0 +1,19 @@
+const resolveForReactNative = require('@react-native/jest-preset/jest/resolver');
+const resolveForWorklets = require('react-native-worklets/jest/resolver');
+
+// Firestore's React Native build needs XMLHttpRequest, which Jest does not
+// have, and the Admin SDK is a Node library.
+const NODE_BUILDS = /^(@firebase\/firestore|firebase-admin|@grpc\/)/;
+
+module.exports = (request, options) =>
+  resolveForWorklets(request, {
+    ...options,
+    conditions: NODE_BUILDS.test(request)
+      ? ['node', 'require', 'default']
+      : options.conditions,
+    defaultResolver: (path, resolverOptions) =>
+      resolveForReactNative(path, {
+        ...resolverOptions,
+        defaultResolver: options.defaultResolver,
+      }),
+  });
