@@ -1,0 +1,48 @@
+import type { ReportStatus } from '@kapsel/domain/machines';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../device/DeviceContext';
+import { useNow } from '../../libs/hooks/useNow';
+import { useProfile } from '../../libs/hooks/useProfile';
+import { useSubscription } from '../../libs/hooks/useSubscription';
+import { createDocumentId } from '../../libs/utils/documentId.utils';
+import { subscribeToCooldown } from '../../services/machines.service';
+import { useReportMachineStatusMutation } from '../../store/machines.api';
+import { useToast } from '../ToastContext';
+
+export function useReportStatus(machineId: string, onAccepted?: () => void) {
+  const { t } = useTranslation('machines');
+  const { haptics } = useDevice();
+  const showToast = useToast();
+  const { id: userId } = useProfile();
+  const now = useNow();
+  const cooldown = useSubscription(subscribeToCooldown, [userId, machineId]);
+  const [reportId, setReportId] = useState(createDocumentId);
+  const [sendReport, { data, error, isLoading, originalArgs }] =
+    useReportMachineStatusMutation();
+
+  async function reportStatus(status: ReportStatus) {
+    const result = await sendReport({ reportId, machineId, status });
+    if (!result.data) {
+      return;
+    }
+    setReportId(createDocumentId());
+    haptics.trigger('success');
+    if (result.data.machine.status === status) {
+      showToast(t('report.accepted'));
+      onAccepted?.();
+    }
+  }
+
+  const nextReportAt = cooldown.data?.nextReportAt ?? 0;
+  const resolvedStatus = data?.machine.status;
+  return {
+    reportStatus,
+    error,
+    pendingStatus: isLoading ? originalArgs?.status : undefined,
+    /** The majority's status, when it differs from the user's report. */
+    majorityStatus:
+      resolvedStatus === originalArgs?.status ? undefined : resolvedStatus,
+    cooldownMs: nextReportAt > now ? nextReportAt - Date.now() : 0,
+  };
+}
