@@ -42,10 +42,13 @@ export function createPackageActions(server: TestServer) {
       });
       return request.packageId;
     },
-    postMany: (giver: User, packageCount: number): Promise<string[]> =>
-      Promise.all(
-        Array.from({ length: packageCount }, () => actions.post(giver)),
-      ),
+    async postMany(giver: User, packageCount: number) {
+      const packageIds: string[] = [];
+      while (packageIds.length < packageCount) {
+        packageIds.push(await actions.post(giver));
+      }
+      return packageIds;
+    },
     edit: (
       giver: User,
       packageId: string,

@@ -32,6 +32,7 @@ export const packageDetailsSchema = packageAccessSchema.extend({
   collector: partySchema.nullable(),
   /** The collector whose reservation ended without a pickup, until the next one. */
   formerCollectorName: z.string().nullable(),
+  isHandoverConfirmed: z.boolean(),
   /** Unique to each reservation; it also identifies the message thread. */
   reservationId: documentIdSchema.nullable(),
 });

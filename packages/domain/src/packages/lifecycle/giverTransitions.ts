@@ -62,7 +62,14 @@ export function confirmHandover(
       `Cannot hand over a package with status ${state.listing.status}.`,
     );
   }
-  const confirmedState = setOutcome(state, 'confirmed_by_giver');
+  if (state.details?.isHandoverConfirmed) {
+    return state;
+  }
+  const confirmedState = applyChanges(
+    setOutcome(state, 'confirmed_by_giver'),
+    { details: { isHandoverConfirmed: true } },
+    now,
+  );
   return hasStatus(state, 'reserved')
     ? recordPickup(confirmedState, now)
     : confirmedState;

@@ -89,6 +89,7 @@ export function createPackageState(
       collectorId: null,
       collector: null,
       formerCollectorName: null,
+      isHandoverConfirmed: false,
       reservationId: null,
       reservedUntil: 0,
     },

@@ -44,8 +44,10 @@ export function hasStatus(state: PackageState, ...statuses: PackageStatus[]) {
 export function applyChanges(
   state: PackageState,
   changes: PackageChanges,
-  updatedAt: number,
+  changedAt: number,
 ): PackageState {
+  // The app refetches the details when `updatedAt` grows, so it always does.
+  const updatedAt = Math.max(changedAt, state.listing.updatedAt + 1);
   const listing = { ...state.listing, ...changes.listing, updatedAt };
   const isLive = listing.status === 'open' || listing.status === 'reserved';
   return {
