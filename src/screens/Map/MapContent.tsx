@@ -1,0 +1,111 @@
+import type { Coordinates } from '@kapsel/domain/geo';
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useNow } from '../../libs/hooks/useNow';
+import { sizes, spacing } from '../../libs/theme';
+import type { MapLayer } from '../../store/map/map.slice';
+import { usePackageLayer } from './layers/usePackageLayer';
+import { MapCanvas } from './MapCanvas';
+import { MapFooter } from './overlays/MapFooter';
+import { MapStatus } from './overlays/MapStatus';
+import { MapToolbar } from './overlays/MapToolbar';
+import { PackageSheets } from './sheets/PackageSheets';
+import { useMapCamera } from './useMapCamera';
+import { useMapSelection } from './useMapSelection';
+
+const BUTTON_ROW_HEIGHT = sizes.touchTarget + 2 * spacing.lg;
+
+interface MapContentProps {
+  layer: MapLayer;
+  onLayerChange(layer: MapLayer): void;
+  onOpenList(center: Coordinates): void;
+}
+
+export function MapContent({
+  layer,
+  onLayerChange,
+  onOpenList,
+}: MapContentProps) {
+  const insets = useSafeAreaInsets();
+  const now = useNow();
+  const camera = useMapCamera();
+  const selection = useMapSelection(layer);
+  const [height, setHeight] = useState(useWindowDimensions().height);
+  const [sheetHeight, setSheetHeight] = useState(0);
+  const [cardHeight, setCardHeight] = useState(0);
+
+  const shownOptions = {
+    viewport: camera.viewport,
+    selectedId: selection.pinId,
+    now,
+  };
+  const packages = usePackageLayer(shownOptions);
+  const view = packages;
+
+  const isSheetOpen = selection.pinId !== null;
+  const coveredHeight = isSheetOpen ? sheetHeight : cardHeight;
+  const heightBelowToolbar = height - insets.top - BUTTON_ROW_HEIGHT;
+
+  function selectPin(pinId: string, coordinates: Coordinates) {
+    selection.selectPin(pinId);
+    camera.moveAboveSheet(coordinates);
+  }
+
+  const sheetProps = {
+    selection,
+    now,
+    maxHeight: heightBelowToolbar,
+    onHeightChange: setSheetHeight,
+    onSelectPin: selectPin,
+  };
+
+  return (
+    <View
+      style={styles.container}
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+    >
+      <MapCanvas
+        layer={layer}
+        view={view}
+        camera={camera}
+        selection={selection}
+        attributionInset={coveredHeight}
+        onSelectPin={selectPin}
+      />
+      <View
+        pointerEvents="box-none"
+        style={[styles.header, { top: insets.top + spacing.sm }]}
+      >
+        <MapToolbar
+          layer={layer}
+          onLayerChange={onLayerChange}
+          onOpenList={() => onOpenList(camera.center)}
+        />
+        <MapStatus layer={layer} view={view} />
+      </View>
+      <MapFooter
+        layer={layer}
+        view={view}
+        camera={camera}
+        sheetHeight={isSheetOpen ? sheetHeight : null}
+        hasRoomForButtons={
+          heightBelowToolbar - coveredHeight >= BUTTON_ROW_HEIGHT
+        }
+        onCardHeightChange={setCardHeight}
+        onCloseSheet={selection.clear}
+      />
+      <PackageSheets {...sheetProps} view={packages} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, overflow: 'hidden' },
+  header: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    gap: spacing.sm,
+  },
+});

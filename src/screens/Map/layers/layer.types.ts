@@ -1,0 +1,31 @@
+import type { Coordinates } from '@kapsel/domain/geo';
+import type { QueryPlan } from '@kapsel/domain/mapQuery';
+import type {
+  MapCircle,
+  MapMarker,
+  MapViewport,
+} from '../../../device/map/map.types';
+import type { LayerQuery } from '../../../store/map/useLayerQuery';
+
+export interface LayerOptions {
+  /** Null while the layer is not shown. */
+  viewport: MapViewport | null;
+  selectedId: string | null;
+  now: number;
+}
+
+/** `filtered` means that the area has pins, and the filters hide them all. */
+export type AreaContent = 'pins' | 'filtered' | 'empty';
+
+/** What one layer contributes to the map. */
+export interface LayerView {
+  mode: QueryPlan['mode'];
+  query: Omit<LayerQuery<unknown>, 'pinsById'>;
+  clusteredMarkers: readonly MapMarker[];
+  /** Markers that stay visible at every zoom. */
+  fixedMarkers: readonly MapMarker[];
+  circle?: MapCircle;
+  areaContent: AreaContent;
+}
+
+export type GetCoordinates<Pin> = (pin: Pin) => Coordinates;

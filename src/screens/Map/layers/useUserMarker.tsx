@@ -1,0 +1,23 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { UserLocationDot } from '../../../components/map/UserLocationDot';
+import type { MapMarker } from '../../../device/map/map.types';
+import { useAppSelector } from '../../../store/hooks';
+import { selectPosition } from '../../../store/location.slice';
+
+export function useUserMarker(): MapMarker | null {
+  const { t } = useTranslation('map');
+  const position = useAppSelector(selectPosition);
+
+  return useMemo(
+    () =>
+      position && {
+        id: 'user-position',
+        coordinates: position,
+        anchor: 'center',
+        accessibilityLabel: t('location.userDot'),
+        content: <UserLocationDot />,
+      },
+    [position, t],
+  );
+}

@@ -1,0 +1,54 @@
+import {
+  isInsideBounds,
+  padBounds,
+  planViewportQuery,
+  type QueryPlan,
+} from '@kapsel/domain/mapQuery';
+import { useMemo } from 'react';
+import type { MapViewport } from '../../../device/map/map.types';
+import type { MapLayer, PinByLayer } from '../../../store/map/map.slice';
+import { useLayerQuery } from '../../../store/map/useLayerQuery';
+import type { AreaContent, GetCoordinates } from './layer.types';
+
+/** Loaded pins this far outside the viewport are drawn, so that a pan reveals them at once. */
+const VIEWPORT_PADDING_RATIO = 0.3;
+const EMPTY_PLAN: QueryPlan = { mode: 'pins', cells: [] };
+
+/** Loads a layer for the viewport. `pins` is empty while the map shows counts. */
+export function useViewportPins<Layer extends MapLayer>(
+  layer: Layer,
+  viewport: MapViewport | null,
+  getCoordinates: GetCoordinates<PinByLayer[Layer]>,
+  now: number,
+) {
+  type Pin = PinByLayer[Layer];
+  const plan = useMemo(
+    () => (viewport ? planViewportQuery(viewport.bounds) : EMPTY_PLAN),
+    [viewport],
+  );
+  const query = useLayerQuery(layer, plan, now);
+
+  const pins = useMemo(() => {
+    if (!viewport || plan.mode === 'counts') {
+      return [];
+    }
+    const bounds = padBounds(viewport.bounds, VIEWPORT_PADDING_RATIO);
+    return Object.values(query.pinsById).filter(pin =>
+      isInsideBounds(getCoordinates(pin), bounds),
+    );
+  }, [viewport, plan.mode, query.pinsById, getCoordinates]);
+
+  function getAreaContent(shownPins: Pin[], allPins: Pin[]): AreaContent {
+    const isInView = (pin: Pin) =>
+      viewport !== null && isInsideBounds(getCoordinates(pin), viewport.bounds);
+    if (
+      shownPins.some(isInView) ||
+      query.counts.some(({ count }) => count > 0)
+    ) {
+      return 'pins';
+    }
+    return allPins.some(isInView) ? 'filtered' : 'empty';
+  }
+
+  return { mode: plan.mode, query, pins, getAreaContent };
+}

@@ -1,0 +1,104 @@
+import { useTranslation } from 'react-i18next';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Button, type ButtonProps } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
+import {
+  Illustration,
+  type IllustrationName,
+} from '../../../components/Illustration';
+import { radius, shadow, spacing, useTheme } from '../../../libs/theme';
+
+const MAX_HEIGHT_RATIO = 0.42;
+/** The width, at the default text size, that leaves room for the illustration. */
+const MIN_ILLUSTRATED_WIDTH = 350;
+
+export interface MapCardContent {
+  illustration: IllustrationName;
+  title: string;
+  message: string;
+  primaryAction: ButtonProps;
+  secondaryAction?: ButtonProps;
+}
+
+interface MapCardProps extends MapCardContent {
+  onDismiss(): void;
+}
+
+/** A suggestion that floats above the map without blocking it. */
+export function MapCard({
+  illustration,
+  title,
+  message,
+  primaryAction,
+  secondaryAction,
+  onDismiss,
+}: MapCardProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { width, height, fontScale } = useWindowDimensions();
+  const maxHeight = height * MAX_HEIGHT_RATIO;
+
+  return (
+    <View style={[styles.card, { backgroundColor: colors.background }]}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={{ maxHeight }}
+        contentContainerStyle={styles.content}
+      >
+        <View style={styles.header}>
+          {width / fontScale >= MIN_ILLUSTRATED_WIDTH && (
+            <Illustration name={illustration} width={76} />
+          )}
+          <View style={styles.texts}>
+            <AppText role="heading" variant="bodyStrong" style={styles.title}>
+              {title}
+            </AppText>
+            <AppText variant="subhead" tone="muted">
+              {message}
+            </AppText>
+          </View>
+        </View>
+        <View style={styles.actions}>
+          <Button {...primaryAction} size="small" style={styles.action} />
+          {secondaryAction && (
+            <Button
+              {...secondaryAction}
+              variant="secondary"
+              size="small"
+              style={styles.action}
+            />
+          )}
+        </View>
+        <IconButton
+          icon="close"
+          label={t('actions.close')}
+          color={colors.textMuted}
+          onPress={onDismiss}
+          style={styles.closeButton}
+        />
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    ...shadow.floating,
+    marginHorizontal: spacing.lg,
+    marginBottom: spacing.md,
+    borderRadius: radius.lg,
+  },
+  content: { gap: spacing.md, padding: spacing.lg },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1, gap: spacing.xxs },
+  title: { marginRight: spacing.xl },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1 },
+  closeButton: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+});

@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../../components/IconButton';
+import { CityPickerModal } from '../../../components/location/CityPickerModal';
+import { useIsOnline } from '../../../libs/hooks/useIsOnline';
+import { spacing } from '../../../libs/theme';
+import type { MapLayer } from '../../../store/map/map.slice';
+import type { LayerView } from '../layers/layer.types';
+import { useEmptyAreaContent } from '../useEmptyAreaContent';
+import { useLocationPrompt } from '../useLocationPrompt';
+import type { MapCameraControls } from '../useMapCamera';
+import { MapCard } from './MapCard';
+
+interface MapFooterProps {
+  layer: MapLayer;
+  view: LayerView;
+  camera: MapCameraControls;
+  /** Null while the sheet is closed. */
+  sheetHeight: number | null;
+  hasRoomForButtons: boolean;
+  onCardHeightChange(height: number): void;
+  onCloseSheet(): void;
+}
+
+/** The floating buttons, above the sheet or above a suggestion. */
+export function MapFooter({
+  layer,
+  view,
+  camera,
+  sheetHeight,
+  hasRoomForButtons,
+  onCardHeightChange,
+  onCloseSheet,
+}: MapFooterProps) {
+  const { t } = useTranslation('map');
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const prompt = useLocationPrompt(camera.centerOn);
+  const [dismissedHints, setDismissedHints] = useState<string[]>([]);
+  const { areaContent, query } = view;
+  const { center, viewport } = camera;
+  const hint = useEmptyAreaContent(layer, areaContent === 'filtered', center);
+  const hintKey = `${layer}:${areaContent}`;
+  const isKnownEmpty =
+    areaContent === 'empty' && isOnline && viewport && query.isComplete;
+  const hasHint =
+    (isKnownEmpty || areaContent === 'filtered') &&
+    !dismissedHints.includes(hintKey);
+
+  function renderCard() {
+    if (prompt.content) {
+      return <MapCard {...prompt.content} onDismiss={prompt.dismiss} />;
+    }
+    const dismissHint = () => setDismissedHints([...dismissedHints, hintKey]);
+    return hasHint ? <MapCard {...hint} onDismiss={dismissHint} /> : null;
+  }
+
+  function handleLocate() {
+    onCloseSheet();
+    prompt.locate();
+  }
+
+  return (
+    <View
+      pointerEvents="box-none"
+      style={[styles.footer, { bottom: sheetHeight ?? 0 }]}
+    >
+      {hasRoomForButtons && (
+        <View pointerEvents="box-none" style={styles.buttons}>
+          {layer === 'machines' && sheetHeight === null && (
+            <IconButton
+              icon="add"
+              variant="floating"
+              label={t('machines.add')}
+              onPress={() => navigation.navigate('AddMachine', { center })}
+            />
+          )}
+          <IconButton
+            icon="locate-outline"
+            variant="floating"
+            label={t('location.locate')}
+            isDisabled={prompt.isLocating}
+            onPress={handleLocate}
+          />
+        </View>
+      )}
+      <View
+        pointerEvents="box-none"
+        onLayout={event => onCardHeightChange(event.nativeEvent.layout.height)}
+      >
+        {sheetHeight === null && renderCard()}
+      </View>
+      <CityPickerModal {...prompt.cityPicker} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { position: 'absolute', left: 0, right: 0 },
+  buttons: { alignSelf: 'flex-end', gap: spacing.sm, margin: spacing.lg },
+});
