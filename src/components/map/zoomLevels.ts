@@ -1,0 +1,10 @@
+export { MAX_ZOOM, MIN_ZOOM } from '../../device/map/tileLayers';
+
+/** All of Poland fits the width of a phone. */
+export const COUNTRY_ZOOM = 5.5;
+/** About 9 km across a phone. */
+export const CITY_ZOOM = 12;
+/** About 1 km across a phone, with buildings and street names. */
+export const NEIGHBORHOOD_ZOOM = 15;
+/** About 500 m across a phone. */
+export const STREET_ZOOM = 16;

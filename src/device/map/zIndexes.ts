@@ -1,0 +1,8 @@
+import { TILE_LAYERS } from './tileLayers';
+
+/** The tile layers take the indexes from 0, in their order. */
+export const Z_INDEXES = {
+  shape: TILE_LAYERS.length,
+  clusteredMarker: TILE_LAYERS.length + 1,
+  marker: TILE_LAYERS.length + 2,
+};
