@@ -51,7 +51,7 @@ const initialState: MyPackagesState = {
   queries: { giver: FIRST_PAGE, collector: FIRST_PAGE },
 };
 
-function findEntry({ entries }: PackageList, packageId: string) {
+export function findEntry({ entries }: PackageList, packageId: string) {
   return entries.find(({ listing }) => listing.id === packageId);
 }
 

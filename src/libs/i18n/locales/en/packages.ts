@@ -80,7 +80,7 @@ export const packages = {
     block: {
       title: 'Block this person?',
       message:
-        "There will be no reservations, messages or alerts between you. We won't tell them.",
+        "There will be no reservations, messages or alerts between you, and any current reservation ends. We won't tell them about the block.",
       confirmLabel: 'Block',
     },
     goBack: 'Go back',
@@ -103,7 +103,7 @@ export const packages = {
     reservedUntil: 'Reserved until {{time}}',
     timeLeft: '{{duration}} left',
     pickedUpAt: 'picked up {{time}}',
-    postedAt: 'posted {{time}}',
+    postedAt: 'Posted {{time}}',
     approximateWeight: 'about {{weight}}',
     photo: 'Photo of the package',
     openPhoto: 'Open the photo',
@@ -118,6 +118,7 @@ export const packages = {
       'Bottles and cans worth {{value}} to collect ({{area}}). Reserve them in Kapsel: {{link}}',
   },
   party: {
+    formerCollector: 'Reserved it earlier, without a pickup',
     newcomer: 'New to Kapsel',
     givenCount_one: '{{count}} package given',
     givenCount_other: '{{count}} packages given',
@@ -153,6 +154,16 @@ export const packages = {
     explanation:
       "We'll remind you every week and fill in the form from your latest package.",
     time: 'Time',
+    weekdays: {
+      monday: 'Monday',
+      tuesday: 'Tuesday',
+      wednesday: 'Wednesday',
+      thursday: 'Thursday',
+      friday: 'Friday',
+      saturday: 'Saturday',
+      sunday: 'Sunday',
+    },
+    failed: "Couldn't change the reminder. Try again.",
     turnOn: 'Set the reminder',
     turnOff: 'Turn off',
     turnedOn: 'Reminder set',

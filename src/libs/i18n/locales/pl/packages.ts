@@ -79,7 +79,7 @@ export const packages = {
     block: {
       title: 'Zablokować tę osobę?',
       message:
-        'Nie będzie między Wami rezerwacji, wiadomości ani alertów. Nie powiadomimy jej o blokadzie.',
+        'Nie będzie między Wami rezerwacji, wiadomości ani alertów, a trwająca rezerwacja się zakończy. Nie powiadomimy tej osoby o blokadzie.',
       confirmLabel: 'Zablokuj',
     },
     goBack: 'Wróć',
@@ -102,7 +102,7 @@ export const packages = {
     reservedUntil: 'Rezerwacja do {{time}}',
     timeLeft: 'jeszcze {{duration}}',
     pickedUpAt: 'odebrana {{time}}',
-    postedAt: 'wystawiona {{time}}',
+    postedAt: 'Wystawiona {{time}}',
     approximateWeight: 'ok. {{weight}}',
     photo: 'Zdjęcie paczki',
     openPhoto: 'Otwórz zdjęcie',
@@ -118,6 +118,7 @@ export const packages = {
       'Butelki i puszki za {{value}} czekają na odbiór ({{area}}). Zarezerwuj je w aplikacji Kapsel: {{link}}',
   },
   party: {
+    formerCollector: 'Poprzednia rezerwacja, bez odbioru',
     newcomer: 'Nowa osoba w Kapslu',
     givenCount_one: '{{count}} oddana paczka',
     givenCount_few: '{{count}} oddane paczki',
@@ -161,6 +162,16 @@ export const packages = {
     explanation:
       'Przypomnimy Ci co tydzień i wypełnimy formularz danymi z ostatniej paczki.',
     time: 'Godzina',
+    weekdays: {
+      monday: 'Poniedziałek',
+      tuesday: 'Wtorek',
+      wednesday: 'Środa',
+      thursday: 'Czwartek',
+      friday: 'Piątek',
+      saturday: 'Sobota',
+      sunday: 'Niedziela',
+    },
+    failed: 'Nie udało się zmienić przypomnienia. Spróbuj ponownie.',
     turnOn: 'Ustaw przypomnienie',
     turnOff: 'Wyłącz',
     turnedOn: 'Przypomnienie ustawione',

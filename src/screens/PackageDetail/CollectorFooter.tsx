@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { usePackageNavigation } from '../../components/packages/usePackageNavigation';
+import { ActionButton } from './ActionButton';
+import { ButtonRow } from './ButtonRow';
+import { useCollectorActions } from './usePackageActions';
+
+interface CollectorFooterProps {
+  packageId: string;
+  isPickedUp: boolean;
+  isReturned: boolean;
+}
+
+export function CollectorFooter({
+  packageId,
+  isPickedUp,
+  isReturned,
+}: CollectorFooterProps) {
+  const { t } = useTranslation('packages');
+  const navigation = useNavigation();
+  const { openMap } = usePackageNavigation();
+  const actions = useCollectorActions(packageId);
+
+  if (isReturned) {
+    return (
+      <Button
+        label={t('actions.browse')}
+        variant="secondary"
+        onPress={() => openMap('packages')}
+      />
+    );
+  }
+  if (isPickedUp) {
+    return (
+      <>
+        <Button
+          label={t('actions.logReturn')}
+          onPress={() => navigation.navigate('LogReturn', { packageId })}
+        />
+        <Button
+          label={t('actions.findMachine')}
+          variant="text"
+          onPress={() => openMap('machines')}
+        />
+      </>
+    );
+  }
+  return (
+    <>
+      <ActionButton action={actions.markPickedUp} />
+      <ButtonRow>
+        <ActionButton action={actions.reportMissing} variant="text" />
+        <ActionButton
+          action={actions.cancelReservation}
+          variant="destructive"
+        />
+      </ButtonRow>
+    </>
+  );
+}

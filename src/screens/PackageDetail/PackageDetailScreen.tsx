@@ -1,0 +1,75 @@
+import { getFuzzedCoordinates, isReservable } from '@kapsel/domain/packages';
+import { useTranslation } from 'react-i18next';
+import { ErrorState } from '../../components/ErrorState';
+import { Header } from '../../components/Header';
+import { PackageSummary } from '../../components/packages/PackageSummary';
+import { PackageUnavailable } from '../../components/packages/PackageUnavailable';
+import { usePackage } from '../../components/packages/usePackage';
+import { Screen } from '../../components/Screen';
+import { useNow } from '../../libs/hooks/useNow';
+import type { RootScreenProps } from '../../navigation/routes.types';
+import { DetailFooter } from './DetailFooter';
+import { DetailLayout } from './DetailLayout';
+import { DetailMap } from './DetailMap';
+import { DetailSkeleton } from './DetailSkeleton';
+import { PartyContent } from './PartyContent';
+import { ShareButton } from './ShareButton';
+
+export function PackageDetailScreen({
+  route,
+  navigation,
+}: RootScreenProps<'PackageDetail'>) {
+  const { t } = useTranslation('packages');
+  const now = useNow();
+  const { view, error, retry, detailsError, retryDetails } = usePackage(
+    route.params.packageId,
+    now,
+  );
+
+  if (view === undefined && !error) {
+    return <DetailSkeleton />;
+  }
+  if (!view) {
+    return (
+      <Screen
+        header={
+          <Header
+            title={t('detail.title')}
+            onLeadingPress={navigation.goBack}
+          />
+        }
+      >
+        {view === null ? (
+          <PackageUnavailable />
+        ) : (
+          <ErrorState error={error} onRetry={retry} />
+        )}
+      </Screen>
+    );
+  }
+
+  const { listing, details, role } = view;
+  const { lat, lng } = details ?? getFuzzedCoordinates(listing);
+  return (
+    <DetailLayout
+      // A deep link can replace the package while one of its sheets is open.
+      key={listing.id}
+      map={<DetailMap lat={lat} lng={lng} isExact={details !== null} />}
+      mapActions={
+        <>{isReservable(listing, now) && <ShareButton listing={listing} />}</>
+      }
+      footer={<DetailFooter view={view} now={now} />}
+    >
+      {role ? (
+        <PartyContent
+          view={view}
+          now={now}
+          detailsError={detailsError}
+          onRetryDetails={retryDetails}
+        />
+      ) : (
+        <PackageSummary listing={listing} now={now} />
+      )}
+    </DetailLayout>
+  );
+}

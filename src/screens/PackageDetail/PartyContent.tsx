@@ -1,0 +1,132 @@
+import { getPackageStatus } from '@kapsel/domain/packages';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { CountsSummary } from '../../components/CountsSummary';
+import { Notice } from '../../components/Notice';
+import { MissingWarning } from '../../components/packages/MissingWarning';
+import { PackageHeadline } from '../../components/packages/PackageHeadline';
+import { StoredPhoto } from '../../components/packages/StoredPhoto';
+import type { PackageView } from '../../components/packages/usePackage';
+import { Skeleton } from '../../components/Skeleton';
+import { useErrorMessage } from '../../libs/i18n';
+import { radius } from '../../libs/theme';
+import { AddressCard } from './AddressCard';
+import { CorrectCountsRow } from './CorrectCountsRow';
+import { MissingQuestion } from './MissingQuestion';
+import { OtherParty } from './OtherParty';
+import { PackageFacts } from './PackageFacts';
+import { ReservationCountdown } from './ReservationCountdown';
+
+interface PartyContentProps {
+  view: PackageView;
+  now: number;
+  detailsError: unknown;
+  onRetryDetails: () => void;
+}
+
+function AddressPlaceholder({
+  view,
+  now,
+  detailsError,
+  onRetryDetails,
+}: PartyContentProps) {
+  const { t } = useTranslation(['packages', 'common']);
+  const getErrorMessage = useErrorMessage();
+
+  if (
+    view.role === 'collector' &&
+    getPackageStatus(view.listing, now) === 'completed'
+  ) {
+    return <AppText tone="muted">{view.listing.areaLabel}</AppText>;
+  }
+  if (!detailsError) {
+    return <Skeleton height={72} borderRadius={radius.md} />;
+  }
+  return (
+    <Notice
+      tone="error"
+      title={t('detail.detailsFailed')}
+      message={getErrorMessage(detailsError)}
+      action={{ label: t('common:actions.retry'), onPress: onRetryDetails }}
+    />
+  );
+}
+
+function GiverNotices({ view: { listing }, now }: PartyContentProps) {
+  const { t } = useTranslation('packages');
+
+  return (
+    <>
+      {listing.hidden && (
+        <Notice
+          tone="warning"
+          icon="eye-off-outline"
+          title={t('detail.hiddenTitle')}
+          message={t('detail.hiddenMessage')}
+        />
+      )}
+      {listing.missingReportedAt !== null && (
+        <MissingQuestion
+          packageId={listing.id}
+          reportedAt={listing.missingReportedAt}
+          now={now}
+        />
+      )}
+    </>
+  );
+}
+
+/** The package as its giver or its collector sees it. */
+export function PartyContent(props: PartyContentProps) {
+  const { view, now } = props;
+  const { listing, details, role, returnLogId } = view;
+  const status = getPackageStatus(listing, now);
+  const isCollector = role === 'collector';
+  const isReserved = status === 'reserved';
+
+  return (
+    <>
+      <PackageHeadline
+        listing={listing}
+        now={now}
+        role={role}
+        isReturned={returnLogId !== null}
+      />
+      {isReserved && (
+        <ReservationCountdown
+          listing={listing}
+          now={now}
+          isCollector={isCollector}
+        />
+      )}
+      {isCollector && <MissingWarning listing={listing} now={now} />}
+      {!isCollector && (isReserved || status === 'open') && (
+        <GiverNotices {...props} />
+      )}
+      {details ? (
+        <AddressCard
+          details={details}
+          isReserved={isReserved}
+          isCollector={isCollector}
+        />
+      ) : (
+        <AddressPlaceholder {...props} />
+      )}
+      <CountsSummary counts={listing.counts} />
+      {details && (
+        <OtherParty
+          details={details}
+          isCollector={isCollector}
+          hasCollector={isReserved || listing.pickedUpAt !== null}
+        />
+      )}
+      {details?.photoPath ? (
+        <StoredPhoto photoPath={details.photoPath} />
+      ) : null}
+      <PackageFacts listing={listing} now={now} />
+      {!isCollector && (isReserved || status === 'picked_up') && (
+        <CorrectCountsRow listing={listing} />
+      )}
+    </>
+  );
+}

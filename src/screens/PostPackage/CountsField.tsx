@@ -1,0 +1,33 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { CountsEditor } from '../../components/CountsEditor';
+import { SectionTitle } from '../../components/SectionTitle';
+import { useValidationMessage } from '../../libs/i18n';
+import { spacing } from '../../libs/theme';
+import type { DraftControl } from './packageDraft';
+
+export function CountsField({ control }: { control: DraftControl }) {
+  const { t } = useTranslation('post');
+  const getValidationMessage = useValidationMessage();
+  const { field, fieldState } = useController({ control, name: 'counts' });
+
+  return (
+    <View style={styles.field}>
+      <SectionTitle title={t('counts.title')} />
+      <CountsEditor
+        counts={field.value}
+        onChange={field.onChange}
+        error={getValidationMessage(fieldState.error?.message)}
+      />
+      <AppText variant="footnote" tone="muted">
+        {t('counts.hint')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.md },
+});
