@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MAX_BAR_FONT_SCALE, sizes, spacing, useTheme } from '../libs/theme';
@@ -23,10 +23,12 @@ export function Header({
 }: HeaderProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  // The leading side mirrors the actions' width, which centres the title.
+  const [actionsWidth, setActionsWidth] = useState(0);
 
   return (
     <View style={[styles.header, { borderBottomColor: colors.border }]}>
-      <View style={styles.side}>
+      <View style={[styles.side, { width: actionsWidth }]}>
         {leading === 'logo' && (
           <View aria-hidden style={styles.logo}>
             <Logo />
@@ -50,7 +52,12 @@ export function Header({
       >
         {title}
       </AppText>
-      <View style={[styles.side, styles.actions]}>{actions}</View>
+      <View
+        onLayout={event => setActionsWidth(event.nativeEvent.layout.width)}
+        style={styles.side}
+      >
+        {actions}
+      </View>
     </View>
   );
 }
@@ -64,13 +71,10 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
   },
   side: {
-    flexGrow: 1,
-    flexBasis: 0,
     minWidth: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
   },
-  actions: { justifyContent: 'flex-end' },
   logo: { paddingLeft: 10 },
-  title: { flexShrink: 1, maxWidth: '64%', marginHorizontal: spacing.xs },
+  title: { flex: 1, marginHorizontal: spacing.xs },
 });

@@ -43,7 +43,14 @@ export function Notice({
           ) : null}
           <AppText variant="subhead">{message}</AppText>
         </View>
-        {action && <Button {...action} variant="text" style={styles.action} />}
+        {action && (
+          <Button
+            {...action}
+            variant="secondary"
+            size="small"
+            style={[styles.action, { borderColor: foreground }]}
+          />
+        )}
       </View>
     </Card>
   );
@@ -55,7 +62,6 @@ const styles = StyleSheet.create({
   texts: { gap: spacing.xxs },
   action: {
     alignSelf: 'flex-start',
-    paddingHorizontal: 0,
-    marginBottom: -10,
+    marginTop: spacing.sm,
   },
 });

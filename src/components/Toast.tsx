@@ -14,7 +14,7 @@ import { Icon } from './Icon';
 import type { ToastContent } from './ToastContext';
 import { TONE_ICONS } from './toneIcons';
 
-/** Sits at the top, where neither the keyboard nor a primary action is. */
+/** Sits below the header, clear of navigation, the keyboard and the footer. */
 export function Toast({ message, tone }: ToastContent) {
   const { colors, colorScheme } = useTheme();
   const insets = useSafeAreaInsets();
@@ -23,7 +23,10 @@ export function Toast({ message, tone }: ToastContent) {
   return (
     <Animated.View
       entering={FadeInUp.duration(200)}
-      style={[styles.container, { top: insets.top + spacing.xs }]}
+      style={[
+        styles.container,
+        { top: insets.top + sizes.header + spacing.sm },
+      ]}
     >
       <View
         accessible
