@@ -1,8 +1,12 @@
 import { seedAccounts } from './accounts.seed';
+import { seedMachines } from './machines.seed';
 import { seedPackages } from './packages.seed';
+import { seedReturns } from './returns.seed';
 
 /** Every seed, in the order in which they run. */
 export const SEEDS: Record<string, (now: number) => Promise<void>> = {
   accounts: seedAccounts,
   packages: seedPackages,
+  machines: seedMachines,
+  returns: seedReturns,
 };

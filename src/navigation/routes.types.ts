@@ -34,7 +34,7 @@ export type RootParamList = {
 
   MachineList: { center: Coordinates };
   MachineDetail: { machineId: string };
-  AddMachine: { center: Coordinates };
+  AddMachine: undefined;
   LogReturn: { machineId?: string; packageId?: string } | undefined;
   ReturnHistory: undefined;
 

@@ -1,4 +1,5 @@
 import { DomainError } from '@kapsel/domain/common';
+import { EMPTY_COUNTS } from '@kapsel/domain/containers';
 import { createProfileContract, type Profile } from '@kapsel/domain/users';
 import type { Auth } from 'firebase-admin/auth';
 import { assertActiveProfile } from '../runtime/authorizeCaller';
@@ -42,6 +43,7 @@ export const createProfileCallable = defineCallable(
         givenCount: 0,
         collectedCount: 0,
         returnedValue: 0,
+        returnedCounts: EMPTY_COUNTS,
         createdAt: now,
       };
       transaction.create(profileRef, profile);

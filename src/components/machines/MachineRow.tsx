@@ -40,11 +40,11 @@ export function MachineRow({
           {machine.address}
         </AppText>
         <AppText variant="footnote" tone="muted">
-          {joinTextParts([
+          {joinTextParts(
             distanceMeters === null ? null : format.distance(distanceMeters),
             t(`kind.${machine.kind}`),
             statusUpdatedAt === null ? null : format.age(statusUpdatedAt, now),
-          ])}
+          )}
         </AppText>
       </View>
     </Card>

@@ -17,16 +17,18 @@ export function useReportStatus(machineId: string, onAccepted?: () => void) {
   const { id: userId } = useProfile();
   const now = useNow();
   const cooldown = useSubscription(subscribeToCooldown, [userId, machineId]);
-  const [reportId, setReportId] = useState(createDocumentId);
+  const [attemptId, setAttemptId] = useState(createDocumentId);
   const [sendReport, { data, error, isLoading, originalArgs }] =
     useReportMachineStatusMutation();
 
   async function reportStatus(status: ReportStatus) {
+    // Repeating a status after a timeout repeats its id, and so has one effect.
+    const reportId = `${attemptId}-${status}`;
     const result = await sendReport({ reportId, machineId, status });
     if (!result.data) {
       return;
     }
-    setReportId(createDocumentId());
+    setAttemptId(createDocumentId());
     haptics.trigger('success');
     if (result.data.machine.status === status) {
       showToast(t('report.accepted'));

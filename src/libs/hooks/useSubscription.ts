@@ -8,7 +8,7 @@ import type {
 } from '../../services/subscription.service';
 import { useIsOnline } from './useIsOnline';
 
-type Subscribe<Args extends unknown[], Data> = (
+export type Subscribe<Args extends unknown[], Data> = (
   backend: Backend,
   ...rest: [...Args, Observer<Data>]
 ) => Unsubscribe;

@@ -41,15 +41,18 @@ export function getWeightGrams(counts: ContainerCounts): number {
   return sumByClass(key => counts[key] * WEIGHT_GRAMS[key]);
 }
 
+export function mapCounts(
+  getCount: (containerClass: ContainerClass) => number,
+): ContainerCounts {
+  return {
+    plastic050: getCount('plastic050'),
+    can050: getCount('can050'),
+    glass100: getCount('glass100'),
+  };
+}
+
 export function sumCounts(list: readonly ContainerCounts[]): ContainerCounts {
-  return list.reduce(
-    (sum, counts) => ({
-      plastic050: sum.plastic050 + counts.plastic050,
-      can050: sum.can050 + counts.can050,
-      glass100: sum.glass100 + counts.glass100,
-    }),
-    EMPTY_COUNTS,
-  );
+  return mapCounts(key => list.reduce((sum, counts) => sum + counts[key], 0));
 }
 
 const countSchema = z.number().int().nonnegative();

@@ -5,6 +5,8 @@ export const navigation = {
     Scanner: { label: 'Scanner', title: 'Scanner' },
     Profile: { label: 'Profile', title: 'Profile' },
   },
+  directions: 'Directions',
+  noMapsApp: 'This phone has no maps app to show the way.',
   post: 'Post',
   postUnavailable: 'Post, unavailable offline',
   postOffline: 'You are offline. Connect to the internet to post a package.',

@@ -5,6 +5,8 @@ export const navigation = {
     Scanner: { label: 'Skaner', title: 'Skaner' },
     Profile: { label: 'Profil', title: 'Profil' },
   },
+  directions: 'Prowadź',
+  noMapsApp: 'Na tym telefonie nie ma aplikacji z mapami.',
   post: 'Wystaw paczkę',
   postUnavailable: 'Wystaw paczkę, niedostępne offline',
   postOffline: 'Jesteś offline. Połącz się z internetem, aby wystawić paczkę.',

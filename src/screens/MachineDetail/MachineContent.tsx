@@ -1,0 +1,69 @@
+import type { Machine } from '@kapsel/domain/machines';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { ListRow } from '../../components/ListRow';
+import { ReportStatusPanel } from '../../components/machines/ReportStatusPanel';
+import { IconLine } from '../../components/packages/IconLine';
+import { joinTextParts } from '../../components/packages/packageText.utils';
+import { SectionTitle } from '../../components/SectionTitle';
+import { useNow } from '../../libs/hooks/useNow';
+import { spacing } from '../../libs/theme';
+import { MachineStatusCard } from './MachineStatusCard';
+import { RecentReports } from './RecentReports';
+
+interface MachineContentProps {
+  machine: Machine;
+  onComplain(): void;
+}
+
+export function MachineContent({ machine, onComplain }: MachineContentProps) {
+  const { t } = useTranslation(['machines', 'common']);
+  const now = useNow();
+  const acceptedNames = machine.acceptedClasses?.map(key =>
+    t(`common:containers.${key}.shortName`),
+  );
+
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <View style={styles.titles}>
+        <AppText role="heading" variant="title">
+          {machine.name}
+        </AppText>
+        <AppText variant="subhead" tone="muted">
+          {joinTextParts(machine.address, t(`kind.${machine.kind}`))}
+        </AppText>
+      </View>
+      <View style={styles.section}>
+        <MachineStatusCard machine={machine} now={now} />
+        {machine.openingNotes !== '' && (
+          <IconLine icon="time-outline" text={machine.openingNotes} />
+        )}
+        {acceptedNames && (
+          <IconLine
+            icon="sync-outline"
+            text={t('detail.accepts', { materials: acceptedNames.join(', ') })}
+          />
+        )}
+      </View>
+      <View style={styles.section}>
+        <SectionTitle title={t('report.title')} />
+        <ReportStatusPanel machineId={machine.id} />
+      </View>
+      <RecentReports machineId={machine.id} now={now} />
+      <ListRow
+        icon="mail-outline"
+        title={t('detail.complaint')}
+        subtitle={t('detail.complaintHint')}
+        hasDivider={false}
+        onPress={onComplain}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg, padding: spacing.lg },
+  titles: { gap: spacing.xxs },
+  section: { gap: spacing.sm },
+});

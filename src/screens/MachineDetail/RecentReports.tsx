@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { STATUS_APPEARANCE } from '../../components/machines/machineAppearance';
+import { Notice } from '../../components/Notice';
+import { SectionTitle } from '../../components/SectionTitle';
+import { Skeleton } from '../../components/Skeleton';
+import { useSubscription } from '../../libs/hooks/useSubscription';
+import { useErrorMessage, useFormat } from '../../libs/i18n';
+import { getToneColors, useTheme } from '../../libs/theme';
+import { subscribeToRecentReports } from '../../services/machines.service';
+
+interface RecentReportsProps {
+  machineId: string;
+  now: number;
+}
+
+export function RecentReports({ machineId, now }: RecentReportsProps) {
+  const { t } = useTranslation(['machines', 'common']);
+  const { colors } = useTheme();
+  const format = useFormat();
+  const getErrorMessage = useErrorMessage();
+  const {
+    data: reports,
+    error,
+    retry,
+  } = useSubscription(subscribeToRecentReports, [machineId]);
+
+  if (error?.code === 'offline' || reports?.length === 0) {
+    return null;
+  }
+  if (error) {
+    return (
+      <Notice
+        tone="error"
+        message={getErrorMessage(error)}
+        action={{ label: t('common:actions.retry'), onPress: retry }}
+      />
+    );
+  }
+  if (!reports) {
+    return <Skeleton height={80} />;
+  }
+
+  return (
+    <View>
+      <SectionTitle title={t('detail.recentReports')} />
+      {reports.map(({ id, status, createdAt }) => {
+        const { tone, icon } = STATUS_APPEARANCE[status];
+        const { foreground } = getToneColors(colors, tone);
+        return (
+          <ListRow
+            key={id}
+            leading={<Icon name={icon} size={18} color={foreground} />}
+            title={t(`status.${status}`)}
+            value={format.dayTime(createdAt, now)}
+          />
+        );
+      })}
+    </View>
+  );
+}

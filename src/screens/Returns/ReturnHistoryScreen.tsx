@@ -1,0 +1,104 @@
+import { getTotalCount } from '@kapsel/domain/containers';
+import type { ReturnLog } from '@kapsel/domain/returns';
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { AsyncContent } from '../../components/AsyncContent';
+import { ContainerThumbnail } from '../../components/ContainerThumbnail';
+import { EmptyState } from '../../components/EmptyState';
+import { Header } from '../../components/Header';
+import { IconButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
+import { joinTextParts } from '../../components/packages/packageText.utils';
+import { Screen } from '../../components/Screen';
+import { usePagedSubscription } from '../../libs/hooks/usePagedSubscription';
+import { useProfile } from '../../libs/hooks/useProfile';
+import { useFormat } from '../../libs/i18n';
+import { spacing } from '../../libs/theme';
+import type { RootScreenProps } from '../../navigation/routes.types';
+import { subscribeToReturnLogs } from '../../services/returns.service';
+import { ReturnTotals } from './ReturnTotals';
+
+function ReturnLogRow({ returnLog }: { returnLog: ReturnLog }) {
+  const { t } = useTranslation(['returns', 'common']);
+  const format = useFormat();
+  const { counts, createdAt, machineName, value } = returnLog;
+
+  return (
+    <ListRow
+      leading={<ContainerThumbnail counts={counts} size={44} />}
+      title={machineName ?? t('history.otherPoint')}
+      subtitle={joinTextParts(
+        format.date(createdAt),
+        t('common:containerCount', { count: getTotalCount(counts) }),
+      )}
+      trailing={
+        <AppText variant="bodyStrong" isTabular>
+          {format.money(value)}
+        </AppText>
+      }
+    />
+  );
+}
+
+export function ReturnHistoryScreen({
+  navigation,
+}: RootScreenProps<'ReturnHistory'>) {
+  const { t } = useTranslation('returns');
+  const { id: userId } = useProfile();
+  const { items, error, retry, loadMore } = usePagedSubscription(
+    subscribeToReturnLogs,
+    userId,
+  );
+  const logAction = {
+    label: t('log.header'),
+    onPress: () => navigation.navigate('LogReturn'),
+  };
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={t('history.header')}
+          onLeadingPress={navigation.goBack}
+          actions={<IconButton icon="add" {...logAction} />}
+        />
+      }
+    >
+      <AsyncContent data={items} error={error} onRetry={retry}>
+        {returnLogs =>
+          returnLogs.length === 0 ? (
+            <EmptyState
+              illustration="machine"
+              title={t('history.emptyTitle')}
+              message={t('history.emptyMessage')}
+              primaryAction={{
+                label: t('history.findMachine'),
+                onPress: () =>
+                  navigation.popTo('Tabs', {
+                    screen: 'Map',
+                    params: { layer: 'machines' },
+                  }),
+              }}
+              secondaryAction={logAction}
+            />
+          ) : (
+            <FlashList
+              data={returnLogs}
+              keyExtractor={returnLog => returnLog.id}
+              renderItem={({ item }) => <ReturnLogRow returnLog={item} />}
+              ListHeaderComponent={ReturnTotals}
+              onEndReached={loadMore}
+              contentContainerStyle={styles.list}
+            />
+          )
+        }
+      </AsyncContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { padding: spacing.lg },
+});
