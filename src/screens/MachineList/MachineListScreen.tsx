@@ -1,3 +1,56 @@
-export function MachineListScreen() {
-  return null;
+import {
+  getMachineCoordinates,
+  matchesMachineFilters,
+} from '@kapsel/domain/mapQuery';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { MachineRow } from '../../components/machines/MachineRow';
+import { useNow } from '../../libs/hooks/useNow';
+import type { RootScreenProps } from '../../navigation/routes.types';
+import { useAppSelector } from '../../store/hooks';
+import { selectMachineFilters } from '../../store/map/map.slice';
+import { NearbyList } from '../Map/list/NearbyList';
+import { useNearbyPins } from '../Map/list/useNearbyPins';
+
+export function MachineListScreen({
+  navigation,
+  route,
+}: RootScreenProps<'MachineList'>) {
+  const { t } = useTranslation('map');
+  const now = useNow();
+  const filters = useAppSelector(selectMachineFilters);
+  const { entries, search } = useNearbyPins('machines', {
+    mapCenter: route.params.center,
+    getCoordinates: getMachineCoordinates,
+    now,
+  });
+
+  return (
+    <NearbyList
+      layer="machines"
+      search={search}
+      entries={entries.filter(({ pin }) =>
+        matchesMachineFilters(pin, filters, now),
+      )}
+      isFiltered={entries.length > 0}
+      renderRow={({ pin, distanceMeters }) => (
+        <MachineRow
+          machine={pin}
+          now={now}
+          distanceMeters={distanceMeters}
+          onPress={() =>
+            navigation.navigate('MachineDetail', { machineId: pin.id })
+          }
+        />
+      )}
+      footerAction={
+        <Button
+          variant="accent"
+          icon="add"
+          label={t('machines.add')}
+          onPress={() => navigation.navigate('AddMachine')}
+        />
+      }
+    />
+  );
 }

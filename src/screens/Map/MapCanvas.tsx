@@ -1,5 +1,4 @@
 import { type Coordinates, getDistanceMeters } from '@kapsel/domain/geo';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BaseMap } from '../../components/map/BaseMap';
 import { ClusterBubble } from '../../components/map/ClusterBubble';
@@ -52,14 +51,11 @@ export function MapCanvas({
     view.query.counts,
     camera.viewport,
   );
-  const markers = useMemo(
-    () => [
-      ...(userMarker ? [userMarker] : []),
-      ...countMarkers,
-      ...fixedMarkers,
-    ],
-    [userMarker, countMarkers, fixedMarkers],
-  );
+  const markers = [
+    ...(userMarker ? [userMarker] : []),
+    ...countMarkers,
+    ...fixedMarkers,
+  ];
 
   function handleMarkerPress(markerId: string) {
     const hasId = (marker: MapMarker) => marker.id === markerId;

@@ -5,12 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useNow } from '../../libs/hooks/useNow';
 import { sizes, spacing } from '../../libs/theme';
 import type { MapLayer } from '../../store/map/map.slice';
+import { useMachineLayer } from './layers/useMachineLayer';
 import { usePackageLayer } from './layers/usePackageLayer';
 import { MapCanvas } from './MapCanvas';
 import { MapFooter } from './overlays/MapFooter';
 import { MapStatus } from './overlays/MapStatus';
 import { MapToolbar } from './overlays/MapToolbar';
-import { PackageSheets } from './sheets/PackageSheets';
+import { LayerSheets } from './sheets/LayerSheets';
 import { useMapCamera } from './useMapCamera';
 import { useMapSelection } from './useMapSelection';
 
@@ -40,8 +41,11 @@ export function MapContent({
     selectedId: selection.pinId,
     now,
   };
-  const packages = usePackageLayer(shownOptions);
-  const view = packages;
+  const hiddenOptions = { viewport: null, selectedId: null, now };
+  const hasPackages = layer === 'packages';
+  const packages = usePackageLayer(hasPackages ? shownOptions : hiddenOptions);
+  const machines = useMachineLayer(hasPackages ? hiddenOptions : shownOptions);
+  const view = hasPackages ? packages : machines;
 
   const isSheetOpen = selection.pinId !== null;
   const coveredHeight = isSheetOpen ? sheetHeight : cardHeight;
@@ -51,14 +55,6 @@ export function MapContent({
     selection.selectPin(pinId);
     camera.moveAboveSheet(coordinates);
   }
-
-  const sheetProps = {
-    selection,
-    now,
-    maxHeight: heightBelowToolbar,
-    onHeightChange: setSheetHeight,
-    onSelectPin: selectPin,
-  };
 
   return (
     <View
@@ -95,7 +91,16 @@ export function MapContent({
         onCardHeightChange={setCardHeight}
         onCloseSheet={selection.clear}
       />
-      <PackageSheets {...sheetProps} view={packages} />
+      <LayerSheets
+        layer={layer}
+        packages={packages}
+        machines={machines}
+        selection={selection}
+        now={now}
+        maxHeight={heightBelowToolbar}
+        onHeightChange={setSheetHeight}
+        onSelectPin={selectPin}
+      />
     </View>
   );
 }

@@ -1,4 +1,3 @@
-import type { Coordinates } from '@kapsel/domain/geo';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { MapLayer } from '../../store/map/map.slice';
@@ -9,7 +8,6 @@ import type { MapCardContent } from './overlays/MapCard';
 export function useEmptyAreaContent(
   layer: MapLayer,
   isFiltered: boolean,
-  center: Coordinates,
 ): MapCardContent {
   const { t } = useTranslation('map');
   const navigation = useNavigation();
@@ -33,7 +31,7 @@ export function useEmptyAreaContent(
       illustration: 'machine',
       primaryAction: {
         label: t('machines.add'),
-        onPress: () => navigation.navigate('AddMachine', { center }),
+        onPress: () => navigation.navigate('AddMachine'),
       },
     };
   }

@@ -2,6 +2,7 @@ import { type Coordinates, coordinatesSchema } from '@kapsel/domain/geo';
 import { machineSchema } from '@kapsel/domain/machines';
 import {
   cellCountSchema,
+  getMachineCoordinates,
   type LayerState,
   sortByDistance,
 } from '@kapsel/domain/mapQuery';
@@ -84,7 +85,11 @@ export function saveMapCache(storage: ScopedStorage): AppThunk {
           camera.center,
           getFuzzedCoordinates,
         ),
-        machines: buildLayerCache(machines, camera.center, machine => machine),
+        machines: buildLayerCache(
+          machines,
+          camera.center,
+          getMachineCoordinates,
+        ),
       })
       .catch(device.crashReporter.reportError);
   };

@@ -1,3 +1,4 @@
+import type { Coordinates } from '../geo';
 import { isWorkingNow, type Machine, type MachineKind } from '../machines';
 
 export interface MachineFilters {
@@ -23,4 +24,8 @@ export function matchesMachineFilters(
     (!isWorkingOnly || isWorkingNow(machine, now)) &&
     (kind === null || machine.kind === kind)
   );
+}
+
+export function getMachineCoordinates({ lat, lng }: Machine): Coordinates {
+  return { lat, lng };
 }

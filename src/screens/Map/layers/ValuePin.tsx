@@ -27,9 +27,11 @@ const APPEARANCES: Record<ValuePinVariant, Appearance> = {
 interface ValuePinProps {
   text: string;
   variant: ValuePinVariant;
+  /** Adds a tip below the pill, for a marker anchored at its bottom. */
+  hasPointer: boolean;
 }
 
-export function ValuePin({ text, variant }: ValuePinProps) {
+export function ValuePin({ text, variant, hasPointer }: ValuePinProps) {
   const { colors, colorScheme } = useTheme();
   const { fill, label, icon } = APPEARANCES[variant];
   const isSelected = variant === 'selected';
@@ -37,7 +39,7 @@ export function ValuePin({ text, variant }: ValuePinProps) {
   const hasOutline = colorScheme === 'dark' && fill === 'background';
 
   return (
-    <View style={styles.target}>
+    <View style={[styles.target, hasPointer && styles.pointerTarget]}>
       <View
         style={[
           styles.pill,
@@ -58,6 +60,9 @@ export function ValuePin({ text, variant }: ValuePinProps) {
           {text}
         </AppText>
       </View>
+      {hasPointer && (
+        <View style={[styles.pointer, { backgroundColor: colors[fill] }]} />
+      )}
     </View>
   );
 }
@@ -65,6 +70,14 @@ export function ValuePin({ text, variant }: ValuePinProps) {
 const styles = StyleSheet.create({
   // Android clips a marker to its bounds, so the padding holds the shadow.
   target: { padding: 10 },
+  pointerTarget: { alignItems: 'center', paddingBottom: 0 },
+  pointer: {
+    width: 4,
+    height: 12,
+    marginTop: -1,
+    borderBottomLeftRadius: 2,
+    borderBottomRightRadius: 2,
+  },
   pill: {
     ...shadow.floating,
     flexDirection: 'row',

@@ -18,9 +18,13 @@ export interface LayerOptions {
 export type AreaContent = 'pins' | 'filtered' | 'empty';
 
 /** What one layer contributes to the map. */
-export interface LayerView {
+export interface LayerView<Pin = unknown> {
   mode: QueryPlan['mode'];
   query: Omit<LayerQuery<unknown>, 'pinsById'>;
+  /** The pins in and near the viewport that pass the filters. */
+  shownPins: Pin[];
+  /** Undefined without a selection, and once the pin has left the map. */
+  selectedPin: Pin | undefined;
   clusteredMarkers: readonly MapMarker[];
   /** Markers that stay visible at every zoom. */
   fixedMarkers: readonly MapMarker[];

@@ -1,37 +1,41 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import type { MapMarker } from '../../../device/map/map.types';
+import { useLanguage } from '../../../libs/i18n';
 
-/** Returns the previous array while its items are the same. */
-function useStableArray<Item>(items: readonly Item[]): readonly Item[] {
-  const [stableItems, setStableItems] = useState(items);
-  if (shallowEqual(stableItems, items)) {
-    return stableItems;
-  }
-  setStableItems(items);
-  return items;
+interface MarkerCache<Pin extends object> {
+  entries: WeakMap<Pin, { key: string; marker: MapMarker }>;
+  markers: readonly MapMarker[];
 }
 
 /**
- * A marker is rebuilt only when its pin, its variant or `buildMarker` changes,
- * so that the map redraws no other marker and keeps its cluster index.
+ * A marker is rebuilt only when its pin, its variant or the language changes,
+ * and the array only when a marker does. The map then redraws no other marker
+ * and keeps its cluster index.
  */
 export function useMarkers<Pin extends object, Variant extends string>(
   pins: readonly Pin[],
   getVariant: (pin: Pin) => Variant,
   buildMarker: (pin: Pin, variant: Variant) => MapMarker,
 ): readonly MapMarker[] {
-  const getMarker = useMemo(() => {
-    const cache = new WeakMap<Pin, { variant: Variant; marker: MapMarker }>();
-    return (pin: Pin, variant: Variant) => {
-      let entry = cache.get(pin);
-      if (entry?.variant !== variant) {
-        entry = { variant, marker: buildMarker(pin, variant) };
-        cache.set(pin, entry);
-      }
-      return entry.marker;
-    };
-  }, [buildMarker]);
+  const language = useLanguage();
+  const [cache] = useState<MarkerCache<Pin>>(() => ({
+    entries: new WeakMap(),
+    markers: [],
+  }));
 
-  return useStableArray(pins.map(pin => getMarker(pin, getVariant(pin))));
+  const markers = pins.map(pin => {
+    const variant = getVariant(pin);
+    const key = `${language}:${variant}`;
+    let entry = cache.entries.get(pin);
+    if (entry?.key !== key) {
+      entry = { key, marker: buildMarker(pin, variant) };
+      cache.entries.set(pin, entry);
+    }
+    return entry.marker;
+  });
+  if (!shallowEqual(cache.markers, markers)) {
+    cache.markers = markers;
+  }
+  return cache.markers;
 }

@@ -40,7 +40,7 @@ export function NearbyList<Pin extends MapPin>({
   const { t } = useTranslation('map');
   const navigation = useNavigation();
   const format = useFormat();
-  const emptyContent = useEmptyAreaContent(layer, isFiltered, search.origin);
+  const emptyContent = useEmptyAreaContent(layer, isFiltered);
   const { query, isAroundUser, radiusMeters } = search;
   const hasResult =
     entries.length > 0 || query.isComplete || (isFiltered && query.failure);

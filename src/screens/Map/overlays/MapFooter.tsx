@@ -40,11 +40,10 @@ export function MapFooter({
   const prompt = useLocationPrompt(camera.centerOn);
   const [dismissedHints, setDismissedHints] = useState<string[]>([]);
   const { areaContent, query } = view;
-  const { center, viewport } = camera;
-  const hint = useEmptyAreaContent(layer, areaContent === 'filtered', center);
+  const hint = useEmptyAreaContent(layer, areaContent === 'filtered');
   const hintKey = `${layer}:${areaContent}`;
   const isKnownEmpty =
-    areaContent === 'empty' && isOnline && viewport && query.isComplete;
+    areaContent === 'empty' && isOnline && camera.viewport && query.isComplete;
   const hasHint =
     (isKnownEmpty || areaContent === 'filtered') &&
     !dismissedHints.includes(hintKey);
@@ -74,7 +73,7 @@ export function MapFooter({
               icon="add"
               variant="floating"
               label={t('machines.add')}
-              onPress={() => navigation.navigate('AddMachine', { center })}
+              onPress={() => navigation.navigate('AddMachine')}
             />
           )}
           <IconButton

@@ -44,6 +44,12 @@ export const map = {
     emptyMessage: 'Know a shop that takes bottles back? Add it for everyone.',
     noMatchMessage:
       'No return point here fits your filters. Loosen or clear them.',
+    confirmations_one: '{{count}} person reported this {{age}}',
+    confirmations_other: '{{count}} people confirmed this, the latest {{age}}',
+    lastReport: 'The last report was {{age}}. Tell others how it is now.',
+    neverReported: 'Nobody has reported on it yet. Be the first.',
+    report: 'Report status',
+    reportOffline: "You're offline. Connect to the internet to send a report.",
     add: 'Add a return point',
     listTitle: 'Return points nearby',
   },

@@ -52,6 +52,15 @@ export const map = {
     emptyMessage: 'Znasz sklep, który przyjmuje butelki? Dodaj go do mapy.',
     noMatchMessage:
       'Zmień je albo wyczyść, aby zobaczyć więcej punktów zwrotu.',
+    confirmations_one: '{{count}} osoba zgłosiła to {{age}}',
+    confirmations_few: '{{count}} osoby potwierdziły, ostatnia {{age}}',
+    confirmations_many: '{{count}} osób potwierdziło, ostatnia {{age}}',
+    confirmations_other: '{{count}} osoby potwierdziły, ostatnia {{age}}',
+    lastReport: 'Ostatnie zgłoszenie {{age}}. Daj znać, jak jest teraz.',
+    neverReported: 'Nie ma jeszcze zgłoszeń. Daj znać, czy działa.',
+    report: 'Zgłoś stan',
+    reportOffline:
+      'Jesteś offline. Połącz się z internetem, aby wysłać zgłoszenie.',
     add: 'Dodaj punkt zwrotu',
     listTitle: 'Punkty zwrotu w okolicy',
   },
@@ -93,7 +102,7 @@ export const map = {
     workingNow: 'Działa teraz',
     workingNowDetail: 'Według zgłoszeń z ostatnich 6 godzin',
     kind: 'Rodzaj',
-    kinds: { rvm: 'Automat', manual: 'Zwrot u obsługi' },
+    kinds: { rvm: 'Automat', manual: 'Zwrot przy kasie' },
   },
   list: {
     open: 'Lista',
