@@ -7,6 +7,7 @@ export interface DemoPackage extends Partial<PackageForm> {
   at: [lat: number, lng: number];
   containers: [plastic: number, cans: number, glass: number];
   note: string;
+  hasPhoto?: boolean;
   postedHoursAgo: number;
   availableHours?: number;
   reserved?: { collectorId: string; hoursAgo: number };
@@ -20,6 +21,7 @@ const WORKING_HOURS = { fromMinute: 8 * 60, toMinute: 20 * 60 };
 export const STORY_PACKAGES: DemoPackage[] = [
   {
     id: 'demo-ola-open',
+    hasPhoto: true,
     giverId: 'ola',
     at: [52.2394, 21.0259],
     containers: [10, 0, 4],
@@ -29,6 +31,7 @@ export const STORY_PACKAGES: DemoPackage[] = [
   },
   {
     id: 'demo-ola-reserved',
+    hasPhoto: true,
     giverId: 'ola',
     at: [52.2394, 21.0259],
     containers: [18, 12, 0],
@@ -77,6 +80,7 @@ export const STORY_PACKAGES: DemoPackage[] = [
   },
   {
     id: 'demo-cafe-open',
+    hasPhoto: true,
     giverId: 'cafe',
     at: [52.2372, 21.0302],
     containers: [30, 24, 20],

@@ -6,6 +6,7 @@ import { postPackageCallable } from '../../functions/src/packages/postPackage';
 import { reservePackageCallable } from '../../functions/src/packages/reservePackage';
 import { runSweep } from '../../functions/src/sweep/runSweep';
 import { CAFE_HISTORY, type DemoPackage, STORY_PACKAGES } from './demoPackages';
+import { drawDemoPhoto } from './drawDemoPhoto';
 import { NEIGHBOR_PACKAGES } from './neighborPackages';
 import { callAt, getContextAt } from './seedContext';
 
@@ -36,7 +37,7 @@ export async function seedPackage(
   await callAt(postedAt, giverId, postPackageCallable, {
     packageId,
     form: createForm(demo, postedAt),
-    photoBase64: null,
+    photoBase64: demo.hasPhoto ? await drawDemoPhoto() : null,
     submittedAt: postedAt,
   });
   if (reserved) {
@@ -74,5 +75,6 @@ export async function seedPackages(now: number): Promise<void> {
   for (const demo of oldestFirst) {
     await seedPackage(demo, now);
   }
-  await runSweep(getContextAt(now));
+  // Dated in the past, so that its notifications count as history.
+  await runSweep(getContextAt(now - 2 * HOUR_MS));
 }

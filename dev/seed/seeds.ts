@@ -1,4 +1,5 @@
 import { seedAccounts } from './accounts.seed';
+import { seedInboxes } from './inboxes.seed';
 import { seedMachines } from './machines.seed';
 import { seedPackages } from './packages.seed';
 import { seedReturns } from './returns.seed';
@@ -9,4 +10,6 @@ export const SEEDS: Record<string, (now: number) => Promise<void>> = {
   packages: seedPackages,
   machines: seedMachines,
   returns: seedReturns,
+  // Last, because every other seed can send notifications.
+  inboxes: seedInboxes,
 };

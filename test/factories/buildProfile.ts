@@ -1,3 +1,4 @@
+import { EMPTY_COUNTS } from '@kapsel/domain/containers';
 import type { Profile } from '@kapsel/domain/users';
 import { randomUUID } from 'node:crypto';
 
@@ -17,6 +18,7 @@ export function buildProfile(overrides: Partial<Profile> = {}): Profile {
     givenCount: 0,
     collectedCount: 0,
     returnedValue: 0,
+    returnedCounts: EMPTY_COUNTS,
     language: 'en',
     mutedNotificationKinds: [],
     isEmailFallbackEnabled: true,

@@ -1,6 +1,7 @@
 /* Inter stands in for the phone's system font. */
 * {
   font-family: 'Inter Variable', sans-serif !important;
+  text-rendering: geometricPrecision;
   -webkit-font-smoothing: antialiased;
 }
 

@@ -58,6 +58,9 @@ body > [style*='safe-area-inset-top'] {
 .home-indicator {
   position: fixed;
   z-index: 100000;
+  /* Stays legible on any screen, as the system's bars do. */
+  color: #fff;
+  mix-blend-mode: difference;
   pointer-events: none;
 }
 

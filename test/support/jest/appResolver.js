@@ -2,8 +2,9 @@ const resolveForReactNative = require('@react-native/jest-preset/jest/resolver')
 const resolveForWorklets = require('react-native-worklets/jest/resolver');
 
 // Firestore's React Native build needs XMLHttpRequest, which Jest does not
-// have, and the Admin SDK is a Node library.
-const NODE_BUILDS = /^(@firebase\/firestore|firebase-admin|@grpc\/)/;
+// have, and the Admin SDK and its dependencies are Node libraries.
+const NODE_BUILDS =
+  /^(@firebase\/firestore|firebase-admin|@grpc\/|jose$|uuid$)/;
 
 module.exports = (request, options) =>
   resolveForWorklets(request, {

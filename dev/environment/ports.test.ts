@@ -1,0 +1,18 @@
+import net from 'node:net';
+import { assertPortsFree, closeServer, findFreePorts, listen } from './ports';
+
+test('a busy port is reported by number and name', async () => {
+  const server = net.createServer();
+  const port = await listen(server, 0);
+
+  const error = await assertPortsFree({ metro: port }).catch(reason => reason);
+  await closeServer(server);
+
+  expect(error.message).toContain(`Port ${port} (metro) is in use.`);
+});
+
+test('free ports pass the check', async () => {
+  const ports = await findFreePorts(['first', 'second']);
+
+  await expect(assertPortsFree(ports)).resolves.toBeUndefined();
+});
