@@ -1,4 +1,4 @@
-import { runNodeScript } from '../runNodeScript';
+import { getNodeScriptOutput } from '../runNodeScript';
 
 const EXPO_AUTOLINKING = 'node_modules/expo/bin/autolinking';
 
@@ -18,13 +18,13 @@ function getLinkedPackages(configJson: string, platform: string): string[] {
  * every native package that React Native's CLI finds, and expo-image.
  */
 export function findAutolinkingProblems(): string[] {
-  const cliConfig = runNodeScript('node_modules/react-native/cli.js', [
+  const cliConfig = getNodeScriptOutput('node_modules/react-native/cli.js', [
     'config',
   ]);
 
   return ['android', 'ios'].flatMap(platform => {
     const runAutolinking = (command: string) =>
-      runNodeScript(EXPO_AUTOLINKING, [
+      getNodeScriptOutput(EXPO_AUTOLINKING, [
         command,
         '--json',
         `--platform=${platform}`,
