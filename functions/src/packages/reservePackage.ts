@@ -18,7 +18,7 @@ import { type CallContext, defineCallable } from '../runtime/defineCallable';
 import { PACKAGE_DAILY_QUOTA } from './dailyQuotas';
 import { createParty, readActiveCaller, readHistory } from './parties';
 import { getHistoryRef } from './store/packageRefs';
-import { runPackageTransaction } from './store/packageTransaction';
+import { runOptimisticPackageTransaction } from './store/packageTransaction';
 
 /** Refuses a giver who is suspended, deleted or blocked in either direction. */
 async function readAvailableGiver(
@@ -58,21 +58,26 @@ export const reservePackageCallable = defineCallable(
   reservePackageContract,
   { access: 'member', dailyQuota: PACKAGE_DAILY_QUOTA },
   ({ packageId }, context) =>
-    runPackageTransaction(context, async packages => {
+    runOptimisticPackageTransaction(context, async packages => {
       const { firestore, caller, now } = context;
       const { transaction } = packages;
+      // Locking the history first orders one collector's concurrent calls.
+      const [profile, collectorHistory] = await Promise.all([
+        readActiveCaller(context, transaction),
+        readHistory(firestore, transaction, caller.id),
+      ]);
       const state = await packages.loadPackage(packageId);
       if (holdsReservation(state, caller.id)) {
         return createPackageReply(state, caller.id, now);
       }
-      // Losers of a race leave here, before they lock any other document.
+      // Losers of a race leave here, without reading the giver's documents.
       assertReservable(state.listing, caller.id, now);
 
-      const [profile, collectorHistory, giver] = await Promise.all([
-        readActiveCaller(context, transaction),
-        readHistory(firestore, transaction, caller.id),
-        readAvailableGiver(context, transaction, state.listing),
-      ]);
+      const giver = await readAvailableGiver(
+        context,
+        transaction,
+        state.listing,
+      );
       const request = {
         reservationId: randomUUID(),
         collectorId: caller.id,

@@ -17,6 +17,8 @@ export interface PhotoDocument extends PackageAccess {
 export interface RecordDocument extends PackageRecord {
   /** The sweep reads only the packages whose `dueAt` has passed. */
   dueAt: number | null;
+  /** Firestore keeps the update time of a document that is rewritten unchanged. */
+  updatedAt: number;
 }
 
 export interface HistoryDocument {

@@ -4,11 +4,17 @@ import {
   getPackageEvents,
   type PackageState,
 } from '@kapsel/domain/packages';
-import type { Transaction } from 'firebase-admin/firestore';
+import { GrpcStatus, type Transaction } from 'firebase-admin/firestore';
 import type { ServerContext } from '../../runtime/serverContext';
 import { notifyParties, type PackageNotice } from './notifyParties';
-import { readPackage } from './readPackage';
+import {
+  type DocumentReader,
+  readPackage,
+  type StoredPackage,
+} from './readPackage';
 import { writePackage } from './writePackage';
+
+const MAX_OPTIMISTIC_ATTEMPTS = 5;
 
 export interface PackageTransaction {
   /** For other documents that must change atomically with the packages. */
@@ -21,7 +27,9 @@ export interface PackageTransaction {
   savePackage(state: PackageState, jpeg?: Buffer): void;
 }
 
-export function createNotFoundError(packageId: string): DomainError {
+type PackageUpdate<Result> = (packages: PackageTransaction) => Promise<Result>;
+
+function createNotFoundError(packageId: string): DomainError {
   return new DomainError('not_found', `Package ${packageId} does not exist.`);
 }
 
@@ -40,15 +48,16 @@ function getNotices(
 async function runAttempt<Result>(
   { firestore, now }: ServerContext,
   transaction: Transaction,
-  update: (packages: PackageTransaction) => Promise<Result>,
+  reader: DocumentReader,
+  update: PackageUpdate<Result>,
 ) {
-  const storedStates = new Map<string, PackageState | null>();
+  const storedPackages = new Map<string, StoredPackage | null>();
   const stagedWrites = new Map<string, { next: PackageState; jpeg?: Buffer }>();
 
   async function findPackage(packageId: string) {
-    const stored = await readPackage(firestore, transaction, packageId);
-    storedStates.set(packageId, stored);
-    return stored && applyElapsedTime(stored, now);
+    const stored = await readPackage(firestore, reader, packageId);
+    storedPackages.set(packageId, stored);
+    return stored && applyElapsedTime(stored.state, now);
   }
 
   const result = await update({
@@ -68,26 +77,56 @@ async function runAttempt<Result>(
 
   const notices: PackageNotice[] = [];
   for (const [packageId, { next, jpeg }] of stagedWrites) {
-    const stored = storedStates.get(packageId) ?? null;
-    writePackage({ firestore, transaction, stored, next, jpeg });
+    const { state: stored = null, version: storedVersion = null } =
+      storedPackages.get(packageId) ?? {};
+    writePackage({ firestore, transaction, stored, storedVersion, next, jpeg });
     notices.push(...(stored ? getNotices(stored, next, now) : []));
   }
   return { result, notices };
 }
 
-/**
- * The only way to change a package. It runs `update` in a Firestore
- * transaction and notifies the parties after the commit.
- */
-export async function runPackageTransaction<Result>(
+async function commitAndNotify<Result>(
   context: ServerContext,
-  update: (packages: PackageTransaction) => Promise<Result>,
+  mode: 'locking' | 'optimistic',
+  update: PackageUpdate<Result>,
 ): Promise<Result> {
-  const { result, notices } = await context.firestore.runTransaction(
-    transaction => runAttempt(context, transaction, update),
-  );
+  const { firestore } = context;
+  const { result, notices } = await firestore.runTransaction(transaction => {
+    const reader = mode === 'locking' ? transaction : firestore;
+    return runAttempt(context, transaction, reader, update);
+  });
   await notifyParties(context, notices);
   return result;
+}
+
+/** Runs `update` in a transaction and notifies the parties after the commit. */
+export function runPackageTransaction<Result>(
+  context: ServerContext,
+  update: PackageUpdate<Result>,
+): Promise<Result> {
+  return commitAndNotify(context, 'locking', update);
+}
+
+/**
+ * For a package that many callers compete for, where their read locks would
+ * block every commit. It reads packages without a lock, and runs `update`
+ * again when a saved package has changed in the meantime.
+ */
+export async function runOptimisticPackageTransaction<Result>(
+  context: ServerContext,
+  update: PackageUpdate<Result>,
+): Promise<Result> {
+  for (let attempt = 1; ; attempt += 1) {
+    try {
+      return await commitAndNotify(context, 'optimistic', update);
+    } catch (error) {
+      const isConflict =
+        (error as { code?: unknown }).code === GrpcStatus.FAILED_PRECONDITION;
+      if (!isConflict || attempt === MAX_OPTIMISTIC_ATTEMPTS) {
+        throw error;
+      }
+    }
+  }
 }
 
 /** Applies one transition to one package, on the server's own authority. */

@@ -1,23 +1,36 @@
 import type { PackageState } from '@kapsel/domain/packages';
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import type { Firestore, Timestamp } from 'firebase-admin/firestore';
 import { getPackageRefs } from './packageRefs';
 
-/** The package as stored, without the changes that time has since made due. */
+/** Firestore itself, or a transaction, which also locks what it reads. */
+export type DocumentReader = Pick<Firestore, 'getAll'>;
+
+export interface StoredPackage {
+  /** Without the changes that time has since made due. */
+  state: PackageState;
+  /** The update time of the record, which every change of a package writes. */
+  version: Timestamp;
+}
+
+/** One `getAll` gives a consistent snapshot, even outside a transaction. */
 export async function readPackage(
   firestore: Firestore,
-  transaction: Transaction,
+  reader: DocumentReader,
   packageId: string,
-): Promise<PackageState | null> {
+): Promise<StoredPackage | null> {
   const refs = getPackageRefs(firestore, packageId);
-  const [listingSnapshot, detailsSnapshot, recordSnapshot] = await Promise.all([
-    transaction.get(refs.listing),
-    transaction.get(refs.details),
-    transaction.get(refs.record),
-  ]);
-  const listing = listingSnapshot.data();
-  const record = recordSnapshot.data();
-  if (!listing || !record) {
+  const [listing, details, record] = await reader.getAll(
+    refs.listing,
+    refs.details,
+    refs.record,
+  );
+  if (!listing?.exists || !record?.updateTime) {
     return null;
   }
-  return { listing, details: detailsSnapshot.data() ?? null, record };
+  const state = {
+    listing: listing.data(),
+    details: details?.data() ?? null,
+    record: record.data(),
+  } as PackageState;
+  return { state, version: record.updateTime };
 }

@@ -7,6 +7,7 @@ import {
 import {
   FieldValue,
   type Firestore,
+  type Timestamp,
   type Transaction,
 } from 'firebase-admin/firestore';
 import { getProfileRef } from '../../runtime/collections';
@@ -21,15 +22,31 @@ export interface PackageWrite {
   transaction: Transaction;
   /** Null for a new package. */
   stored: PackageState | null;
+  /** The write fails unless the package is still at this version. */
+  storedVersion: Timestamp | null;
   next: PackageState;
   /** New photo bytes. Without them, the stored photo is kept. */
   jpeg?: Buffer;
 }
 
-function writeCoreDocuments(write: PackageWrite): void {
+function writeRecord(write: PackageWrite): void {
+  const { firestore, transaction, storedVersion, next } = write;
+  const recordRef = getPackageRefs(firestore, next.listing.id).record;
+  const record = {
+    ...next.record,
+    dueAt: getDueTime(next),
+    updatedAt: next.listing.updatedAt,
+  };
+  if (storedVersion) {
+    transaction.update(recordRef, record, { lastUpdateTime: storedVersion });
+  } else {
+    transaction.create(recordRef, record);
+  }
+}
+
+function writeListingAndDetails(write: PackageWrite): void {
   const { firestore, transaction, stored, next } = write;
   const refs = getPackageRefs(firestore, next.listing.id);
-  transaction.set(refs.record, { ...next.record, dueAt: getDueTime(next) });
   // Each write to these two is a billed read for every listener.
   if (!isDeepStrictEqual(stored?.listing, next.listing)) {
     transaction.set(refs.listing, next.listing);
@@ -116,7 +133,8 @@ export function writePackage(write: PackageWrite): void {
   if (!write.jpeg && isDeepStrictEqual(write.stored, write.next)) {
     return;
   }
-  writeCoreDocuments(write);
+  writeRecord(write);
+  writeListingAndDetails(write);
   writePhoto(write);
   writeReservationCopy(write);
   writeHistoryEntry(write);
