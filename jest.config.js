@@ -57,6 +57,7 @@ module.exports = {
       displayName: 'app',
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/{src,test/acceptance}/**/*.test.{ts,tsx}'],
+      testEnvironment: '<rootDir>/test/support/jest/AppEnvironment.js',
       resolver: '<rootDir>/test/support/jest/appResolver.js',
       transform: {
         '\\.(js|mjs|ts|tsx)$': 'babel-jest',

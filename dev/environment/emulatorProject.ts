@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { createBundleOptions } from '../../functions/bundle';
-import { FUNCTIONS_DIRECTORY, GAZETTEER_DIRECTORY, RULES_FILE } from './paths';
+import { FUNCTIONS_DIRECTORY, RULES_FILE } from './paths';
 import { LOOPBACK_HOST } from './ports';
 
 /** The values of the parameters in functions/src/runtime/settings.ts. */
@@ -48,11 +48,14 @@ export function writeEmulatorProject(
     path.join(FUNCTIONS_DIRECTORY, 'package.json'),
     path.join(packageDirectory, 'package.json'),
   );
-  fs.symlinkSync(
-    GAZETTEER_DIRECTORY,
-    path.join(packageDirectory, 'gazetteer'),
-    'junction',
-  );
+  // npm puts a dependency in functions/node_modules when the root has another version.
+  for (const name of ['gazetteer', 'node_modules']) {
+    fs.symlinkSync(
+      path.join(FUNCTIONS_DIRECTORY, name),
+      path.join(packageDirectory, name),
+      'junction',
+    );
+  }
   const { parameters, secrets } = createServerSettings(smtpPort);
   writeDotenvFile(path.join(packageDirectory, '.env.local'), parameters);
   writeDotenvFile(path.join(packageDirectory, '.secret.local'), secrets);

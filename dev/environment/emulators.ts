@@ -30,7 +30,7 @@ async function writeConfig({ directory, host, ports }: EmulatorOptions) {
   ]);
   const config = {
     firestore: { rules: 'firestore.rules' },
-    functions: { source: 'functions', ignore: ['gazetteer'] },
+    functions: { source: 'functions', ignore: ['gazetteer', 'node_modules'] },
     emulators: {
       auth: { host, port: ports.auth },
       firestore: {

@@ -1,14 +1,17 @@
 import { HOUR_MS } from '@kapsel/domain/common';
 import type { PackageForm } from '@kapsel/domain/packages';
+import fs from 'node:fs';
+import path from 'node:path';
 import { cancelPackageCallable } from '../../functions/src/packages/cancelPackage';
 import { confirmHandoverCallable } from '../../functions/src/packages/confirmHandover';
 import { postPackageCallable } from '../../functions/src/packages/postPackage';
 import { reservePackageCallable } from '../../functions/src/packages/reservePackage';
 import { runSweep } from '../../functions/src/sweep/runSweep';
 import { CAFE_HISTORY, type DemoPackage, STORY_PACKAGES } from './demoPackages';
-import { drawDemoPhoto } from './drawDemoPhoto';
 import { NEIGHBOR_PACKAGES } from './neighborPackages';
 import { callAt, getContextAt } from './seedContext';
+
+const PHOTO_FILE = path.join(__dirname, 'demoPhoto.jpg');
 
 function createForm(demo: DemoPackage, postedAt: number): PackageForm {
   const [lat, lng] = demo.at;
@@ -37,7 +40,7 @@ export async function seedPackage(
   await callAt(postedAt, giverId, postPackageCallable, {
     packageId,
     form: createForm(demo, postedAt),
-    photoBase64: demo.hasPhoto ? await drawDemoPhoto() : null,
+    photoBase64: demo.hasPhoto ? fs.readFileSync(PHOTO_FILE, 'base64') : null,
     submittedAt: postedAt,
   });
   if (reserved) {

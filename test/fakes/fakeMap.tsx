@@ -111,7 +111,7 @@ export function createFakeMap() {
 
     useEffect(() => {
       mountedMaps.set(setCamera, { props, camera, setCamera });
-    });
+    }, [props, camera]);
     useEffect(
       () => () => {
         mountedMaps.delete(setCamera);
