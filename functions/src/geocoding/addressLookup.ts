@@ -1,92 +1,81 @@
 import type { Coordinates } from '@kapsel/domain/geo';
 import type { Cell } from './data/cellCache';
-import {
-  getBoundsAround,
-  getMetersPerDegreeLng,
-  METERS_PER_DEGREE_LAT,
-} from './data/cellGrid';
+import { getSquareId } from './data/cellGrid';
 import type { Address } from './gazetteer.types';
+import { getStreetCost } from './streetCost';
+import { collectStreetEvidence, type StreetEvidence } from './streetEvidence';
 
-export const LOOKUP_RADIUS_METERS = 80;
+export const LOOKUP_RADIUS_METERS = 150;
+const QUICK_LOOKUP_RADIUS_METERS = 45;
+/** A quick lookup stands when every other street costs this many times more. */
+const DECISIVE_COST_RATIO = 2.5;
 const MAX_HOUSE_NUMBER_DISTANCE_METERS = 30;
-const MAX_UNCONFIRMED_DISTANCE_METERS = 40;
+const MAX_SPARSE_ADDRESS_DISTANCE_METERS = 40;
+const MAX_SPARSE_LINE_DISTANCE_METERS = 25;
 
-/** What lies around a point for one street. Distances are in metres. */
-interface StreetEvidence {
-  streetId: number;
-  addressIndex: number;
-  addressDistance: number;
-  lineIndex: number;
-  lineDistance: number;
+function findLikeliestStreet(
+  cell: Cell,
+  center: Coordinates,
+  radiusMeters: number,
+) {
+  let street: StreetEvidence | null = null;
+  let lowestCost = Infinity;
+  let nextLowestCost = Infinity;
+  for (const candidate of collectStreetEvidence(cell, center, radiusMeters)) {
+    const cost = getStreetCost(candidate, radiusMeters);
+    nextLowestCost = Math.min(nextLowestCost, Math.max(cost, lowestCost));
+    if (cost < lowestCost) {
+      street = candidate;
+      lowestCost = cost;
+    }
+  }
+  return {
+    street,
+    isDecisive: nextLowestCost > DECISIVE_COST_RATIO * lowestCost,
+  };
 }
 
-function collectEvidence(cell: Cell, center: Coordinates): StreetEvidence[] {
-  const { west, south, east, north } = getBoundsAround(
+function isWithin(point: { distance: number } | null, meters: number): boolean {
+  return point !== null && point.distance <= meters;
+}
+
+function findStreet(cell: Cell, center: Coordinates): StreetEvidence | null {
+  const quick = findLikeliestStreet(cell, center, QUICK_LOOKUP_RADIUS_METERS);
+  if (
+    quick.street &&
+    quick.isDecisive &&
+    isWithin(quick.street.nearestAddress, MAX_HOUSE_NUMBER_DISTANCE_METERS)
+  ) {
+    return quick.street;
+  }
+  const { street, isDecisive } = findLikeliestStreet(
+    cell,
     center,
     LOOKUP_RADIUS_METERS,
   );
-  const metersPerDegreeLng = getMetersPerDegreeLng(center.lat);
-  const streets: StreetEvidence[] = [];
-
-  for (const index of cell.index.range(west, south, east, north)) {
-    const x = (cell.lngs[index]! - center.lng) * metersPerDegreeLng;
-    const y = (cell.lats[index]! - center.lat) * METERS_PER_DEGREE_LAT;
-    const distance = Math.sqrt(x * x + y * y);
-    const streetId = cell.streetIds[index]!;
-    let street = streets.find(evidence => evidence.streetId === streetId);
-    if (!street) {
-      street = {
-        streetId,
-        addressIndex: -1,
-        addressDistance: LOOKUP_RADIUS_METERS,
-        lineIndex: -1,
-        lineDistance: LOOKUP_RADIUS_METERS,
-      };
-      streets.push(street);
-    }
-    const isAddress = cell.houseNumberIds[index] !== 0;
-    if (isAddress && distance < street.addressDistance) {
-      street.addressIndex = index;
-      street.addressDistance = distance;
-    } else if (!isAddress && distance < street.lineDistance) {
-      street.lineIndex = index;
-      street.lineDistance = distance;
-    }
+  if (!street || cell.denseSquareIds.has(getSquareId(center))) {
+    return street;
   }
-  return streets;
-}
-
-function getCost(street: StreetEvidence): number {
-  return street.addressDistance * (street.lineDistance + 10);
-}
-
-function isSupported(street: StreetEvidence): boolean {
-  return (
-    (street.addressIndex !== -1 && street.lineIndex !== -1) ||
-    Math.min(street.addressDistance, street.lineDistance) <=
-      MAX_UNCONFIRMED_DISTANCE_METERS
-  );
+  // The true street may be missing from sparse data, so a guess is not enough.
+  const isClose =
+    isWithin(street.nearestAddress, MAX_SPARSE_ADDRESS_DISTANCE_METERS) ||
+    isWithin(street.nearestSample, MAX_SPARSE_LINE_DISTANCE_METERS);
+  return isClose && isDecisive ? street : null;
 }
 
 /** Returns null where the data supports no street and no house number. */
 export function findAddress(cell: Cell, center: Coordinates): Address | null {
-  let best: StreetEvidence | undefined;
-  for (const street of collectEvidence(cell, center)) {
-    if (!best || getCost(street) < getCost(best)) {
-      best = street;
-    }
-  }
-  if (!best || !isSupported(best)) {
+  const street = findStreet(cell, center);
+  const point = street?.nearestAddress ?? street?.nearestSample;
+  if (!street || !point) {
     return null;
   }
-  const index = best.addressIndex === -1 ? best.lineIndex : best.addressIndex;
-  const hasHouseNumber =
-    best.addressDistance <= MAX_HOUSE_NUMBER_DISTANCE_METERS;
+  const houseNumber = cell.texts[cell.houseNumberIds[point.index]!] || null;
   return {
-    street: cell.texts[best.streetId] || null,
-    houseNumber: hasHouseNumber
-      ? cell.texts[cell.houseNumberIds[index]!]!
+    street: cell.texts[street.streetId] || null,
+    houseNumber: isWithin(point, MAX_HOUSE_NUMBER_DISTANCE_METERS)
+      ? houseNumber
       : null,
-    locality: cell.texts[cell.localityIds[index]!]!,
+    locality: cell.texts[cell.localityIds[point.index]!]!,
   };
 }

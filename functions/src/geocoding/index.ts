@@ -1,6 +1,6 @@
 import { toCloudFunction } from '../runtime/toCloudFunction';
-import { reverseGeocode as reverseGeocodeCallable } from './reverseGeocode';
-import { searchPlaces as searchPlacesCallable } from './searchPlaces';
+import { reverseGeocodeCallable } from './reverseGeocode';
+import { searchPlacesCallable } from './searchPlaces';
 
 export const reverseGeocode = toCloudFunction(reverseGeocodeCallable, {
   memory: '512MiB',

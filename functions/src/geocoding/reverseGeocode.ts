@@ -5,7 +5,7 @@ import {
 } from '@kapsel/domain/geocoding';
 import { defineCallable } from '../runtime/defineCallable';
 
-export const reverseGeocode = defineCallable(
+export const reverseGeocodeCallable = defineCallable(
   reverseGeocodeContract,
   { access: 'signedIn' },
   async ({ coordinates }, context) => {

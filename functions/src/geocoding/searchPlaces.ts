@@ -1,7 +1,7 @@
 import { searchPlacesContract } from '@kapsel/domain/geocoding';
 import { defineCallable } from '../runtime/defineCallable';
 
-export const searchPlaces = defineCallable(
+export const searchPlacesCallable = defineCallable(
   searchPlacesContract,
   { access: 'signedIn' },
   async ({ query, near, scope }, context) => {

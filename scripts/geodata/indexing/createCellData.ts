@@ -2,6 +2,7 @@ import type { CellData } from '../../../functions/src/geocoding/data/gazetteerDa
 import type { SourcePoint } from '../pointStore';
 import { TextPool } from '../textPool';
 import { serializePointIndex } from './createPointIndex';
+import { findDenseSquares } from './findDenseSquares';
 
 const MAX_TEXT_COUNT = 2 ** 16;
 
@@ -17,6 +18,7 @@ export function createCellData(points: readonly SourcePoint[]): CellData {
     ),
     localityIds: Uint16Array.from(points, point => pool.getId(point.locality)),
     texts: pool.texts,
+    denseSquareIds: findDenseSquares(points),
   };
   if (pool.texts.length > MAX_TEXT_COUNT) {
     throw new Error(

@@ -1,10 +1,11 @@
 import type { AreaLookup } from '../../../functions/src/geocoding/areaLookup';
 import type { Area } from '../../../functions/src/geocoding/data/gazetteerData.types';
+import { getGridId } from '../../../functions/src/geocoding/data/cellGrid';
 import type { SourcePoint } from '../pointStore';
 import { unifyStreetNames } from './unifyStreetNames';
 
-/** Points in one square of about 100 m share an area lookup. */
-const AREA_SQUARES_PER_DEGREE = 1000;
+/** Points within about 150 m of each other share an area lookup. */
+const AREA_GRID_SIZE_DEGREES = 0.0015;
 
 export interface ResolvedPoint extends SourcePoint {
   streetSpellings: string[];
@@ -17,16 +18,14 @@ export function resolvePoints(
   areaLookup: AreaLookup,
 ): ResolvedPoint[] {
   const streetNames = unifyStreetNames(points);
-  const areasBySquare = new Map<string, Area | null>();
+  const areasByGridId = new Map<number, Area | null>();
 
   function findArea(point: SourcePoint): Area | null {
-    const row = Math.round(point.lat * AREA_SQUARES_PER_DEGREE);
-    const column = Math.round(point.lng * AREA_SQUARES_PER_DEGREE);
-    const square = `${row} ${column}`;
-    if (!areasBySquare.has(square)) {
-      areasBySquare.set(square, areaLookup.findArea(point));
+    const gridId = getGridId(point, AREA_GRID_SIZE_DEGREES);
+    if (!areasByGridId.has(gridId)) {
+      areasByGridId.set(gridId, areaLookup.findArea(point));
     }
-    return areasBySquare.get(square) ?? null;
+    return areasByGridId.get(gridId) ?? null;
   }
 
   return points.flatMap(point => {

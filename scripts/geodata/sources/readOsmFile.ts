@@ -48,7 +48,8 @@ function addAddress(
   // Without a street or a place, a house number identifies nothing.
   if (houseNumber && (street || tags['addr:place'])) {
     addPoint({
-      ...coordinates,
+      lat: coordinates.lat,
+      lng: coordinates.lng,
       street: formatStreetName(street),
       houseNumber,
       locality: tags['addr:city'] ?? tags['addr:place'] ?? '',

@@ -3,8 +3,8 @@ import { LRUCache } from 'lru-cache';
 import { readDataFile } from './dataFiles';
 import type { CellData } from './gazetteerData.types';
 
-/** About 52 MB, whatever the size of the gazetteer. */
-const MAX_CACHED_POINT_COUNT = 2_000_000;
+/** About 80 MB, whatever the size of the gazetteer. */
+const MAX_CACHED_POINT_COUNT = 3_000_000;
 
 export interface Cell extends Omit<CellData, 'index'> {
   index: KDBush;

@@ -2,7 +2,8 @@ import type { Bounds, Coordinates } from '@kapsel/domain/geo';
 
 /** About 22 km by 14 km. Each cell is a file, so a lookup reads only one. */
 const CELL_SIZE_DEGREES = 0.2;
-const CELLS_PER_ROW = 360 / CELL_SIZE_DEGREES;
+/** About 2.2 km by 1.4 km: the unit in which the data is dense or sparse. */
+const SQUARE_SIZE_DEGREES = 0.02;
 
 export const METERS_PER_DEGREE_LAT = 111_200;
 
@@ -24,10 +25,21 @@ export function getBoundsAround(
   };
 }
 
-export function getCellId({ lat, lng }: Coordinates): number {
-  const row = Math.floor((lat + 90) / CELL_SIZE_DEGREES);
-  const column = Math.floor((lng + 180) / CELL_SIZE_DEGREES);
-  return row * CELLS_PER_ROW + column;
+export function getGridId(
+  { lat, lng }: Coordinates,
+  sizeDegrees: number,
+): number {
+  const row = Math.floor((lat + 90) / sizeDegrees);
+  const column = Math.floor((lng + 180) / sizeDegrees);
+  return row * Math.round(360 / sizeDegrees) + column;
+}
+
+export function getCellId(coordinates: Coordinates): number {
+  return getGridId(coordinates, CELL_SIZE_DEGREES);
+}
+
+export function getSquareId(coordinates: Coordinates): number {
+  return getGridId(coordinates, SQUARE_SIZE_DEGREES);
 }
 
 /** The cells that `bounds` touches. It must be smaller than a cell. */

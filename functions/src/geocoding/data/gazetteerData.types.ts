@@ -45,6 +45,8 @@ export interface CellData {
   localityIds: Uint16Array;
   /** The text of each id. Id 0 is the empty string and stands for none. */
   texts: string[];
+  /** The squares in which the data has practically every street and house. */
+  denseSquareIds: Set<number>;
 }
 
 export interface SearchRecord {
