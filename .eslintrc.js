@@ -33,7 +33,7 @@ const NATIVE_LIBRARIES = {
   ],
   message: 'Native libraries are used through the interfaces in src/device/.',
 };
-const TEST_FILES = ['**/*.test.*', 'test/**'];
+const TEST_FILES = ['**/*.test.*', 'test/**', 'bench/**/*.tsx'];
 
 function forbidLayers(...layers) {
   return {

@@ -3,45 +3,38 @@ import { fireEvent, userEvent } from '@testing-library/react-native';
 import { adminAuth, adminFirestore } from '../support/admin';
 import { waitForSignInCode } from '../support/mail';
 import { renderApp } from '../support/renderApp';
+import { pressButton, typeText } from './packageSteps';
 
 function createEmail() {
   return `${randomUUID()}@example.com`;
 }
 
-async function pressButton(phone, name) {
-  await userEvent.press(await phone.findByRole('button', { name }));
-}
-
-async function enterText(phone, label, text) {
-  fireEvent.changeText(await phone.findByLabelText(label), text);
-}
-
 async function requestCode(email) {
   const phone = await renderApp({ user: null });
-  await enterText(phone, 'E-mail address', email);
+  await typeText(phone, 'E-mail address', email);
   await pressButton(phone, 'Send code');
   return { phone, code: await waitForSignInCode(email) };
 }
 
 async function openProfileStep(email = createEmail()) {
   const { phone, code } = await requestCode(email);
-  await enterText(phone, 'Code from the e-mail', code);
+  await typeText(phone, 'Code from the e-mail', code);
   await phone.findByLabelText('Display name');
   return phone;
 }
 
 async function submitBusinessProfile(phone, taxId) {
-  await enterText(phone, 'Display name', 'Kawiarnia');
+  await typeText(phone, 'Display name', 'Kawiarnia');
   await userEvent.press(phone.getByRole('radio', { name: 'Business' }));
-  await enterText(phone, 'Company name', 'Kawiarnia sp. z o.o.');
-  await enterText(phone, 'Tax ID (NIP)', taxId);
+  await typeText(phone, 'Company name', 'Kawiarnia sp. z o.o.');
+  await typeText(phone, 'Tax ID (NIP)', taxId);
   await pressButton(phone, 'Get started');
 }
 
 test('a new user signs in with the mailed code and reaches the map', async () => {
   const phone = await openProfileStep();
 
-  await enterText(phone, 'Display name', 'Ola');
+  await typeText(phone, 'Display name', 'Ola');
   await pressButton(phone, 'Get started');
 
   expect(await phone.findByRole('tab', { name: 'Map' })).toBeSelected();
@@ -51,7 +44,7 @@ test('a code pasted with a space is submitted once', async () => {
   const { phone, code } = await requestCode(createEmail());
   const pastedCode = `${code.slice(0, 3)} ${code.slice(3)}`;
 
-  await enterText(phone, 'Code from the e-mail', pastedCode);
+  await typeText(phone, 'Code from the e-mail', pastedCode);
   await phone.findByLabelText('Display name');
 
   expect(phone.getCalledFunctionNames()).toEqual([
@@ -64,7 +57,7 @@ test('a wrong code gets an inline error', async () => {
   const { phone, code } = await requestCode(createEmail());
   const wrongCode = code === '000000' ? '000001' : '000000';
 
-  await enterText(phone, 'Code from the e-mail', wrongCode);
+  await typeText(phone, 'Code from the e-mail', wrongCode);
 
   expect(await phone.findByText(/That code isn't right/)).toBeOnTheScreen();
 });
@@ -73,7 +66,7 @@ test('an unreachable server offers "Try again" and keeps the email', async () =>
   const phone = await renderApp({ user: null });
   phone.setCallableMode('offline');
 
-  await enterText(phone, 'E-mail address', 'ola@example.com');
+  await typeText(phone, 'E-mail address', 'ola@example.com');
   await pressButton(phone, 'Send code');
 
   await phone.findByRole('button', { name: 'Try again' });

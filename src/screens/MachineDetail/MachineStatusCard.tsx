@@ -29,7 +29,12 @@ export function MachineStatusCard({ machine, now }: MachineStatusCardProps) {
       <View style={[styles.badge, { backgroundColor: foreground }]}>
         <Icon name={icon} color={colors.background} />
       </View>
-      <View accessible aria-live="polite" style={styles.texts}>
+      <View
+        accessible
+        aria-live="polite"
+        testID="machine-status"
+        style={styles.texts}
+      >
         <AppText variant="heading" color={foreground}>
           {getStatusLabel(machine, now)}
         </AppText>

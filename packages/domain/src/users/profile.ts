@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { documentIdSchema, languageSchema, timestampSchema } from '../common';
-import { containerCountsSchema, EMPTY_COUNTS } from '../containers';
+import { containerCountsSchema } from '../containers';
 import { notificationKindSchema } from '../notifications';
 
 export const accountTypeSchema = z.enum(['private', 'business']);
@@ -30,7 +30,7 @@ export const profileSchema = profileSettingsSchema.extend({
   givenCount: z.number(),
   collectedCount: z.number(),
   returnedValue: z.number(),
-  returnedCounts: containerCountsSchema.default(EMPTY_COUNTS),
+  returnedCounts: containerCountsSchema,
   createdAt: timestampSchema,
 });
 

@@ -1,0 +1,2 @@
+export * from './planPickupRoute';
+export * from './selectReturnMachines';

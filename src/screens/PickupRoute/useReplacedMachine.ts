@@ -1,0 +1,18 @@
+import type { Machine } from '@kapsel/domain/machines';
+import { isOutOfService } from '@kapsel/domain/pickupRoute';
+import { useState } from 'react';
+
+/** The route's earlier destination, while it is reported full or out of order. */
+export function useReplacedMachine(
+  machineId: string | undefined,
+  nearbyMachines: readonly Machine[],
+  now: number,
+): Machine | undefined {
+  const [ids, setIds] = useState<{ current?: string; previous?: string }>({});
+  if (ids.current !== machineId) {
+    setIds({ current: machineId, previous: ids.current });
+  }
+  return nearbyMachines.find(
+    machine => machine.id === ids.previous && isOutOfService(machine, now),
+  );
+}
