@@ -1,14 +1,12 @@
 import { unzipSync, type Unzipped } from 'fflate';
 import { GridLayer, type Coords, type DoneCallback } from 'leaflet';
 import {
+  FALLBACK_LEVEL_COUNT,
   TILE_SIZE_PIXELS,
   getTileSetName,
   type ColorScheme,
   type TileLayer,
 } from '../../../src/device/map/tileLayers';
-
-/** How many levels react-native-maps descends to replace a missing tile. */
-const FALLBACK_LEVEL_COUNT = 3;
 
 const archivesByName = new Map<string, Promise<Unzipped>>();
 

@@ -7,6 +7,9 @@ export const MAX_ZOOM = 17;
 export const TILE_SIZE_POINTS = 256;
 export const TILE_SIZE_PIXELS = 512;
 
+/** How many levels react-native-maps descends to replace a missing tile. */
+export const FALLBACK_LEVEL_COUNT = 3;
+
 /** The area within which the centre of the map stays. */
 export const MAP_BOUNDS: Bounds = {
   south: 49,
@@ -32,7 +35,7 @@ export interface TileLayer {
 /**
  * Bottom to top. The map library replaces a missing tile only with one from at
  * most three levels below, so an opaque layer lies under the cities at every
- * zoom. The backdrop has no labels, because it is enlarged up to 64 times.
+ * zoom. The backdrop has no labels, because it is enlarged up to 128 times.
  */
 export const TILE_LAYERS: readonly TileLayer[] = [
   {
@@ -46,7 +49,7 @@ export const TILE_LAYERS: readonly TileLayer[] = [
     name: 'backdrop',
     minZoom: 12,
     maxZoom: MAX_ZOOM,
-    maxNativeZoom: 11,
+    maxNativeZoom: 10,
     isOpaque: true,
   },
   {
