@@ -1,7 +1,8 @@
 import { DAY_MS } from '@kapsel/domain/common';
-import type { PushSender } from '@kapsel/domain/notifications';
+import { getMailDueAt, type PushSender } from '@kapsel/domain/notifications';
 import type { Firestore } from 'firebase-admin/firestore';
 import { createExpiry, getProfileRef } from '../runtime/collections';
+import { getInboxRef } from './inboxRefs';
 
 const INBOX_RETENTION_MS = 30 * DAY_MS;
 
@@ -12,9 +13,7 @@ export function createInboxPushGateway(
   return {
     async send(userId, payload) {
       const profileRef = getProfileRef(firestore, userId);
-      const notificationRef = profileRef
-        .collection('notifications')
-        .doc(payload.id);
+      const notificationRef = getInboxRef(firestore, userId).doc(payload.id);
       await firestore.runTransaction(async transaction => {
         const profile = (await transaction.get(profileRef)).data();
         const notification = await transaction.get(notificationRef);
@@ -25,6 +24,8 @@ export function createInboxPushGateway(
           ...payload,
           createdAt: now,
           readAt: null,
+          mailDueAt: getMailDueAt(payload.kind, now),
+          isMailed: false,
           ...createExpiry(now + INBOX_RETENTION_MS),
         });
       });

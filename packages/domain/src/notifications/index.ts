@@ -1,2 +1,4 @@
+export * from './mailFallback';
 export * from './notification';
 export * from './pushGateway';
+export * from './notificationTexts';

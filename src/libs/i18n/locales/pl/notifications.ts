@@ -1,1 +1,63 @@
-export const notifications = {};
+export const notifications = {
+  title: 'Powiadomienia',
+  channelName: 'Paczki i wiadomości',
+  unreadButton_one: 'Powiadomienia, {{count}} nieprzeczytane',
+  unreadButton_few: 'Powiadomienia, {{count}} nieprzeczytane',
+  unreadButton_many: 'Powiadomienia, {{count}} nieprzeczytanych',
+  unreadButton_other: 'Powiadomienia, {{count}} nieprzeczytanego',
+  inbox: {
+    unread: 'Nieprzeczytane',
+    unreadCount_one: '{{count}} nowe',
+    unreadCount_few: '{{count}} nowe',
+    unreadCount_many: '{{count}} nowych',
+    unreadCount_other: '{{count}} nowego',
+    markAllRead: 'Oznacz jako przeczytane',
+    messageCount_one: '{{count}} wiadomość',
+    messageCount_few: '{{count}} wiadomości',
+    messageCount_many: '{{count}} wiadomości',
+    messageCount_other: '{{count}} wiadomości',
+    emptyTitle: 'Na razie cisza',
+    emptyMessage:
+      'Tu pojawią się rezerwacje, wiadomości i nowe paczki z Twojej okolicy.',
+    setUpAlerts: 'Ustaw alerty z okolicy',
+    retention: 'Powiadomienia przechowujemy przez 30 dni.',
+  },
+  reminder: {
+    title: 'Zostało 30 minut',
+    body: 'Odbierz paczkę za {{value}} do {{time}} albo anuluj rezerwację.',
+  },
+  permission: {
+    title: 'Powiadomienia są wyłączone',
+    requestable: 'Włącz je, aby wiedzieć o rezerwacjach i wiadomościach.',
+    blocked: 'Zezwól na nie aplikacji Kapsel w Ustawieniach.',
+    turnOn: 'Włącz',
+  },
+  settings: {
+    title: 'Ustawienia powiadomień',
+    email: 'E-mail, gdy coś przeoczę',
+    emailHint:
+      'Rezerwacje, anulowania i wiadomości nieprzeczytane przez 2 minuty wyślemy na {{email}}.',
+    deliveryHint:
+      'Gdy Kapsel jest zamknięty, powiadomienia w telefonie mogą się spóźnić lub nie dotrzeć. E-mail nie zależy od aplikacji.',
+    mutedHint: 'To, co wyłączysz, nadal znajdziesz na liście powiadomień.',
+    nearbyAlerts: 'Obszar i limity',
+    sections: {
+      giving: 'Gdy oddajesz',
+      collecting: 'Gdy odbierasz',
+      both: 'Przekazanie',
+      nearby: 'Alerty z okolicy',
+    },
+    kinds: {
+      package_reserved: 'Paczka zarezerwowana',
+      reservation_cancelled: 'Rezerwacja anulowana',
+      package_missing: 'Paczki nie znaleziono',
+      package_expired: 'Ogłoszenie wygasło',
+      package_hidden: 'Ogłoszenie ukryte',
+      package_cancelled: 'Paczka wycofana',
+      nearby_package: 'Nowe paczki w okolicy',
+      message_received: 'Wiadomości',
+      package_picked_up: 'Paczka odebrana',
+      reservation_timed_out: 'Koniec czasu rezerwacji',
+    },
+  },
+};

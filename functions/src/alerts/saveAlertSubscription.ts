@@ -1,0 +1,45 @@
+import {
+  listAlertCells,
+  saveAlertSubscriptionContract,
+} from '@kapsel/domain/alerts';
+import { DomainError } from '@kapsel/domain/common';
+import { getPublicPoint } from '@kapsel/domain/packages';
+import { assertActiveProfile } from '../runtime/authorizeCaller';
+import { getProfileRef } from '../runtime/collections';
+import { defineCallable } from '../runtime/defineCallable';
+import { getSubscriptionsRef } from './alertRefs';
+
+export const saveAlertSubscriptionCallable = defineCallable(
+  saveAlertSubscriptionContract,
+  { access: 'member', dailyQuota: 50 },
+  async (settings, { firestore, caller, now, loadGazetteer }) => {
+    const gazetteer = await loadGazetteer();
+    const subscriptionRef = getSubscriptionsRef(firestore).doc(caller.id);
+
+    return firestore.runTransaction(async transaction => {
+      const profileRef = getProfileRef(firestore, caller.id);
+      assertActiveProfile((await transaction.get(profileRef)).data());
+      const stored = (await transaction.get(subscriptionRef)).data();
+      const center = getPublicPoint(
+        settings.center,
+        stored ? [stored.center] : [],
+      );
+      // Fuzzing can move a stored center across the border.
+      const isUnchanged = center === stored?.center;
+      if (!isUnchanged && !gazetteer.isInPoland(settings.center)) {
+        throw new DomainError('outside_poland', 'center is outside Poland.');
+      }
+      const subscription = {
+        ...settings,
+        center,
+        userId: caller.id,
+        updatedAt: now,
+      };
+      transaction.set(subscriptionRef, {
+        ...subscription,
+        cells: listAlertCells(subscription),
+      });
+      return subscription;
+    });
+  },
+);

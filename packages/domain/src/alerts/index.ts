@@ -1,0 +1,3 @@
+export * from './alertMatching';
+export * from './alertSubscription';
+export * from './contracts';
