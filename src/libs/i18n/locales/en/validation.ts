@@ -8,5 +8,13 @@ export const validation = {
   no_containers: 'Add at least one container.',
   too_many_returned_containers: 'One return can hold up to 9,999 containers.',
   too_many_containers: 'The limit is 2,000 containers at a time.',
+  invalid_barcode: 'Enter the 8 to 14 digits printed under the barcode.',
+  invalid_check_digit:
+    "The last digit doesn't match the rest of the code. Compare it with the label.",
+  choose_material: 'Choose what the container is made of.',
+  invalid_volume: 'Enter the volume in millilitres, for example 500.',
+  volume_above_deposit_limit:
+    'The deposit covers plastic up to 3 l, cans up to 1 l and reusable glass up to 1.5 l.',
+  invalid_deposit: "This deposit doesn't apply to that material.",
   invalid: 'Check this value.',
 };
