@@ -1,7 +1,9 @@
 import { getNameWords } from '../../../functions/src/geocoding/searchKey';
+import { areSpellingsCompatible } from '../indexing/unifyStreetNames';
 import type { SourcePoint } from '../pointStore';
 
-export type Outcome = 'right' | 'wrong' | 'localityOnly';
+/** `otherSpelling`: "ul. L. Berensona" where the address has "ul. Berensona Leona". */
+export type Outcome = 'right' | 'otherSpelling' | 'wrong' | 'localityOnly';
 
 /** Ignores the prefix, case and word order. */
 function normalizeStreetName(name: string): string {
@@ -16,8 +18,11 @@ export function getOutcome(
   if (street === null) {
     return 'localityOnly';
   }
-  return normalizeStreetName(street) === normalizeStreetName(address.street)
-    ? 'right'
+  if (normalizeStreetName(street) === normalizeStreetName(address.street)) {
+    return 'right';
+  }
+  return areSpellingsCompatible(street, address.street)
+    ? 'otherSpelling'
     : 'wrong';
 }
 
@@ -29,6 +34,7 @@ export function summarizeOutcomes(outcomes: readonly Outcome[]) {
   return {
     addressCount: outcomes.length,
     rightPercent: getPercent('right'),
+    otherSpellingPercent: getPercent('otherSpelling'),
     wrongPercent: getPercent('wrong'),
     localityOnlyPercent: getPercent('localityOnly'),
   };

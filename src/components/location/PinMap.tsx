@@ -12,17 +12,11 @@ import { useUserLocation } from '../../libs/hooks/useUserLocation';
 import { spacing } from '../../libs/theme';
 import { BaseMap } from '../map/BaseMap';
 import { UserLocationDot } from '../map/UserLocationDot';
-import { CITY_ZOOM, MAX_ZOOM, STREET_ZOOM } from '../map/zoomLevels';
+import { CITY_ZOOM, STREET_ZOOM } from '../map/zoomLevels';
 import { AddressSearchModal } from './AddressSearchModal';
 import { CenterPin } from './CenterPin';
 import { MyLocationButton } from './MyLocationButton';
 import { SearchBarButton } from './SearchBarButton';
-
-const ZOOM_BY_PLACE_KIND: Record<Place['kind'], number> = {
-  locality: CITY_ZOOM,
-  street: STREET_ZOOM,
-  address: MAX_ZOOM,
-};
 
 /** The map rounds its centre to the screen. A shift this small is not a drag. */
 const ROUNDING_POINTS = 2;
@@ -72,7 +66,10 @@ export function PinMap({ pin, initialZoom, onPinChange }: PinMapProps) {
 
   function selectPlace(place: Place) {
     setIsSearchOpen(false);
-    movePin(place.coordinates, ZOOM_BY_PLACE_KIND[place.kind]);
+    movePin(
+      place.coordinates,
+      place.kind === 'locality' ? CITY_ZOOM : STREET_ZOOM,
+    );
   }
 
   return (
@@ -91,7 +88,7 @@ export function PinMap({ pin, initialZoom, onPinChange }: PinMapProps) {
         style={styles.search}
       />
       <MyLocationButton
-        onLocate={center => movePin(center, MAX_ZOOM)}
+        onLocate={center => movePin(center, STREET_ZOOM)}
         style={styles.myLocation}
       />
       <AddressSearchModal

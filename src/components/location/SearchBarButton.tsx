@@ -27,7 +27,14 @@ export function SearchBarButton({
     <Touchable
       aria-label={label}
       onPress={onPress}
-      style={[styles.bar, { backgroundColor: colors.background }, style]}
+      style={[
+        styles.bar,
+        {
+          backgroundColor: colors.background,
+          borderColor: colors.borderStrong,
+        },
+        style,
+      ]}
     >
       <Icon name="search-outline" size={20} />
       <AppText
@@ -51,6 +58,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
+    borderWidth: StyleSheet.hairlineWidth,
     borderRadius: radius.pill,
   },
   label: { flex: 1 },
