@@ -6,6 +6,8 @@ export const validation = {
   invalid_email: 'Enter an e-mail address like ola@example.com.',
   invalid_tax_id: "This NIP isn't valid. Check all 10 digits.",
   no_containers: 'Add at least one container.',
+  period_reversed: 'The end date must not be before the start date.',
+  period_too_long: 'Choose a period of up to two years.',
   too_many_returned_containers: 'One return can hold up to 9,999 containers.',
   too_many_containers: 'The limit is 2,000 containers at a time.',
   invalid_barcode: 'Enter the 8 to 14 digits printed under the barcode.',

@@ -6,6 +6,8 @@ export const validation = {
   invalid_email: 'Wpisz adres e-mail, np. ola@example.com.',
   invalid_tax_id: 'Ten NIP jest nieprawidłowy. Sprawdź wszystkie 10 cyfr.',
   no_containers: 'Dodaj co najmniej jedno opakowanie.',
+  period_reversed: 'Data końcowa nie może być wcześniejsza niż początkowa.',
+  period_too_long: 'Wybierz okres nie dłuższy niż dwa lata.',
   too_many_returned_containers: 'Jeden zwrot może mieć najwyżej 9999 opakowań.',
   too_many_containers: 'Limit to 2000 opakowań naraz.',
   invalid_barcode: 'Wpisz od 8 do 14 cyfr spod kodu kreskowego.',

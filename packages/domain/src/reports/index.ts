@@ -1,0 +1,3 @@
+export * from './businessReport';
+export * from './contracts';
+export * from './reportPeriod';
