@@ -1,12 +1,14 @@
 import type { PackageListing } from '@kapsel/domain/packages';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormat } from '../../libs/i18n';
 import { spacing } from '../../libs/theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { ContainerThumbnail } from '../ContainerThumbnail';
 import { Touchable } from '../Touchable';
+
+const NARROW_WINDOW_WIDTH = 360;
 
 interface PackageCardProps {
   listing: PackageListing;
@@ -31,11 +33,12 @@ export function PackageCard({
   onPress,
 }: PackageCardProps) {
   const format = useFormat();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
 
   return (
     <Card style={styles.card}>
       <Touchable onPress={() => onPress()} style={styles.row}>
-        <ContainerThumbnail counts={listing.counts} />
+        <ContainerThumbnail counts={listing.counts} size={isNarrow ? 44 : 68} />
         <View style={styles.texts}>
           <View style={styles.headline}>
             <AppText variant="heading" isTabular>

@@ -8,9 +8,9 @@ import { Header } from '../Header';
 import { Screen } from '../Screen';
 import { Touchable } from '../Touchable';
 
-export const PHOTO_PREVIEW_HEIGHT = 150;
+export const THUMBNAIL_SIZE = 64;
 
-/** A cropped photo that opens full screen. */
+/** A thumbnail that opens the photo full screen. */
 export function PhotoPreview({ jpegBase64 }: { jpegBase64: string }) {
   const { t } = useTranslation('packages');
   const { ImageView } = useDevice();
@@ -29,7 +29,7 @@ export function PhotoPreview({ jpegBase64 }: { jpegBase64: string }) {
           uri={uri}
           accessibilityLabel={label}
           contentFit="cover"
-          style={styles.preview}
+          style={styles.thumbnail}
         />
       </Touchable>
       <FullScreenModal isOpen={isOpen} onClose={closePhoto}>
@@ -51,6 +51,10 @@ export function PhotoPreview({ jpegBase64 }: { jpegBase64: string }) {
 }
 
 const styles = StyleSheet.create({
-  preview: { height: PHOTO_PREVIEW_HEIGHT, borderRadius: radius.sm },
+  thumbnail: {
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    borderRadius: radius.sm,
+  },
   fullScreen: { flex: 1 },
 });

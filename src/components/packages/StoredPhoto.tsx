@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { radius } from '../../libs/theme';
+import { StyleSheet } from 'react-native';
+import { radius, useTheme } from '../../libs/theme';
 import { useGetPackagePhotoQuery } from '../../store/packages.api';
-import { Button } from '../Button';
+import { Icon } from '../Icon';
 import { Skeleton } from '../Skeleton';
-import { PHOTO_PREVIEW_HEIGHT, PhotoPreview } from './PhotoPreview';
+import { Touchable } from '../Touchable';
+import { PhotoPreview, THUMBNAIL_SIZE } from './PhotoPreview';
 
 export function StoredPhoto({ photoPath }: { photoPath: string }) {
   const { t } = useTranslation('packages');
+  const { colors } = useTheme();
   const { currentData, isFetching, refetch } =
     useGetPackagePhotoQuery(photoPath);
 
@@ -14,14 +17,32 @@ export function StoredPhoto({ photoPath }: { photoPath: string }) {
     return <PhotoPreview jpegBase64={currentData} />;
   }
   if (isFetching) {
-    return <Skeleton height={PHOTO_PREVIEW_HEIGHT} borderRadius={radius.sm} />;
+    return (
+      <Skeleton
+        width={THUMBNAIL_SIZE}
+        height={THUMBNAIL_SIZE}
+        borderRadius={radius.sm}
+      />
+    );
   }
   return (
-    <Button
-      label={t('detail.reloadPhoto')}
-      icon="image-outline"
-      variant="accent"
+    <Touchable
+      aria-label={t('detail.reloadPhoto')}
       onPress={refetch}
-    />
+      style={[styles.retry, { backgroundColor: colors.border }]}
+    >
+      <Icon name="image-outline" color={colors.textMuted} />
+      <Icon name="refresh" size={16} color={colors.textMuted} />
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  retry: {
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.sm,
+  },
+});

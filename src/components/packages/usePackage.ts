@@ -63,7 +63,7 @@ function getRole(
 export function usePackage(packageId: string, now: number): PackageResult {
   const { id: userId } = useProfile();
   const live = useSubscription(subscribeToListing, [packageId]);
-  const { lists } = useAppSelector(selectMyPackagesState);
+  const { lists, queries } = useAppSelector(selectMyPackagesState);
 
   const reservation = findEntry(lists.collector, packageId);
   const storedEntry = reservation ?? findEntry(lists.giver, packageId);
@@ -79,9 +79,17 @@ export function usePackage(packageId: string, now: number): PackageResult {
   const detailsQuery = useGetPackageDetailsQuery(detailsRequest ?? skipToken);
   const details = role && lists[role].detailsById[packageId]?.details;
 
+  // Without the reservations, the user's own would read as someone else's.
+  const isRoleUnknown =
+    listing?.status === 'reserved' &&
+    role === null &&
+    !lists.collector.isLoaded &&
+    !queries.collector.failure;
+  const shownListing = isRoleUnknown ? undefined : listing;
+
   return {
-    view: listing && {
-      listing,
+    view: shownListing && {
+      listing: shownListing,
       role,
       details:
         details && canReadPrivateData(details, userId, now) ? details : null,

@@ -12,6 +12,7 @@ import { useProfile } from '../../libs/hooks/useProfile';
 import { radius, spacing } from '../../libs/theme';
 import { useMyPackages } from '../../store/myPackages.hooks';
 import type { PackageRole } from '../../store/myPackages.types';
+import { PickupRouteCard } from '../PickupRoute/PickupRouteCard';
 import { MyPackageRow } from './MyPackageRow';
 import { NoPackages } from './NoPackages';
 import { getListItems, type ListItem } from './packageSections';
@@ -59,6 +60,9 @@ export function MyPackageList({ role }: { role: PackageRole }) {
           action={{ label: t('common:actions.retry'), onPress: retry }}
         />
       )}
+      {role === 'collector' && packages && (
+        <PickupRouteCard reservations={packages} now={now} />
+      )}
       {role === 'giver' && accountType === 'business' && latestPackageId ? (
         <WeeklyReminderCard packageId={latestPackageId} />
       ) : null}
@@ -98,7 +102,7 @@ export function MyPackageList({ role }: { role: PackageRole }) {
 
 const styles = StyleSheet.create({
   content: { padding: spacing.lg, paddingTop: spacing.md },
-  header: { gap: spacing.md },
+  header: { gap: spacing.md, paddingBottom: spacing.xs },
   title: { paddingTop: spacing.sm, paddingBottom: 10 },
   row: { paddingBottom: spacing.md },
 });

@@ -17,6 +17,7 @@ import { StatusChip } from '../../components/StatusChip';
 import { useFormat } from '../../libs/i18n';
 import { spacing, useTheme } from '../../libs/theme';
 import type { MyPackage, PackageRole } from '../../store/myPackages.types';
+import { useUnreadMessageCount } from '../../store/notifications.hooks';
 
 interface MyPackageRowProps {
   myPackage: MyPackage;
@@ -35,7 +36,6 @@ function RowChip({
     const timeLeftMs = getTimeLeftMs(listing, now);
     return (
       <StatusChip
-        icon="time-outline"
         label={format.duration(timeLeftMs)}
         tone={getTimeLeftTone(timeLeftMs)}
       />
@@ -75,6 +75,7 @@ export function MyPackageRow(props: MyPackageRowProps) {
   const format = useFormat();
   const navigation = useNavigation();
   const distanceText = useDistanceText(listing, details);
+  const unreadCount = useUnreadMessageCount(listing.id);
   const status = getPackageStatus(listing, now);
   const isOnOffer = status === 'open' || status === 'reserved';
 
@@ -91,6 +92,9 @@ export function MyPackageRow(props: MyPackageRowProps) {
   }
 
   function getAlert(): string | undefined {
+    if (status === 'reserved' && unreadCount > 0) {
+      return t('list.unreadCount', { count: unreadCount });
+    }
     if (isOnOffer && listing.missingReportedAt !== null) {
       return t(role === 'giver' ? 'missing.question' : 'missing.shortWarning');
     }

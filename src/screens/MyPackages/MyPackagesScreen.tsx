@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Header } from '../../components/Header';
+import { InboxButton } from '../../components/notifications/InboxButton';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
@@ -33,7 +34,13 @@ export function MyPackagesScreen({
   return (
     <Screen
       hasTabBar
-      header={<Header title={t('list.title')} leading="logo" />}
+      header={
+        <Header
+          title={t('list.title')}
+          leading="logo"
+          actions={<InboxButton />}
+        />
+      }
     >
       <SegmentedTabs
         options={SEGMENTS.map(value => ({ value, label: t(`list.${value}`) }))}

@@ -66,5 +66,5 @@ export function WeeklyReminderCard({ packageId }: { packageId: string }) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.xs, marginBottom: spacing.sm },
+  card: { paddingVertical: spacing.xs },
 });

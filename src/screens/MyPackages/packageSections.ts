@@ -1,8 +1,5 @@
 import { getPackageStatus, type PackageStatus } from '@kapsel/domain/packages';
-import {
-  getActiveReservations,
-  getUnreturnedPackages,
-} from '../../store/myPackages.selectors';
+import { getActiveReservations } from '../../store/myPackages.selectors';
 import type { MyPackage, PackageRole } from '../../store/myPackages.types';
 
 export type SectionKey =
@@ -12,36 +9,32 @@ export type ListItem =
   | { type: 'title'; key: SectionKey; packageCount: number }
   | { type: 'package'; key: string; myPackage: MyPackage };
 
-type Section = [SectionKey, MyPackage[]];
-
-function getGiverSections(
+function getSections(
   packages: readonly MyPackage[],
+  role: PackageRole,
   now: number,
-): Section[] {
+): [SectionKey, MyPackage[]][] {
+  const reserved = getActiveReservations(packages, now);
   const filterByStatus = (...statuses: PackageStatus[]) =>
     packages.filter(({ listing }) =>
       statuses.includes(getPackageStatus(listing, now)),
     );
 
+  if (role === 'giver') {
+    return [
+      ['awaitingPickup', reserved],
+      ['onMap', filterByStatus('open')],
+      [
+        'finished',
+        filterByStatus('picked_up', 'completed', 'cancelled', 'expired'),
+      ],
+    ];
+  }
+  // A reservation that timed out is in no section.
   return [
-    ['awaitingPickup', getActiveReservations(packages, now)],
-    ['onMap', filterByStatus('open')],
-    [
-      'finished',
-      filterByStatus('picked_up', 'completed', 'cancelled', 'expired'),
-    ],
-  ];
-}
-
-/** A reservation that timed out is in no section. */
-function getCollectorSections(
-  packages: readonly MyPackage[],
-  now: number,
-): Section[] {
-  return [
-    ['toPickUp', getActiveReservations(packages, now)],
-    ['toReturn', getUnreturnedPackages(packages)],
-    ['finished', packages.filter(({ returnLogId }) => returnLogId !== null)],
+    ['toPickUp', reserved],
+    ['toReturn', filterByStatus('picked_up')],
+    ['finished', filterByStatus('completed')],
   ];
 }
 
@@ -51,12 +44,7 @@ export function getListItems(
   role: PackageRole,
   now: number,
 ): ListItem[] {
-  const sections =
-    role === 'giver'
-      ? getGiverSections(packages, now)
-      : getCollectorSections(packages, now);
-
-  return sections
+  return getSections(packages, role, now)
     .filter(([, sectionPackages]) => sectionPackages.length > 0)
     .flatMap(([key, sectionPackages]): ListItem[] => [
       { type: 'title', key, packageCount: sectionPackages.length },

@@ -5,9 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { useToast } from '../../components/ToastContext';
-import { useDevice } from '../../device/DeviceContext';
+import { StoredPhoto } from '../../components/packages/StoredPhoto';
+import { useOpenDirections } from '../../components/useOpenDirections';
 import { spacing } from '../../libs/theme';
+import { useUnreadMessageCount } from '../../store/notifications.hooks';
 import { ButtonRow } from './ButtonRow';
 
 interface AddressCardProps {
@@ -17,23 +18,16 @@ interface AddressCardProps {
 }
 
 function DirectionsButton({ details }: { details: PackageDetails }) {
-  const { t } = useTranslation('packages');
-  const { links } = useDevice();
-  const showToast = useToast();
-
-  async function openDirections() {
-    if (!(await links.openDirections({ lat: details.lat, lng: details.lng }))) {
-      showToast(t('toasts.noMapsApp'), 'error');
-    }
-  }
+  const { t } = useTranslation('navigation');
+  const openDirections = useOpenDirections();
 
   return (
     <Button
-      label={t('actions.directions')}
+      label={t('directions')}
       icon="navigate-outline"
       variant="secondary"
       size="small"
-      onPress={openDirections}
+      onPress={() => openDirections(details)}
     />
   );
 }
@@ -41,12 +35,18 @@ function DirectionsButton({ details }: { details: PackageDetails }) {
 function MessageButton({ packageId }: { packageId: string }) {
   const { t } = useTranslation('packages');
   const navigation = useNavigation();
+  const unreadCount = useUnreadMessageCount(packageId);
+  const hasUnread = unreadCount > 0;
 
   return (
     <Button
-      label={t('actions.message')}
-      icon="chatbubble-outline"
-      variant="secondary"
+      label={
+        hasUnread
+          ? t('actions.messageUnread', { unreadCount })
+          : t('actions.message')
+      }
+      icon={hasUnread ? 'chatbubble-ellipses' : 'chatbubble-outline'}
+      variant={hasUnread ? 'primary' : 'secondary'}
       size="small"
       onPress={() => navigation.navigate('Conversation', { packageId })}
     />
@@ -62,13 +62,18 @@ export function AddressCard({
 
   return (
     <Card style={styles.card}>
-      <View style={styles.texts}>
-        <AppText variant="subheadStrong" selectable>
-          {details.addressLabel}
-        </AppText>
-        <AppText variant="subhead">
-          {t('detail.quotedNote', { note: details.note })}
-        </AppText>
+      <View style={styles.row}>
+        <View style={styles.texts}>
+          <AppText variant="subheadStrong" selectable>
+            {details.addressLabel}
+          </AppText>
+          <AppText variant="subhead">
+            {t('detail.quotedNote', { note: details.note })}
+          </AppText>
+        </View>
+        {details.photoPath ? (
+          <StoredPhoto photoPath={details.photoPath} />
+        ) : null}
       </View>
       {isReserved && (
         <ButtonRow>
@@ -82,5 +87,6 @@ export function AddressCard({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: 14 },
-  texts: { gap: spacing.xs },
+  row: { flexDirection: 'row', gap: spacing.md },
+  texts: { flex: 1, gap: spacing.xs },
 });

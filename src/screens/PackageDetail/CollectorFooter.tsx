@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { usePackageNavigation } from '../../components/packages/usePackageNavigation';
 import { ActionButton } from './ActionButton';
@@ -50,12 +51,21 @@ export function CollectorFooter({
     <>
       <ActionButton action={actions.markPickedUp} />
       <ButtonRow>
-        <ActionButton action={actions.reportMissing} variant="text" />
+        <ActionButton
+          action={actions.reportMissing}
+          variant="text"
+          style={styles.textButton}
+        />
         <ActionButton
           action={actions.cancelReservation}
           variant="destructive"
+          style={styles.textButton}
         />
       </ButtonRow>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  textButton: { paddingHorizontal: 0 },
+});

@@ -14,9 +14,12 @@ import { radius, shadow, spacing, useTheme } from '../../libs/theme';
 
 const MIN_MAP_HEIGHT = 130;
 /** The window height that the content and the footer need before the map grows. */
-const PANEL_HEIGHT = 570;
+const PANEL_HEIGHTS = { summary: 480, full: 580 };
+/** Above this a fixed footer would leave no room for the content. */
+const MAX_FIXED_FOOTER_FONT_SCALE = 1.4;
 
 interface DetailLayoutProps {
+  panelSize: keyof typeof PANEL_HEIGHTS;
   map: ReactNode;
   mapActions?: ReactNode;
   footer: ReactNode;
@@ -24,6 +27,7 @@ interface DetailLayoutProps {
 }
 
 export function DetailLayout({
+  panelSize,
   map,
   mapActions,
   footer,
@@ -33,11 +37,12 @@ export function DetailLayout({
   const { colors } = useTheme();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const { height: windowHeight } = useWindowDimensions();
+  const { height: windowHeight, fontScale } = useWindowDimensions();
   const mapHeight = Math.max(
-    windowHeight - PANEL_HEIGHT,
+    windowHeight - PANEL_HEIGHTS[panelSize],
     insets.top + MIN_MAP_HEIGHT,
   );
+  const isFooterFixed = fontScale <= MAX_FIXED_FOOTER_FONT_SCALE;
   const background = { backgroundColor: colors.background };
 
   return (
@@ -62,13 +67,16 @@ export function DetailLayout({
         >
           <OfflineBanner style={styles.banner} />
           {children}
+          {!isFooterFixed && footer}
         </ScrollView>
       </View>
-      <View
-        style={[styles.footer, background, { borderTopColor: colors.border }]}
-      >
-        {footer}
-      </View>
+      {isFooterFixed && (
+        <View
+          style={[styles.footer, background, { borderTopColor: colors.border }]}
+        >
+          {footer}
+        </View>
+      )}
     </View>
   );
 }

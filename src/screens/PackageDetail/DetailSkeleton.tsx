@@ -9,6 +9,7 @@ export function DetailSkeleton() {
 
   return (
     <DetailLayout
+      panelSize="summary"
       map={<Skeleton borderRadius={0} style={styles.map} />}
       footer={<Skeleton height={sizes.button} borderRadius={radius.pill} />}
     >

@@ -54,6 +54,7 @@ export function PackageDetailScreen({
     <DetailLayout
       // A deep link can replace the package while one of its sheets is open.
       key={listing.id}
+      panelSize={role ? 'full' : 'summary'}
       map={<DetailMap lat={lat} lng={lng} isExact={details !== null} />}
       mapActions={
         <>{isReservable(listing, now) && <ShareButton listing={listing} />}</>

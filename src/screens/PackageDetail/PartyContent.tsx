@@ -5,7 +5,6 @@ import { CountsSummary } from '../../components/CountsSummary';
 import { Notice } from '../../components/Notice';
 import { MissingWarning } from '../../components/packages/MissingWarning';
 import { PackageHeadline } from '../../components/packages/PackageHeadline';
-import { StoredPhoto } from '../../components/packages/StoredPhoto';
 import type { PackageView } from '../../components/packages/usePackage';
 import { Skeleton } from '../../components/Skeleton';
 import { useErrorMessage } from '../../libs/i18n';
@@ -120,9 +119,6 @@ export function PartyContent(props: PartyContentProps) {
           hasCollector={isReserved || listing.pickedUpAt !== null}
         />
       )}
-      {details?.photoPath ? (
-        <StoredPhoto photoPath={details.photoPath} />
-      ) : null}
       <PackageFacts listing={listing} now={now} />
       {!isCollector && (isReserved || status === 'picked_up') && (
         <CorrectCountsRow listing={listing} />

@@ -1,11 +1,10 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
-import {
-  PHOTO_PREVIEW_HEIGHT,
-  PhotoPreview,
-} from '../../components/packages/PhotoPreview';
+import { ListRow } from '../../components/ListRow';
+import { PhotoPreview } from '../../components/packages/PhotoPreview';
 import { StoredPhoto } from '../../components/packages/StoredPhoto';
 import { spacing } from '../../libs/theme';
 import type { DraftControl } from './packageDraft';
@@ -19,24 +18,29 @@ export function AttachedPhoto({ control }: { control: DraftControl }) {
     return null;
   }
   return (
-    <View style={styles.photo}>
-      {photo.kind === 'picked' ? (
-        <PhotoPreview jpegBase64={photo.jpegBase64} />
-      ) : (
-        <StoredPhoto photoPath={photo.photoPath} />
-      )}
-      <IconButton
-        icon="trash-outline"
-        variant="floating"
-        label={t('photo.remove')}
-        onPress={() => field.onChange(null)}
-        style={styles.removeButton}
+    <Card style={styles.card}>
+      <ListRow
+        leading={
+          photo.kind === 'picked' ? (
+            <PhotoPreview jpegBase64={photo.jpegBase64} />
+          ) : (
+            <StoredPhoto photoPath={photo.photoPath} />
+          )
+        }
+        title={t('photo.attached')}
+        hasDivider={false}
+        trailing={
+          <IconButton
+            icon="trash-outline"
+            label={t('photo.remove')}
+            onPress={() => field.onChange(null)}
+          />
+        }
       />
-    </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  photo: { minHeight: PHOTO_PREVIEW_HEIGHT, justifyContent: 'center' },
-  removeButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+  card: { paddingVertical: 0, paddingHorizontal: spacing.sm },
 });

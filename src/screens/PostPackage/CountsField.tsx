@@ -1,7 +1,6 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { CountsEditor } from '../../components/CountsEditor';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useValidationMessage } from '../../libs/i18n';
@@ -21,9 +20,6 @@ export function CountsField({ control }: { control: DraftControl }) {
         onChange={field.onChange}
         error={getValidationMessage(fieldState.error?.message)}
       />
-      <AppText variant="footnote" tone="muted">
-        {t('counts.hint')}
-      </AppText>
     </View>
   );
 }

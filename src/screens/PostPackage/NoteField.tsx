@@ -16,7 +16,6 @@ export function NoteField({ control }: { control: DraftControl }) {
       ref={field.ref}
       label={t('note.label')}
       placeholder={t('note.placeholder')}
-      hint={t('note.hint')}
       value={field.value}
       onChangeText={field.onChange}
       characterLimit={NOTE_MAX_LENGTH}

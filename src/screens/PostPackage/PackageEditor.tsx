@@ -7,6 +7,7 @@ import { DiscardGuard } from '../../components/DiscardGuard';
 import { FieldError } from '../../components/FieldError';
 import { LocationField } from '../../components/location/LocationField';
 import { OfflineBanner } from '../../components/OfflineBanner';
+import { IconLine } from '../../components/packages/IconLine';
 import { Screen } from '../../components/Screen';
 import { useToast } from '../../components/ToastContext';
 import { spacing } from '../../libs/theme';
@@ -101,6 +102,10 @@ export function PackageEditor({
       </View>
       <FieldError message={errors.pickupHours && t('terms.sameHours')} />
       <AttachedPhoto control={control} />
+      <View style={styles.hints}>
+        <IconLine icon="lock-closed-outline" text={t('privacyHint')} />
+        <IconLine icon="information-circle-outline" text={t('depositHint')} />
+      </View>
       <DiscardGuard
         hasUnsavedInput={(isDirty || hasUnsavedDraft) && !saveState.isSuccess}
       />
@@ -109,5 +114,6 @@ export function PackageEditor({
 }
 
 const styles = StyleSheet.create({
+  hints: { gap: spacing.sm },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -29,9 +29,8 @@ export const packages = {
     repost: 'Post again',
     logReturn: 'Log the return',
     findMachine: 'Find a machine',
-    directions: 'Directions',
     message: 'Message',
-    messageUnread: 'Message ({{unreadCount}})',
+    messageUnread: 'Read ({{unreadCount}})',
     share: 'Share',
     flag: 'Flag',
     disputePickup: 'Not picked up? Flag it',
@@ -50,7 +49,6 @@ export const packages = {
     presenceConfirmed: 'Thanks. The warning is gone.',
     countsCorrected: 'Counts corrected',
     blocked: 'Blocked. You can undo this in Settings.',
-    noMapsApp: 'This phone has no maps app.',
     shareFailed: "Couldn't open sharing. Try again.",
   },
   confirm: {

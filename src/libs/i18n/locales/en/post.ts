@@ -7,15 +7,16 @@ export const post = {
   invalidForm: 'Check the marked fields.',
   offline: 'Keep filling it in, and send it once you are back online.',
   locationRequired: 'Choose where the package is.',
+  depositHint: 'Containers must be empty, uncrushed and carry the KAUCJA mark.',
+  privacyHint:
+    'Only the person who reserves it sees the address, note and photo.',
   counts: {
     title: 'What are you giving?',
     scan: 'Count by scanning',
-    hint: 'Only empty, uncrushed containers with the KAUCJA mark.',
   },
   note: {
     label: 'Where are you leaving it?',
     placeholder: 'e.g. two bags by the gate',
-    hint: 'Only the person who reserves it sees the address, note and photo.',
     tooShort: 'Say where to find it, in at least {{minLength}} characters.',
   },
   bags: { title: 'How many bags?', label: 'Bags' },
@@ -45,6 +46,7 @@ export const post = {
     title: 'Photo',
     take: 'Take a photo',
     choose: 'Choose from library',
+    attached: 'Photo added',
     remove: 'Remove the photo',
     cameraDenied:
       'Allow camera access in Settings, or choose a photo from your library.',

@@ -29,9 +29,8 @@ export const packages = {
     repost: 'Wystaw ponownie',
     logReturn: 'Zapisz zwrot',
     findMachine: 'Znajdź automat',
-    directions: 'Prowadź',
     message: 'Napisz',
-    messageUnread: 'Napisz ({{unreadCount}})',
+    messageUnread: 'Odczytaj ({{unreadCount}})',
     share: 'Udostępnij',
     flag: 'Zgłoś',
     disputePickup: 'Nikt jej nie odebrał? Zgłoś to',
@@ -50,7 +49,6 @@ export const packages = {
     presenceConfirmed: 'Dziękujemy. Ostrzeżenie zniknęło.',
     countsCorrected: 'Liczba opakowań poprawiona',
     blocked: 'Zablokowano. Cofniesz to w Ustawieniach.',
-    noMapsApp: 'Na tym telefonie nie ma aplikacji z mapami.',
     shareFailed: 'Nie udało się udostępnić. Spróbuj ponownie.',
   },
   confirm: {

@@ -7,15 +7,15 @@ export const post = {
   invalidForm: 'Sprawdź zaznaczone pola.',
   offline: 'Wypełniaj dalej i wyślij, gdy połączenie wróci.',
   locationRequired: 'Wskaż, gdzie jest paczka.',
+  depositHint: 'Opakowania muszą być puste, niezgniecione i mieć znak KAUCJA.',
+  privacyHint: 'Adres, notatkę i zdjęcie zobaczy tylko osoba z rezerwacją.',
   counts: {
     title: 'Co oddajesz?',
     scan: 'Policz skanerem',
-    hint: 'Tylko puste, niezgniecione opakowania ze znakiem KAUCJA.',
   },
   note: {
     label: 'Gdzie je zostawiasz?',
     placeholder: 'np. dwie torby przy furtce',
-    hint: 'Adres, notatkę i zdjęcie zobaczy tylko osoba z rezerwacją.',
     tooShort: 'Napisz, gdzie szukać paczki (co najmniej {{minLength}} znaków).',
   },
   bags: { title: 'Ile toreb?', label: 'Torby' },
@@ -45,6 +45,7 @@ export const post = {
     title: 'Zdjęcie',
     take: 'Zrób zdjęcie',
     choose: 'Wybierz z galerii',
+    attached: 'Zdjęcie dodane',
     remove: 'Usuń zdjęcie',
     cameraDenied:
       'Zezwól na dostęp do aparatu w Ustawieniach albo wybierz zdjęcie z galerii.',
