@@ -110,6 +110,10 @@ service cloud.firestore {
       allow list: if isSignedIn() && isBounded();
     }
 
+    match /depositProductRemovals/{barcode} {
+      allow list: if isSignedIn() && isBounded();
+    }
+
     match /inspectorates/{inspectorateId} {
       allow list: if isSignedIn() && isBounded();
     }

@@ -63,6 +63,7 @@ const READABLE_DOCUMENTS = [
     list: OWNER,
   },
   { path: 'depositProducts/id', get: SIGNED_IN_ROLES, list: SIGNED_IN_ROLES },
+  { path: 'depositProductRemovals/id', list: SIGNED_IN_ROLES },
   { path: 'inspectorates/id', list: SIGNED_IN_ROLES },
 ];
 
@@ -74,6 +75,8 @@ const SERVER_ONLY_DOCUMENTS = [
   'signInLimits/id',
   'machineAuthors/id',
   'machineVotes/id',
+  'productSuggestions/id',
+  'registryState/id',
   'flags/id',
 ].map(path => ({ path, data: { userId: 'owner' } }));
 
