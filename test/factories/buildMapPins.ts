@@ -1,0 +1,46 @@
+import { randomUUID } from 'node:crypto';
+import { type Coordinates, getGeohashCells } from '@kapsel/domain/geo';
+import type { Machine } from '@kapsel/domain/machines';
+import type { PackageListing } from '@kapsel/domain/packages';
+import { buildPackageListing } from './buildPackage';
+
+/** An open package whose public point is `point`. */
+export function buildListingAt(
+  point: Coordinates,
+  overrides: Partial<PackageListing> = {},
+): PackageListing {
+  return buildPackageListing({
+    ...getGeohashCells(point),
+    fuzzLat: point.lat,
+    fuzzLng: point.lng,
+    ...overrides,
+  });
+}
+
+/** A machine that three people have just reported as working. */
+export function buildMachineAt(
+  { lat, lng }: Coordinates,
+  overrides: Partial<Machine> = {},
+): Machine {
+  return {
+    ...getGeohashCells({ lat, lng }),
+    id: randomUUID(),
+    name: 'Market Tamka',
+    lat,
+    lng,
+    address: 'ul. Tamka 9, Warszawa',
+    voivodeship: 'mazowieckie',
+    kind: 'rvm',
+    openingNotes: '',
+    acceptedClasses: null,
+    status: 'working',
+    statusUpdatedAt: Date.now(),
+    confirmationCount: 3,
+    createdAt: Date.now(),
+    ...overrides,
+  };
+}
+
+export function moveNorth(point: Coordinates, meters: number): Coordinates {
+  return { lat: point.lat + meters / 111_195, lng: point.lng };
+}
