@@ -1,3 +1,4 @@
+import { runMailFallback } from '../functions/src/notifications/runMailFallback';
 import { createServerContext } from '../functions/src/runtime/createServerContext';
 import { runSweep } from '../functions/src/sweep/runSweep';
 import { connectToDevServices } from './environment/devSettings';
@@ -6,5 +7,6 @@ import { runCommand } from './environment/runCommand';
 runCommand(async () => {
   connectToDevServices();
   await runSweep(createServerContext());
+  await runMailFallback(createServerContext());
   return 0;
 });

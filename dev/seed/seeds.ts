@@ -1,6 +1,9 @@
 import { seedAccounts } from './accounts.seed';
+import { seedAlerts } from './alerts.seed';
 import { seedInboxes } from './inboxes.seed';
+import { seedInspectorates } from './inspectorates.seed';
 import { seedMachines } from './machines.seed';
+import { seedMessages } from './messages.seed';
 import { seedPackages } from './packages.seed';
 import { seedReturns } from './returns.seed';
 
@@ -10,6 +13,9 @@ export const SEEDS: Record<string, (now: number) => Promise<void>> = {
   packages: seedPackages,
   machines: seedMachines,
   returns: seedReturns,
+  inspectorates: seedInspectorates,
+  messages: seedMessages,
+  alerts: seedAlerts,
   // Last, because every other seed can send notifications.
   inboxes: seedInboxes,
 };

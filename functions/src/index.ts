@@ -4,7 +4,6 @@ export * from './auth';
 export * from './blocks';
 export * from './flags';
 export * from './geocoding';
-export * from './inspectorates';
 export * from './machines';
 export * from './messages';
 export * from './moderation';

@@ -1,0 +1,2 @@
+export * from './complaintMail';
+export * from './inspectorate';

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Sheet } from '../../components/Sheet';
+import { useToast } from '../../components/ToastContext';
+import { useDevice } from '../../device/DeviceContext';
+import type { UnsentMail } from './useMailComposer';
+
+interface NoMailAppSheetProps {
+  mail: UnsentMail;
+  onClose(): void;
+}
+
+export function NoMailAppSheet({
+  mail: { address, draft },
+  onClose,
+}: NoMailAppSheetProps) {
+  const { t } = useTranslation('inspectorates');
+  const { clipboard } = useDevice();
+  const showToast = useToast();
+
+  function copyText(text: string) {
+    clipboard.copyText(text);
+    showToast(t('noMailApp.copied'));
+  }
+
+  return (
+    <Sheet isOpen title={t('noMailApp.title')} onClose={onClose}>
+      <AppText variant="subhead" tone="muted">
+        {t('noMailApp.message')}
+      </AppText>
+      <AppText variant="bodyStrong" selectable>
+        {address}
+      </AppText>
+      <Button
+        label={t('noMailApp.copyAddress')}
+        icon="copy-outline"
+        onPress={() => copyText(address)}
+      />
+      {draft && (
+        <Button
+          variant="secondary"
+          label={t('noMailApp.copyMessage')}
+          onPress={() => copyText(`${draft.subject}\n\n${draft.body}`)}
+        />
+      )}
+    </Sheet>
+  );
+}
