@@ -5,24 +5,20 @@ import {
   holdsReservation,
 } from '@kapsel/domain/packages';
 import type { Query } from 'firebase-admin/firestore';
+import { forEachPage } from '../runtime/forEachPage';
 import type { ServerContext } from '../runtime/serverContext';
 import { getListingsRef, getRecordsRef } from './store/packageRefs';
 import { updatePackage } from './store/packageTransaction';
 
 const PAGE_SIZE = 50;
 
-/** `detach` must take the package out of the results of `query`. */
-async function drainQuery(
+function forEachPackageId(
   query: Query<unknown>,
   detach: (packageId: string) => Promise<unknown>,
 ): Promise<void> {
-  for (;;) {
-    const page = await query.select().limit(PAGE_SIZE).get();
-    if (page.empty) {
-      return;
-    }
-    await Promise.all(page.docs.map(({ id }) => detach(id)));
-  }
+  return forEachPage(query, PAGE_SIZE, page =>
+    Promise.all(page.map(({ id }) => detach(id))),
+  );
 }
 
 async function detachCollector(
@@ -53,11 +49,11 @@ export async function detachUserFromPackages(
   userId: string,
 ): Promise<void> {
   const { firestore, now } = context;
-  await drainQuery(
+  await forEachPackageId(
     getRecordsRef(firestore).where('lastReservation.collectorId', '==', userId),
     packageId => detachCollector(context, packageId, userId),
   );
-  await drainQuery(
+  await forEachPackageId(
     getListingsRef(firestore).where('giverId', '==', userId),
     packageId =>
       updatePackage(context, packageId, state =>

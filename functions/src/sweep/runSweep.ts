@@ -1,6 +1,7 @@
 import * as logger from 'firebase-functions/logger';
 import { getRecordsRef } from '../packages/store/packageRefs';
 import { updatePackage } from '../packages/store/packageTransaction';
+import { forEachPage } from '../runtime/forEachPage';
 import type { ServerContext } from '../runtime/serverContext';
 
 export const SWEEP_PAGE_SIZE = 50;
@@ -24,23 +25,17 @@ async function sweepPackage(context: ServerContext, packageId: string) {
 
 /** Persists and notifies timeouts, expiry, completion and photo deletion. */
 export async function runSweep(context: ServerContext): Promise<SweepResult> {
-  const firstPageQuery = getRecordsRef(context.firestore)
+  const dueQuery = getRecordsRef(context.firestore)
     .where('dueAt', '<=', context.now)
-    .orderBy('dueAt')
-    .limit(SWEEP_PAGE_SIZE);
+    .orderBy('dueAt');
   const result = { sweptCount: 0, failedCount: 0 };
-  let pageQuery = firstPageQuery;
-  for (;;) {
-    const { docs } = await pageQuery.get();
+  await forEachPage(dueQuery, SWEEP_PAGE_SIZE, async page => {
     const outcomes = await Promise.all(
-      docs.map(({ id }) => sweepPackage(context, id)),
+      page.map(({ id }) => sweepPackage(context, id)),
     );
     const sweptCount = outcomes.filter(isSwept => isSwept).length;
     result.sweptCount += sweptCount;
-    result.failedCount += docs.length - sweptCount;
-    if (docs.length < SWEEP_PAGE_SIZE) {
-      return result;
-    }
-    pageQuery = firstPageQuery.startAfter(docs.at(-1));
-  }
+    result.failedCount += page.length - sweptCount;
+  });
+  return result;
 }

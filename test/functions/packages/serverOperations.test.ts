@@ -2,7 +2,11 @@ import { HOUR_MS } from '@kapsel/domain/common';
 import { completeByReturn, setPackageHidden } from '@kapsel/domain/packages';
 import { detachUserFromPackages } from '../../../functions/src/packages/detachUserFromPackages';
 import { reservePackageCallable } from '../../../functions/src/packages/reservePackage';
-import { updatePackage } from '../../../functions/src/packages/store/packageTransaction';
+import {
+  runPackageTransaction,
+  updatePackage,
+} from '../../../functions/src/packages/store/packageTransaction';
+import { buildPackageState } from '../../factories/buildPackage';
 import { buildPhotoBase64 } from '../../factories/buildPhoto';
 import { setUpServer } from '../../support/functions/setUpServer';
 import { getOutcome } from './getOutcome';
@@ -90,6 +94,22 @@ describe('detaching a giver', () => {
       'cancelled',
     );
     expect(packages.getNotifiedKinds(collector)).toEqual(['package_cancelled']);
+  });
+
+  it('reaches every package of a giver with more than one page', async () => {
+    await runPackageTransaction(
+      server.getContext(),
+      async ({ savePackage }) => {
+        for (let index = 0; index < 55; index += 1) {
+          savePackage(buildPackageState({}, server.clock.now));
+        }
+      },
+    );
+
+    await detachUser({ id: 'giver' });
+
+    const listings = server.firestore.collection('packages');
+    expect((await listings.where('giverId', '==', null).get()).size).toBe(55);
   });
 
   it('removes the id, the details and the photo', async () => {
