@@ -18,5 +18,6 @@ export const validation = {
   volume_above_deposit_limit:
     'The deposit covers plastic up to 3 l, cans up to 1 l and reusable glass up to 1.5 l.',
   invalid_deposit: "This deposit doesn't apply to that material.",
+  choose_reason: 'Choose a reason.',
   invalid: 'Check this value.',
 };

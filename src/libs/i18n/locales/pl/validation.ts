@@ -18,5 +18,6 @@ export const validation = {
   volume_above_deposit_limit:
     'Kaucja obejmuje plastik do 3 l, puszki do 1 l i szkło zwrotne do 1,5 l.',
   invalid_deposit: 'Ta kaucja nie dotyczy takiego opakowania.',
+  choose_reason: 'Wybierz powód.',
   invalid: 'Sprawdź tę wartość.',
 };

@@ -1,0 +1,43 @@
+import {
+  flagContentContract,
+  type FlagForm,
+  type FlagTarget,
+} from '@kapsel/domain/flags';
+import { readActiveCaller } from '../packages/parties';
+import {
+  type PackageTransaction,
+  runPackageTransaction,
+} from '../packages/store/packageTransaction';
+import { type CallContext, defineCallable } from '../runtime/defineCallable';
+import { flagMachineReport } from './flagMachineReport';
+import { flagPackage, flagPickup } from './flagPackage';
+
+/** Returns false when the caller has flagged `target` before. */
+async function flagTarget(
+  context: CallContext,
+  { transaction, loadPackage, savePackage }: PackageTransaction,
+  target: FlagTarget,
+  form: FlagForm,
+): Promise<boolean> {
+  if (target.type === 'machine_report') {
+    return flagMachineReport(context, transaction, target.id, form);
+  }
+  const state = await loadPackage(target.id);
+  if (target.type === 'pickup') {
+    return flagPickup(context, transaction, state, form);
+  }
+  const result = await flagPackage(context, transaction, state, form);
+  savePackage(result.state);
+  return result.isCreated;
+}
+
+export const flagContentCallable = defineCallable(
+  flagContentContract,
+  { access: 'member', dailyQuota: 20 },
+  ({ target, form }, context) =>
+    runPackageTransaction(context, async packages => {
+      await readActiveCaller(context, packages.transaction);
+      const isCreated = await flagTarget(context, packages, target, form);
+      return { outcome: isCreated ? 'created' : 'already_flagged' } as const;
+    }),
+);
