@@ -64,10 +64,12 @@ export async function runBackgroundTask({
 
   const { localNotifications } = device;
   const { language, mutedNotificationKinds } = profile;
+  const t = createI18n(language).getFixedT(language, 'notifications');
+  await localNotifications.setChannelName(t('channelName'));
   await syncReservationReminders(reservations, {
     localNotifications,
     language,
-    t: createI18n(language).getFixedT(language, 'notifications'),
+    t,
     isMuted: mutedNotificationKinds.includes(REMINDER_KIND),
   });
   for (const notification of unread.reverse()) {

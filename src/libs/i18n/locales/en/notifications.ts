@@ -34,12 +34,13 @@ export const notifications = {
     deliveryHint:
       'While Kapsel is closed, phone notifications can be late or not arrive. E-mail does not depend on the app.',
     mutedHint: 'Whatever you turn off still appears in your inbox.',
-    nearbyAlerts: 'Area and limits',
+    nearbyAlerts: 'Nearby alerts',
+    nearbyAlertsHint: 'Area, minimum value and quiet hours',
+    offline: 'Connect to change these settings.',
     sections: {
       giving: 'When you give',
       collecting: 'When you collect',
-      both: 'Handover',
-      nearby: 'Nearby alerts',
+      handover: 'Handover',
     },
     kinds: {
       package_reserved: 'Package reserved',

@@ -40,12 +40,13 @@ export const notifications = {
     deliveryHint:
       'Gdy Kapsel jest zamknięty, powiadomienia w telefonie mogą się spóźnić lub nie dotrzeć. E-mail nie zależy od aplikacji.',
     mutedHint: 'To, co wyłączysz, nadal znajdziesz na liście powiadomień.',
-    nearbyAlerts: 'Obszar i limity',
+    nearbyAlerts: 'Alerty z okolicy',
+    nearbyAlertsHint: 'Obszar, minimalna wartość i godziny ciszy',
+    offline: 'Połącz się z siecią, aby zmienić ustawienia.',
     sections: {
       giving: 'Gdy oddajesz',
       collecting: 'Gdy odbierasz',
-      both: 'Przekazanie',
-      nearby: 'Alerty z okolicy',
+      handover: 'Przekazanie',
     },
     kinds: {
       package_reserved: 'Paczka zarezerwowana',
