@@ -1,8 +1,10 @@
 import { getPackageStatus, type PackageListing } from '@kapsel/domain/packages';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../libs/i18n';
 import { spacing } from '../../libs/theme';
+import type { PackageRole } from '../../store/myPackages.types';
 import { AppText } from '../AppText';
 import { CountsSummary } from '../CountsSummary';
 import { IconLine } from './IconLine';
@@ -17,6 +19,9 @@ interface PackageSummaryProps {
   now: number;
   /** Omits the line about what a reservation reveals. */
   isOwn?: boolean;
+  role?: PackageRole | null;
+  /** More lines, shown above the pickup terms. */
+  children?: ReactNode;
 }
 
 /** The public part of a package. */
@@ -24,6 +29,8 @@ export function PackageSummary({
   listing,
   now,
   isOwn = false,
+  role,
+  children,
 }: PackageSummaryProps) {
   const { t } = useTranslation(['packages', 'common']);
   const format = useFormat();
@@ -33,7 +40,7 @@ export function PackageSummary({
   return (
     <View style={styles.summary}>
       <View>
-        <PackageHeadline listing={listing} now={now} />
+        <PackageHeadline listing={listing} now={now} role={role} />
         <AppText variant="subhead" tone="muted">
           {joinTextParts(
             listing.areaLabel,
@@ -46,6 +53,7 @@ export function PackageSummary({
       <MissingWarning listing={listing} now={now} />
       <CountsSummary counts={listing.counts} />
       <View style={styles.lines}>
+        {children}
         <PickupTerms listing={listing} />
         {isOpen && !isOwn && (
           <IconLine

@@ -51,6 +51,7 @@ export function WeeklyReminderForm({
             label={t(`reminder.weekdays.${weekday}`)}
             isSelected={weekday === reminder.weekday}
             onPress={() => setReminder({ ...reminder, weekday })}
+            style={styles.weekday}
           />
         ))}
       </View>
@@ -82,5 +83,6 @@ export function WeeklyReminderForm({
 }
 
 const styles = StyleSheet.create({
+  weekday: { flexGrow: 1 },
   weekdays: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

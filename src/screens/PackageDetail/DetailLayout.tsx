@@ -14,7 +14,7 @@ import { radius, shadow, spacing, useTheme } from '../../libs/theme';
 
 const MIN_MAP_HEIGHT = 130;
 /** The window height that the content and the footer need before the map grows. */
-const PANEL_HEIGHTS = { summary: 480, full: 580 };
+const PANEL_HEIGHTS = { summary: 460, full: 580 };
 /** Above this a fixed footer would leave no room for the content. */
 const MAX_FIXED_FOOTER_FONT_SCALE = 1.4;
 

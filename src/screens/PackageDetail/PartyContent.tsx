@@ -10,7 +10,7 @@ import { Skeleton } from '../../components/Skeleton';
 import { useErrorMessage } from '../../libs/i18n';
 import { radius } from '../../libs/theme';
 import { AddressCard } from './AddressCard';
-import { CorrectCountsRow } from './CorrectCountsRow';
+import { GiverOptions } from './GiverOptions';
 import { MissingQuestion } from './MissingQuestion';
 import { OtherParty } from './OtherParty';
 import { PackageFacts } from './PackageFacts';
@@ -120,9 +120,7 @@ export function PartyContent(props: PartyContentProps) {
         />
       )}
       <PackageFacts listing={listing} now={now} />
-      {!isCollector && (isReserved || status === 'picked_up') && (
-        <CorrectCountsRow listing={listing} />
-      )}
+      {!isCollector && <GiverOptions view={view} now={now} />}
     </>
   );
 }

@@ -37,5 +37,5 @@ export function OptionChip({
 }
 
 const styles = StyleSheet.create({
-  chip: { flexGrow: 1, flexBasis: '40%' },
+  chip: { flexGrow: 1, minWidth: '34%' },
 });

@@ -36,7 +36,12 @@ export function PackagePreview({
   return (
     <>
       <Touchable accessibilityHint={t('openDetails')} onPress={openDetail}>
-        <PackageSummary listing={listing} now={now} isOwn={isOwn} />
+        <PackageSummary
+          listing={listing}
+          now={now}
+          isOwn={isOwn}
+          role={isReservedByUser ? 'collector' : null}
+        />
       </Touchable>
       {isOwn || isReservedByUser ? (
         <Button

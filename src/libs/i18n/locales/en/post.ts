@@ -5,14 +5,14 @@ export const post = {
   posted: 'Your package is on the map',
   saved: 'Changes saved',
   invalidForm: 'Check the marked fields.',
-  offline: 'Keep filling it in, and send it once you are back online.',
+  offline: 'You can send this once you are back online.',
   locationRequired: 'Choose where the package is.',
   depositHint: 'Containers must be empty, uncrushed and carry the KAUCJA mark.',
   privacyHint:
     'Only the person who reserves it sees the address, note and photo.',
   counts: {
     title: 'What are you giving?',
-    scan: 'Count by scanning',
+    scan: 'Scan to count',
   },
   note: {
     label: 'Where are you leaving it?',

@@ -5,7 +5,7 @@ export const post = {
   posted: 'Twoja paczka jest już na mapie',
   saved: 'Zmiany zapisane',
   invalidForm: 'Sprawdź zaznaczone pola.',
-  offline: 'Wypełniaj dalej i wyślij, gdy połączenie wróci.',
+  offline: 'Wyślesz formularz, gdy połączenie wróci.',
   locationRequired: 'Wskaż, gdzie jest paczka.',
   depositHint: 'Opakowania muszą być puste, niezgniecione i mieć znak KAUCJA.',
   privacyHint: 'Adres, notatkę i zdjęcie zobaczy tylko osoba z rezerwacją.',

@@ -1,0 +1,135 @@
+import {
+  type PackageForm,
+  postPackageContract,
+  reservePackageContract,
+} from '@kapsel/domain/packages';
+import type { Profile } from '@kapsel/domain/users';
+import { act, fireEvent } from '@testing-library/react-native';
+import { randomInt } from 'node:crypto';
+import type { ReactTestInstance } from 'react-test-renderer';
+import { reservePackageCallable } from '../../functions/src/packages/reservePackage';
+import { formatDeepLink } from '../../src/libs/utils/deepLink.utils';
+import { buildPostRequest } from '../factories/buildPackage';
+import { createFakeMailer } from '../fakes/fakeMailer';
+import { createFakePushGateway } from '../fakes/fakePushGateway';
+import { adminAuth, adminFirestore, createUser } from '../support/admin';
+import { callAs } from '../support/callAs';
+import {
+  type Phone,
+  renderApp,
+  type RenderAppOptions,
+} from '../support/renderApp';
+
+export const ADDRESS = 'ul. Dobra 31, Warszawa';
+export const NOTE = 'two bags by the gate';
+export const QUOTED_NOTE = `“${NOTE}”`;
+export const RESERVE_LABEL = 'Reserve for 3 hours';
+
+/** A random point in central Poland, so that tests share no map area. */
+export function createPosition() {
+  return {
+    lat: 51 + randomInt(10_000) / 10_000,
+    lng: 17 + randomInt(30_000) / 10_000,
+    accuracyMeters: 10,
+  };
+}
+
+interface PackageOptions extends Partial<PackageForm> {
+  giver?: Profile;
+  photoBase64?: string;
+}
+
+/** An open package worth 9.00 PLN, with `ADDRESS` and `NOTE`. */
+export async function createOpenPackage(options: PackageOptions = {}) {
+  const { giver: givenUser, photoBase64 = null, ...form } = options;
+  const giver =
+    givenUser ?? (await createUser({ displayName: 'Ola', language: 'en' }));
+  const position = createPosition();
+  const coordinates = { lat: position.lat, lng: position.lng };
+  const { listing } = await callAs(giver, postPackageContract, {
+    ...buildPostRequest({ coordinates, ...form }),
+    photoBase64,
+  });
+  return { packageId: listing.id, listing, giver, position, coordinates };
+}
+
+export function createCollector(overrides: Partial<Profile> = {}) {
+  return createUser({ displayName: 'Kuba', language: 'en', ...overrides });
+}
+
+export async function createReservedPackage(options: PackageOptions = {}) {
+  const [openPackage, collector] = await Promise.all([
+    createOpenPackage(options),
+    createCollector(),
+  ]);
+  await callAs(collector, reservePackageContract, {
+    packageId: openPackage.packageId,
+  });
+  return { ...openPackage, collector };
+}
+
+/** Runs the handler in process, because the Functions emulator has no settable clock. */
+export function reserveAt(time: number, collector: Profile, packageId: string) {
+  return reservePackageCallable.execute(
+    { data: { packageId }, userId: collector.id, ipAddress: '192.0.2.1' },
+    {
+      now: time,
+      auth: adminAuth,
+      firestore: adminFirestore,
+      mailer: createFakeMailer(),
+      pushGateway: createFakePushGateway(),
+      loadGazetteer: jest.fn(),
+      getSignInCodeKey: jest.fn(),
+    },
+  );
+}
+
+export function openPackage(packageId: string, options: RenderAppOptions = {}) {
+  const initialUrl = formatDeepLink({ target: 'package', packageId });
+  return renderApp({ initialUrl, ...options });
+}
+
+/** An accessibility click, because `fireEvent` ignores every phone but the latest. */
+export function clickElement(element: ReactTestInstance) {
+  act(() => element.props.onClick({}));
+}
+
+export async function pressButton(phone: Phone, name: string | RegExp) {
+  clickElement(await phone.findByRole('button', { name, disabled: false }));
+}
+
+export async function pressTab(phone: Phone, name: string) {
+  clickElement(await phone.findByRole('tab', { name }));
+}
+
+export async function typeText(phone: Phone, label: string, text: string) {
+  fireEvent.changeText(await phone.findByLabelText(label), text);
+}
+
+/** Opens the form from the tab bar and waits for its location. */
+export async function openPostForm(phone: Phone) {
+  await pressButton(phone, 'Post');
+  await phone.findByRole('button', { name: /^Change location/ });
+}
+
+export async function fillPostForm(phone: Phone) {
+  await typeText(phone, 'Plastic bottles', '10');
+  await typeText(phone, 'Reusable glass', '4');
+  await typeText(phone, 'Where are you leaving it?', NOTE);
+}
+
+export async function getStoredListing(packageId: string) {
+  return (await adminFirestore.doc(`packages/${packageId}`).get()).data();
+}
+
+export async function getStoredListings(giverId: string) {
+  const { docs } = await adminFirestore
+    .collection('packages')
+    .where('giverId', '==', giverId)
+    .get();
+  return docs.map(document => document.data());
+}
+
+export function getStoredText(phone: Phone): string {
+  return [...phone.device.storage.items.values()].join('\n');
+}
