@@ -5,6 +5,7 @@ import { seedInspectorates } from './inspectorates.seed';
 import { seedMachines } from './machines.seed';
 import { seedMessages } from './messages.seed';
 import { seedPackages } from './packages.seed';
+import { seedProducts } from './products.seed';
 import { seedReturns } from './returns.seed';
 
 /** Every seed, in the order in which they run. */
@@ -13,6 +14,7 @@ export const SEEDS: Record<string, (now: number) => Promise<void>> = {
   packages: seedPackages,
   machines: seedMachines,
   returns: seedReturns,
+  products: seedProducts,
   inspectorates: seedInspectorates,
   messages: seedMessages,
   alerts: seedAlerts,

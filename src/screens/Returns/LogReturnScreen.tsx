@@ -8,6 +8,7 @@ import { DiscardGuard } from '../../components/DiscardGuard';
 import { Header } from '../../components/Header';
 import { useMachine } from '../../components/machines/useMachine';
 import { Notice } from '../../components/Notice';
+import { CountsTitle } from '../../components/scanner/CountsTitle';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { SubmitButton } from '../../components/SubmitButton';
@@ -86,7 +87,11 @@ export function LogReturnScreen({
         </View>
       )}
       <View style={styles.section}>
-        <SectionTitle title={t('log.counts')} />
+        <CountsTitle
+          title={t('log.counts')}
+          counts={form.counts}
+          onChange={form.setCounts}
+        />
         <AppText variant="footnote" tone="muted">
           {t('log.countsHint')}
         </AppText>

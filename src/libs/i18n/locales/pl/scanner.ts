@@ -1,1 +1,114 @@
-export const scanner = {};
+export const scanner = {
+  header: 'Skaner',
+  intro: {
+    title: 'Czy jest kaucja?',
+    message: 'Skieruj aparat na kod kreskowy butelki lub puszki.',
+    offline: 'Sprawdzamy w rejestrze zapisanym w telefonie.',
+  },
+  torch: 'Latarka',
+  camera: {
+    notAsked: {
+      title: 'Zeskanuj i sprawdź kaucję',
+      message:
+        'Kapsel potrzebuje aparatu, aby odczytać kod kreskowy. Nie robi zdjęć i niczego nie nagrywa.',
+      action: 'Włącz aparat',
+    },
+    denied: {
+      title: 'Brak dostępu do aparatu',
+      message:
+        'Kapsel potrzebuje aparatu, aby odczytać kod kreskowy. Zezwól na dostęp albo wpisz kod poniżej.',
+      action: 'Zezwól na dostęp',
+    },
+    blocked: {
+      title: 'Dostęp do aparatu jest wyłączony',
+      message:
+        'Kapsel potrzebuje aparatu, aby odczytać kod kreskowy. Włącz dostęp w Ustawieniach albo wpisz kod poniżej.',
+      action: 'Otwórz Ustawienia',
+    },
+    missing: {
+      title: 'Aparat niedostępny',
+      message:
+        'Ten telefon nie ma aparatu, z którego Kapsel może skorzystać. Wpisz kod poniżej.',
+    },
+    failed: {
+      title: 'Aparat niedostępny',
+      message:
+        'Nie udało się uruchomić aparatu. Może używa go inna aplikacja. Kod możesz wpisać poniżej.',
+      action: 'Spróbuj ponownie',
+    },
+  },
+  manual: {
+    open: 'Wpisz kod',
+    label: 'Numer kodu kreskowego',
+    placeholder: 'Od 8 do 14 cyfr',
+    submit: 'Sprawdź',
+  },
+  materials: {
+    plastic: 'Butelka plastikowa',
+    can: 'Puszka',
+    glass_reusable: 'Szkło zwrotne',
+    glass_single_use: 'Szkło jednorazowe',
+    other: 'Inne opakowanie',
+  },
+  result: {
+    checking: 'Sprawdzamy kod',
+    inSystem: 'W systemie kaucyjnym – {{amount}}',
+    outsideSystem: 'Poza systemem kaucyjnym',
+    outsideHint:
+      'Automat nie przyjmie tego opakowania. Wrzuć je do właściwego pojemnika.',
+    community: 'Od społeczności',
+    communityHint:
+      'Ten wpis czeka na weryfikację. Poszukaj znaku KAUCJA na etykiecie.',
+    unknown: 'Nie ma w naszym rejestrze',
+    markHint:
+      'Poszukaj tego znaku na etykiecie. Jeśli tam jest, odzyskasz kaucję.',
+    unavailable: 'Nie możemy teraz sprawdzić',
+    unavailableHint:
+      'Tego kodu nie ma w telefonie, a nie możemy połączyć się z rejestrem.',
+    mistyped: 'Sprawdź kod',
+    correct: 'Popraw kod',
+    suggest: 'Zaproponuj wpis',
+    scanNext: 'Skanuj dalej',
+    checkAnother: 'Sprawdź inny',
+    addToPackage: 'Do paczki',
+  },
+  recent: {
+    title: 'Ostatnie skany',
+    clear: 'Wyczyść',
+    unidentified: 'Nie rozpoznano',
+  },
+  form: {
+    name: 'Nazwa produktu',
+    namePlaceholder: 'Np. woda niegazowana',
+    material: 'Opakowanie',
+    volume: 'Pojemność (ml)',
+    volumePlaceholder: 'Np. 500',
+    hasMark: 'Ma znak KAUCJA',
+    deposit: 'Kaucja: {{amount}}',
+    noDeposit: 'Bez kaucji',
+    excludedMaterial: 'System kaucyjny nie obejmuje takich opakowań.',
+  },
+  suggest: {
+    header: 'Zaproponuj wpis',
+    barcode: 'Kod {{barcode}}',
+    intro:
+      'Do czasu weryfikacji wszyscy zobaczą go jako wpis od społeczności. Nie pokazujemy, kto go dodał.',
+    submit: 'Wyślij propozycję',
+    sent: 'Dziękujemy! Wpis trafił do weryfikacji.',
+  },
+  counter: {
+    open: 'Policz skanerem',
+    header: 'Liczenie skanerem',
+    hint: 'Skanuj opakowania jedno po drugim.',
+    counted: 'Dodano: {{name}}',
+    excluded: 'Bez kaucji, pominięto: {{name}}',
+    question: 'Jeśli ma znak KAUCJA, wybierz rodzaj.',
+    countAs: 'Policz jako: {{name}}',
+    skip: 'Pomiń',
+    undo: 'Cofnij',
+    submit: 'Dodaj',
+    discardTitle: 'Odrzucić liczenie?',
+    discardMessage: 'Zeskanowane opakowania nie zostaną dodane.',
+    keepScanning: 'Skanuj dalej',
+  },
+};

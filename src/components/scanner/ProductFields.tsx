@@ -1,0 +1,60 @@
+import { MATERIALS } from '@kapsel/domain/products';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useValidationMessage } from '../../libs/i18n';
+import { spacing } from '../../libs/theme';
+import { AppText } from '../AppText';
+import { FieldError } from '../FieldError';
+import { FormTextField } from '../FormTextField';
+import { OptionList } from '../OptionList';
+import { DepositMarkField } from './DepositMarkField';
+import type { ProductFormControl } from './useProductForm';
+
+export function ProductFields({ control }: { control: ProductFormControl }) {
+  const { t } = useTranslation('scanner');
+  const getValidationMessage = useValidationMessage();
+  const material = useController({
+    control,
+    name: 'material',
+    rules: { deps: 'volumeMl' },
+  });
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('form.name')}
+        placeholder={t('form.namePlaceholder')}
+      />
+      <FormTextField
+        control={control}
+        name="volumeMl"
+        label={t('form.volume')}
+        placeholder={t('form.volumePlaceholder')}
+        keyboardType="number-pad"
+      />
+      <View style={styles.field}>
+        <AppText variant="subheadStrong">{t('form.material')}</AppText>
+        <FieldError
+          message={getValidationMessage(material.fieldState.error?.message)}
+        />
+        <OptionList
+          label={t('form.material')}
+          value={material.field.value}
+          onChange={material.field.onChange}
+          options={MATERIALS.map(value => ({
+            value,
+            label: t(`materials.${value}`),
+          }))}
+        />
+      </View>
+      <DepositMarkField control={control} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
+});

@@ -1,0 +1,36 @@
+import type { Material } from '@kapsel/domain/products';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../libs/theme';
+import { AppText } from '../AppText';
+import { ProductThumbnail } from './ProductThumbnail';
+
+interface ProductHeadingProps {
+  material: Material | null;
+  title: string;
+  subtitle: string;
+}
+
+export function ProductHeading({
+  material,
+  title,
+  subtitle,
+}: ProductHeadingProps) {
+  return (
+    <View style={styles.row}>
+      <ProductThumbnail material={material} />
+      <View style={styles.texts}>
+        <AppText role="heading" variant="heading" numberOfLines={3}>
+          {title}
+        </AppText>
+        <AppText variant="footnote" tone="muted" isTabular>
+          {subtitle}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1, gap: spacing.xxs },
+});

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { DepositMark } from '../../components/DepositMark';
+import { Notice } from '../../components/Notice';
+import { ProductHeading } from '../../components/scanner/ProductHeading';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { spacing } from '../../libs/theme';
+
+interface MissingProductProps {
+  barcode: string;
+  status: 'unknown' | 'mistyped' | 'unavailable';
+}
+
+export function MissingProduct({ barcode, status }: MissingProductProps) {
+  const { t } = useTranslation(['scanner', 'validation']);
+  const title = t(`result.${status}`);
+  useAnnouncement(title);
+
+  return (
+    <>
+      <ProductHeading material={null} title={title} subtitle={barcode} />
+      {status === 'unavailable' && (
+        <Notice
+          tone="warning"
+          icon="cloud-offline-outline"
+          message={t('result.unavailableHint')}
+        />
+      )}
+      {status === 'mistyped' ? (
+        <Notice tone="warning" message={t('validation:invalid_check_digit')} />
+      ) : (
+        <Card style={styles.mark}>
+          <DepositMark width={92} />
+          <AppText variant="subhead" style={styles.hint}>
+            {t('result.markHint')}
+          </AppText>
+        </Card>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  mark: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+  },
+  hint: { flex: 1 },
+});

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ListRow } from '../../components/ListRow';
+import { joinTextParts } from '../../components/packages/packageText.utils';
+import { ProductThumbnail } from '../../components/scanner/ProductThumbnail';
+import { SectionTitle } from '../../components/SectionTitle';
+import { useFormat } from '../../libs/i18n';
+import type { RecentScan } from './useRecentScans';
+
+interface RecentScansProps {
+  scans: RecentScan[];
+  onSelect(barcode: string): void;
+  onClear(): void;
+}
+
+export function RecentScans({ scans, onSelect, onClear }: RecentScansProps) {
+  const { t } = useTranslation('scanner');
+  const format = useFormat();
+
+  function getSubtitle({ product }: RecentScan) {
+    if (!product) {
+      return t('recent.unidentified');
+    }
+    const { deposit, volumeMl, verified } = product;
+    return joinTextParts(
+      deposit > 0
+        ? t('form.deposit', { amount: format.money(deposit) })
+        : t('form.noDeposit'),
+      verified ? format.volume(volumeMl) : t('result.community'),
+    );
+  }
+
+  if (scans.length === 0) {
+    return null;
+  }
+  return (
+    <View>
+      <SectionTitle
+        title={t('recent.title')}
+        action={{ label: t('recent.clear'), onPress: onClear }}
+      />
+      {scans.map((scan, index) => (
+        <ListRow
+          key={scan.barcode}
+          title={scan.product?.name ?? scan.barcode}
+          subtitle={getSubtitle(scan)}
+          leading={
+            <ProductThumbnail
+              material={scan.product?.material ?? null}
+              size={40}
+            />
+          }
+          hasDivider={index < scans.length - 1}
+          onPress={() => onSelect(scan.barcode)}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,69 @@
+import { getEmptyProductForm } from '@kapsel/domain/products';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DiscardGuard } from '../../components/DiscardGuard';
+import { Header } from '../../components/Header';
+import { Notice } from '../../components/Notice';
+import { ProductFields } from '../../components/scanner/ProductFields';
+import { useProductForm } from '../../components/scanner/useProductForm';
+import { Screen } from '../../components/Screen';
+import { SubmitButton } from '../../components/SubmitButton';
+import { useToast } from '../../components/ToastContext';
+import type { RootScreenProps } from '../../navigation/routes.types';
+import { useSuggestProductMutation } from '../../store/products.api';
+
+export function SuggestProductScreen({
+  navigation,
+  route,
+}: RootScreenProps<'SuggestProduct'>) {
+  const { barcode } = route.params;
+  const { t } = useTranslation('scanner');
+  const showToast = useToast();
+  const form = useProductForm(getEmptyProductForm(barcode));
+  const { isDirty } = form.formState;
+  const [suggestProduct, { error, isLoading, isSuccess }] =
+    useSuggestProductMutation();
+
+  useEffect(() => {
+    if (isSuccess) {
+      navigation.goBack();
+    }
+  }, [isSuccess, navigation]);
+
+  const submitForm = form.handleSubmit(async product => {
+    const result = await suggestProduct({ product });
+    if (result.data) {
+      showToast(t('suggest.sent'));
+    }
+  });
+
+  return (
+    <Screen
+      isScrollable
+      header={
+        <Header
+          title={t('suggest.header')}
+          leading="back"
+          onLeadingPress={navigation.goBack}
+        />
+      }
+      footer={
+        <SubmitButton
+          label={t('suggest.submit')}
+          error={error}
+          isLoading={isLoading}
+          onPress={submitForm}
+        />
+      }
+    >
+      <Notice
+        tone="neutral"
+        icon="barcode-outline"
+        title={t('suggest.barcode', { barcode })}
+        message={t('suggest.intro')}
+      />
+      <ProductFields control={form.control} />
+      <DiscardGuard hasUnsavedInput={isDirty && !isSuccess} />
+    </Screen>
+  );
+}
