@@ -1,6 +1,6 @@
 const PAGE_LENGTH = 2 ** 16;
 
-type Page = Float64Array | Float32Array | Uint32Array;
+type Page = Float32Array | Uint32Array;
 
 /** An append-only list outside the JavaScript heap that grows without copying. */
 export class NumberColumn {

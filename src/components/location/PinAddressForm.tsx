@@ -1,7 +1,9 @@
 import { addressLabelSchema } from '@kapsel/domain/geocoding';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useValidationMessage } from '../../libs/i18n';
+import { MAX_BAR_FONT_SCALE } from '../../libs/theme';
 import { Button } from '../Button';
 import { TextField } from '../TextField';
 import { useAnnouncement } from '../useAnnouncement';
@@ -28,6 +30,11 @@ export function PinAddressForm({ address, onConfirm }: PinAddressFormProps) {
   const { status, text, isWaiting, isCorrected } = address;
   useAnnouncement(status === 'ready' && !isCorrected ? text : undefined);
 
+  // With large text, the general hint would leave no room for the map.
+  const hasLargeText = useWindowDimensions().fontScale > MAX_BAR_FONT_SCALE;
+  const hintKey = HINT_KEYS[status];
+  const isHintHidden = hasLargeText && hintKey === 'picker.hint';
+
   const label = addressLabelSchema.safeParse(text);
   const isOutsidePoland = status === 'outside_poland';
   const validationKey =
@@ -51,7 +58,7 @@ export function PinAddressForm({ address, onConfirm }: PinAddressFormProps) {
         placeholder={t(
           isWaiting ? 'picker.addressLoading' : 'picker.addressPlaceholder',
         )}
-        hint={t(HINT_KEYS[status])}
+        hint={isHintHidden ? undefined : t(hintKey)}
         error={
           isOutsidePoland
             ? t('picker.outsidePoland')

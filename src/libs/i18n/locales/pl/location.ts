@@ -27,7 +27,7 @@ export const location = {
     offlineHint: 'Brak internetu. Wpisz adres albo zostaw współrzędne.',
     errorHint: 'Nie udało się ustalić adresu. Wpisz go albo spróbuj ponownie.',
     outsidePoland: 'Kapsel działa tylko w Polsce. Przesuń mapę.',
-    confirm: 'Potwierdź miejsce',
+    confirm: 'Potwierdź',
     noFix: 'Nie udało się ustalić położenia. Wyszukaj adres.',
     blockedTitle: 'Włącz dostęp do lokalizacji',
     blockedMessage:
