@@ -41,7 +41,7 @@ export type RootParamList = {
   SuggestProduct: { barcode: string };
   Inspectorates: undefined;
   Complaint: { machineId: string };
-  Moderation: undefined;
+  Moderation: { machineId: string } | undefined;
 
   Inbox: undefined;
   NotificationSettings: undefined;

@@ -78,6 +78,9 @@ const SERVER_ONLY_DOCUMENTS = [
   'productSuggestions/id',
   'registryState/id',
   'flags/id',
+  'flagCases/id',
+  'moderationLog/id',
+  'machineRemovals/id',
 ].map(path => ({ path, data: { userId: 'owner' } }));
 
 describe.each([...READABLE_DOCUMENTS, ...SERVER_ONLY_DOCUMENTS])(

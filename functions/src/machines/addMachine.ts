@@ -1,5 +1,6 @@
 import {
   addMachineContract,
+  DUPLICATE_RADIUS_METERS,
   type Machine,
   UNVERIFIED_STATUS,
 } from '@kapsel/domain/machines';
@@ -26,6 +27,7 @@ export const addMachineCallable = defineCallable(
       const nearbyMachines = await findNearbyMachines(
         firestore,
         form.coordinates,
+        DUPLICATE_RADIUS_METERS,
       );
       const isRetry = nearbyMachines.some(({ id }) => id === machineId);
       if (nearbyMachines.length > 0 && !isRetry) {

@@ -1,5 +1,5 @@
 import type { Coordinates } from '@kapsel/domain/geo';
-import { DUPLICATE_RADIUS_METERS, type Machine } from '@kapsel/domain/machines';
+import type { Machine } from '@kapsel/domain/machines';
 import {
   getBoundsAround,
   listCells,
@@ -8,20 +8,21 @@ import {
 import type { Firestore } from 'firebase-admin/firestore';
 import { getMachinesRef } from './machineCollections';
 
-const CANDIDATE_LIMIT = 200;
+const CANDIDATE_LIMIT = 500;
 
-/** The machines that could be the one at `coordinates`, nearest first. */
+/** Nearest first. `radiusMeters` may be at most 1,000: a query takes 30 cells. */
 export async function findNearbyMachines(
   firestore: Firestore,
   coordinates: Coordinates,
+  radiusMeters: number,
 ): Promise<Machine[]> {
-  const bounds = getBoundsAround(coordinates, 2 * DUPLICATE_RADIUS_METERS);
+  const bounds = getBoundsAround(coordinates, 2 * radiusMeters);
   const snapshot = await getMachinesRef(firestore)
     .where('geohash6', 'in', listCells(bounds, 6))
     .limit(CANDIDATE_LIMIT)
     .get();
   const candidates = snapshot.docs.map(candidate => candidate.data());
   return sortByDistance(candidates, coordinates, machine => machine)
-    .filter(({ distanceMeters }) => distanceMeters <= DUPLICATE_RADIUS_METERS)
+    .filter(({ distanceMeters }) => distanceMeters <= radiusMeters)
     .map(({ pin }) => pin);
 }

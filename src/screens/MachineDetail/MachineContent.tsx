@@ -1,25 +1,26 @@
 import type { Machine } from '@kapsel/domain/machines';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { ReportStatusPanel } from '../../components/machines/ReportStatusPanel';
 import { IconLine } from '../../components/packages/IconLine';
 import { joinTextParts } from '../../components/packages/packageText.utils';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useNow } from '../../libs/hooks/useNow';
+import { useProfile } from '../../libs/hooks/useProfile';
 import { spacing } from '../../libs/theme';
 import { MachineStatusCard } from './MachineStatusCard';
 import { RecentReports } from './RecentReports';
 
-interface MachineContentProps {
-  machine: Machine;
-  onComplain(): void;
-}
-
-export function MachineContent({ machine, onComplain }: MachineContentProps) {
+export function MachineContent({ machine }: { machine: Machine }) {
   const { t } = useTranslation(['machines', 'common']);
+  const navigation = useNavigation();
+  const { isModerator } = useProfile();
   const now = useNow();
+  const machineId = machine.id;
   const acceptedNames = machine.acceptedClasses?.map(key =>
     t(`common:containers.${key}.shortName`),
   );
@@ -48,16 +49,24 @@ export function MachineContent({ machine, onComplain }: MachineContentProps) {
       </View>
       <View style={styles.section}>
         <SectionTitle title={t('report.title')} />
-        <ReportStatusPanel machineId={machine.id} />
+        <ReportStatusPanel machineId={machineId} />
       </View>
-      <RecentReports machineId={machine.id} now={now} />
+      <RecentReports machineId={machineId} now={now} />
       <ListRow
         icon="mail-outline"
         title={t('detail.complaint')}
         subtitle={t('detail.complaintHint')}
         hasDivider={false}
-        onPress={onComplain}
+        onPress={() => navigation.navigate('Complaint', { machineId })}
       />
+      {isModerator && (
+        <Button
+          variant="secondary"
+          icon="create-outline"
+          label={t('common:actions.edit')}
+          onPress={() => navigation.navigate('Moderation', { machineId })}
+        />
+      )}
     </ScrollView>
   );
 }

@@ -56,10 +56,7 @@ export function MachineDetailScreen({
       >
         {loadedMachine =>
           loadedMachine ? (
-            <MachineContent
-              machine={loadedMachine}
-              onComplain={() => navigation.navigate('Complaint', { machineId })}
-            />
+            <MachineContent machine={loadedMachine} />
           ) : (
             <EmptyState
               illustration="machine"

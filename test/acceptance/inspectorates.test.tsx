@@ -1,0 +1,73 @@
+import { userEvent } from '@testing-library/react-native';
+import { loadInspectorates } from '../../scripts/inspectorates/loadInspectorates';
+import { buildMachine } from '../factories/buildMachine';
+import { adminFirestore } from '../support/admin';
+import { renderApp } from '../support/renderApp';
+import { createPosition, pressButton, pressTab } from './packageSteps';
+
+const BIALYSTOK = { lat: 53.1325, lng: 23.1688, accuracyMeters: 10 };
+const BIALYSTOK_EMAIL = 'sekretariat@bialystok.wios.gov.pl';
+
+beforeAll(() => loadInspectorates(adminFirestore));
+
+async function openInspectorates() {
+  const phone = await renderApp({ position: BIALYSTOK });
+  await pressTab(phone, 'Profile');
+  await pressButton(phone, 'Inspectorate contacts');
+  await phone.findByText('Your region');
+  return phone;
+}
+
+test("lists all 16, with the user's own voivodeship first", async () => {
+  const phone = await openInspectorates();
+
+  const entries = phone.getAllByHintText('Opens a new e-mail');
+
+  expect(entries).toHaveLength(16);
+  expect(entries[0]).toHaveTextContent(/^podlaskie/);
+});
+
+test('a tap opens the mail composer', async () => {
+  const phone = await openInspectorates();
+
+  await userEvent.press(phone.getByText(BIALYSTOK_EMAIL));
+
+  expect(phone.device.links.openUrl).toHaveBeenCalledWith(
+    `mailto:${BIALYSTOK_EMAIL}`,
+  );
+});
+
+test('without a mail app the address can be copied', async () => {
+  const phone = await openInspectorates();
+  phone.device.links.openUrl.mockResolvedValue(false);
+
+  await userEvent.press(phone.getByText(BIALYSTOK_EMAIL));
+  await pressButton(phone, 'Copy address');
+
+  expect(phone.device.clipboard.copyText).toHaveBeenCalledWith(BIALYSTOK_EMAIL);
+});
+
+test("a complaint about a shop goes to its voivodeship's inspectorate, in Polish", async () => {
+  const position = createPosition();
+  const machine = buildMachine({
+    lat: position.lat,
+    lng: position.lng,
+    name: 'Sklep A&B',
+    voivodeship: 'podlaskie',
+  });
+  await adminFirestore.doc(`machines/${machine.id}`).set(machine);
+  const phone = await renderApp({ position });
+  await pressTab(phone, 'Machines');
+  await userEvent.press(await phone.findByTestId(`map-marker-${machine.id}`));
+  await userEvent.press(await phone.findByText(machine.name));
+
+  await pressButton(phone, /The shop refused my return/);
+  await pressButton(phone, 'Open in mail app');
+
+  const [recipient, query] =
+    phone.device.links.openUrl.mock.lastCall[0].split('?');
+  expect(recipient).toBe(`mailto:${BIALYSTOK_EMAIL}`);
+  expect(new URLSearchParams(query).get('body')).toMatch(
+    /Sklep: Sklep A&B\r\nAdres: ul\. Tamka 9, Warszawa\r\nData i godzina: \d/,
+  );
+});
