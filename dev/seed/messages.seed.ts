@@ -27,7 +27,7 @@ const DEMO_MESSAGES: {
   {
     minutesAgo: 15,
     senderId: 'ola',
-    content: { type: 'text', text: 'Spokojnie, torby są lekkie 🙂' },
+    content: { type: 'text', text: 'Spokojnie, torby są lekkie.' },
   },
   {
     minutesAgo: 12,

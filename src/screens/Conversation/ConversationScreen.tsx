@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAvoidingView,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AsyncContent } from '../../components/AsyncContent';
 import { Header } from '../../components/Header';
@@ -20,6 +23,7 @@ export function ConversationScreen({
   const { packageId } = route.params;
   const { t } = useTranslation('messages');
   const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const now = useNow();
   const conversation = useConversation(packageId, now);
   const { listing, items, otherPartyName, activeThread } = conversation;
@@ -43,7 +47,7 @@ export function ConversationScreen({
           />
         }
       >
-        {listing && items && (
+        {listing && items && !isKeyboardVisible && (
           <PackageBar
             listing={listing}
             isReserved={activeThread !== null}

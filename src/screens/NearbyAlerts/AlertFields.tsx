@@ -9,8 +9,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useFormat } from '../../libs/i18n';
+import { ChipGroup } from '../Map/filters/ChipGroup';
 import { AlertAreaField } from './AlertAreaField';
-import { PresetField } from './PresetField';
 import { QuietHoursField } from './QuietHoursField';
 
 export function AlertFields({ control }: { control: Control<AlertSettings> }) {
@@ -30,28 +30,28 @@ export function AlertFields({ control }: { control: Control<AlertSettings> }) {
         radiusMeters={radius.value}
         onChange={center.onChange}
       />
-      <PresetField
-        label={t('radius')}
-        presets={ALERT_RADII_METERS}
-        formatPreset={format.distance}
-        value={radius.value}
-        onChange={radius.onChange}
+      <ChipGroup
+        title={t('radius')}
+        values={ALERT_RADII_METERS}
+        getLabel={format.distance}
+        isSelected={value => value === radius.value}
+        onPress={radius.onChange}
       />
-      <PresetField
-        label={t('minValue')}
-        presets={ALERT_MIN_VALUES}
-        formatPreset={amount =>
+      <ChipGroup
+        title={t('minValue')}
+        values={ALERT_MIN_VALUES}
+        getLabel={amount =>
           amount === 0 ? t('anyValue') : format.compactMoney(amount)
         }
-        value={minValue.value}
-        onChange={minValue.onChange}
+        isSelected={value => value === minValue.value}
+        onPress={minValue.onChange}
       />
-      <PresetField
-        label={t('dailyCap')}
-        presets={ALERT_DAILY_CAPS}
-        formatPreset={format.number}
-        value={dailyCap.value}
-        onChange={dailyCap.onChange}
+      <ChipGroup
+        title={t('dailyCap')}
+        values={ALERT_DAILY_CAPS}
+        getLabel={format.number}
+        isSelected={value => value === dailyCap.value}
+        onPress={dailyCap.onChange}
       />
       <View>
         <QuietHoursField

@@ -15,7 +15,7 @@ interface Template {
 const PL: Record<NotificationKind, Template> = {
   package_reserved: {
     title: 'Paczka zarezerwowana',
-    body: 'Ktoś ma 3 godziny na odbiór Twojej paczki za {value}.',
+    body: 'Ktoś zarezerwował na 3 godziny Twoją paczkę za {value}.',
   },
   reservation_cancelled: {
     title: 'Rezerwacja anulowana',
@@ -67,7 +67,7 @@ const PL: Record<NotificationKind, Template> = {
 const EN: Record<NotificationKind, Template> = {
   package_reserved: {
     title: 'Package reserved',
-    body: 'Someone has 3 hours to pick up your {value} package.',
+    body: 'Someone reserved your {value} package for 3 hours.',
   },
   reservation_cancelled: {
     title: 'Reservation cancelled',

@@ -7,7 +7,7 @@ export const messages = {
   reservationOver: 'The reservation is over',
   newMessages: 'New messages',
   input: 'Message',
-  placeholder: 'Write a message',
+  placeholder: 'Message…',
   send: 'Send',
   sendQuickReply: 'Send: {{text}}',
   sending: 'Sending…',

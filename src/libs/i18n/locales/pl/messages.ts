@@ -7,7 +7,7 @@ export const messages = {
   reservationOver: 'Rezerwacja zakończona',
   newMessages: 'Nowe wiadomości',
   input: 'Wiadomość',
-  placeholder: 'Napisz wiadomość',
+  placeholder: 'Wiadomość…',
   send: 'Wyślij',
   sendQuickReply: 'Wyślij: {{text}}',
   sending: 'Wysyłanie…',
