@@ -22,7 +22,7 @@ export const REGIONS: readonly Region[] = [
     areasByZoom: {
       14: 'cityBorder',
       15: 'cityBorder',
-      16: [20.975, 52.207, 21.058, 52.262],
+      16: [20.975, 52.213, 21.058, 52.262],
     },
   },
   {
@@ -48,12 +48,5 @@ export const REGIONS: readonly Region[] = [
       14: [16.81, 52.38, 16.99, 52.43],
       15: [16.885, 52.387, 16.965, 52.428],
     },
-  },
-  {
-    name: 'Lublin',
-    osmFileName: 'lublin-and-lubelskie-towns.osm.pbf',
-    dataBounds: [22.44, 51.15, 22.68, 51.3],
-    gminaTeryt: '0663011',
-    areasByZoom: { 14: 'cityBorder', 15: [22.525, 51.228, 22.59, 51.265] },
   },
 ];

@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { REGIONS } from './regions';
 
 export const MAX_PACK_BYTES = 60_000_000;
 /** A fixed date makes the same tiles give the same archive. */
@@ -54,6 +55,12 @@ export async function writeTilePack(
   }
   const manifest = {
     version: hash.digest('hex').slice(0, 12),
+    regions: REGIONS.map(
+      ({ name, dataBounds: [west, south, east, north] }) => ({
+        name,
+        bounds: { south, west, north, east },
+      }),
+    ),
     archives: archives.map(({ name, bytes }) => ({
       name,
       byteCount: bytes.length,

@@ -74,3 +74,19 @@ test('reports a failed installation', async () => {
 
   expect(device.crashReporter.reportError).toHaveBeenCalledWith(error);
 });
+
+test.each([
+  ['inside a covered city', { lat: 50.06, lng: 19.94 }, 15, false],
+  ['outside the covered cities', { lat: 51.4, lng: 21.15 }, 15, true],
+  ['at overview zoom', { lat: 51.4, lng: 21.15 }, 9, false],
+])(
+  'explains missing streets only where they are missing: %s',
+  async (_description, center, zoom, isExplained) => {
+    const { device } = renderWithProviders(map);
+    await screen.findByText(ATTRIBUTION);
+
+    device.map.panTo(center, zoom);
+
+    expect(screen.queryByText(/Only main roads/) !== null).toBe(isExplained);
+  },
+);

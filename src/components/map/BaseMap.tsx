@@ -1,9 +1,11 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../device/DeviceContext';
-import type { MapViewProps } from '../../device/map/map.types';
+import type { MapViewProps, MapViewport } from '../../device/map/map.types';
 import { spacing, useTheme } from '../../libs/theme';
-import { AppText } from '../AppText';
+import { MapCaption } from './MapCaption';
+import { isOutsideStreetCoverage } from './streetCoverage';
 import { TileInstallationStatus } from './TileInstallationStatus';
 import { useTileInstallation } from './useTileInstallation';
 
@@ -16,42 +18,46 @@ export interface BaseMapProps extends Omit<MapViewProps, 'colorScheme'> {
 export function BaseMap({
   attributionInset = 0,
   style,
+  onViewportChange,
   ...mapProps
 }: BaseMapProps) {
   const { MapView } = useDevice();
   const { t } = useTranslation('baseMap');
   const { colors, colorScheme } = useTheme();
   const { state, retry } = useTileInstallation();
-  const backgroundColor = colors.mapLand;
+  const [areStreetsMissing, setAreStreetsMissing] = useState(() =>
+    isOutsideStreetCoverage(mapProps.initialCamera),
+  );
+
+  function handleViewportChange(viewport: MapViewport) {
+    setAreStreetsMissing(isOutsideStreetCoverage(viewport));
+    onViewportChange?.(viewport);
+  }
 
   return (
-    <View style={[styles.container, { backgroundColor }, style ?? styles.fill]}>
+    <View
+      style={[
+        styles.container,
+        { backgroundColor: colors.mapLand },
+        style ?? styles.fill,
+      ]}
+    >
       {state.status === 'installed' ? (
-        <MapView
-          {...mapProps}
-          colorScheme={colorScheme}
-          style={StyleSheet.absoluteFill}
-        />
+        <>
+          <MapView
+            {...mapProps}
+            colorScheme={colorScheme}
+            onViewportChange={handleViewportChange}
+            style={StyleSheet.absoluteFill}
+          />
+          <View style={[styles.captions, { bottom: attributionInset }]}>
+            {areStreetsMissing && <MapCaption text={t('noStreets')} />}
+            <MapCaption text={t('attribution')} />
+          </View>
+        </>
       ) : (
         <View style={[styles.status, { bottom: attributionInset }]}>
           <TileInstallationStatus state={state} onRetry={retry} />
-        </View>
-      )}
-      {state.status === 'installed' && (
-        <View
-          style={[
-            styles.attribution,
-            { backgroundColor, bottom: attributionInset + spacing.xs },
-          ]}
-        >
-          <AppText
-            variant="caption"
-            color={colors.mapLabel}
-            allowFontScaling={false}
-            style={styles.attributionText}
-          >
-            {t('attribution')}
-          </AppText>
         </View>
       )}
     </View>
@@ -69,17 +75,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  attribution: {
+  captions: {
     position: 'absolute',
-    left: spacing.xs,
-    paddingHorizontal: spacing.xs,
-    borderRadius: spacing.xs,
+    left: 0,
+    padding: spacing.xs,
+    gap: spacing.xxs,
+    alignItems: 'flex-start',
     pointerEvents: 'none',
-  },
-  attributionText: {
-    fontSize: 10,
-    lineHeight: 14,
-    fontWeight: '400',
-    letterSpacing: 0,
   },
 });
