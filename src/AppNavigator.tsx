@@ -7,10 +7,12 @@ import { useSession } from './libs/hooks/useSession';
 import { useTheme } from './libs/theme';
 import { AccountSync } from './navigation/AccountSync';
 import { DeepLinkOpener } from './navigation/DeepLinkOpener';
+import { OnboardingOpener } from './navigation/OnboardingOpener';
 import { SignedInNavigator } from './navigation/SignedInNavigator';
 import { SignInNavigator } from './navigation/SignInNavigator';
 import { useNavigationTheme } from './navigation/useNavigationTheme';
 import { usePendingDeepLink } from './navigation/usePendingDeepLink';
+import { usePendingOnboarding } from './navigation/usePendingOnboarding';
 
 export function AppNavigator() {
   const { splashScreen } = useDevice();
@@ -18,6 +20,7 @@ export function AppNavigator() {
   const navigationTheme = useNavigationTheme();
   const session = useSession();
   const { pendingLink, clearPendingLink } = usePendingDeepLink();
+  const onboarding = usePendingOnboarding(session.status);
   useConnectivityTracking();
 
   if (session.status === 'restoring') {
@@ -40,6 +43,7 @@ export function AppNavigator() {
           <SignedInNavigator />
           <AccountSync />
           <DeepLinkOpener link={pendingLink} onOpened={clearPendingLink} />
+          <OnboardingOpener {...onboarding} />
         </ProfileContext>
       ) : (
         <SignInNavigator sessionStatus={session.status} />

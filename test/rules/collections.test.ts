@@ -77,6 +77,7 @@ const SERVER_ONLY_DOCUMENTS = [
   'machineVotes/id',
   'productSuggestions/id',
   'registryState/id',
+  'accountDeletions/id',
   'flags/id',
   'flagCases/id',
   'moderationLog/id',

@@ -22,7 +22,6 @@ export const createProfileCallable = defineCallable(
   createProfileContract,
   { access: 'signedIn' },
   async ({ form, language }, { auth, firestore, caller, now }) => {
-    const email = await getVerifiedEmail(auth, caller.id);
     const profileRef = getProfileRef(firestore, caller.id);
     return firestore.runTransaction(async transaction => {
       const existingProfile = (await transaction.get(profileRef)).data();
@@ -30,6 +29,9 @@ export const createProfileCallable = defineCallable(
         assertActiveProfile(existingProfile);
         return existingProfile;
       }
+      // Deletion removes the Auth user before the profile, so this order cannot
+      // revive an account.
+      const email = await getVerifiedEmail(auth, caller.id);
       const profile: Profile = {
         ...getFormFields(form),
         id: caller.id,

@@ -6,6 +6,7 @@ import { buildPackageListing } from '../../factories/buildPackage';
 import { setUpServer } from '../../support/functions/setUpServer';
 
 const server = setUpServer();
+const BATCH_SIZE = 500;
 const SEPTEMBER = { from: '2026-09-01', to: '2026-09-30' };
 const OCTOBER = { from: '2026-10-01', to: '2026-10-31' };
 const PICKED_UP_AT = Date.parse('2026-10-15T10:00Z');
@@ -19,19 +20,22 @@ function createBusiness(companyName = 'Kawiarnia Żółć') {
 }
 
 async function storePickups(giver, pickups) {
-  const batch = server.firestore.batch();
-  pickups.forEach((fields, index) => {
-    const listing = buildPackageListing({
-      id: `${giver.id}-${index}`,
-      giverId: giver.id,
-      status: 'completed',
-      counts: { plastic050: 10, can050: 1, glass100: 4 },
-      pickedUpAt: PICKED_UP_AT,
-      ...fields,
-    });
-    batch.set(server.firestore.doc(`packages/${listing.id}`), listing);
-  });
-  await batch.commit();
+  for (let start = 0; start < pickups.length; start += BATCH_SIZE) {
+    const batch = server.firestore.batch();
+    for (const fields of pickups.slice(start, start + BATCH_SIZE)) {
+      const listingRef = server.firestore.collection('packages').doc();
+      const listing = buildPackageListing({
+        id: listingRef.id,
+        giverId: giver.id,
+        status: 'completed',
+        counts: { plastic050: 10, can050: 1, glass100: 4 },
+        pickedUpAt: PICKED_UP_AT,
+        ...fields,
+      });
+      batch.set(listingRef, listing);
+    }
+    await batch.commit();
+  }
 }
 
 function getReport(user, period = OCTOBER) {
