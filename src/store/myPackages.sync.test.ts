@@ -1,4 +1,4 @@
-import { HOUR_MS, SECOND_MS } from '@kapsel/domain/common';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@kapsel/domain/common';
 import { act, renderHook } from '@testing-library/react-native';
 import {
   buildPackageDetails,
@@ -95,6 +95,18 @@ test('details are read once for each version of a listing', async () => {
   }
 
   expect(getPackageDetails).toHaveBeenCalledTimes(2);
+});
+
+test('a failed read of the details is repeated', async () => {
+  jest.mocked(getPackageDetails).mockRejectedValueOnce({ code: 'unavailable' });
+  const { result } = await startSync('giver');
+  await emitSnapshot(subscribeToPostedListings, [buildPackageListing()]);
+  expect(result.current.packages).toMatchObject([{ details: null }]);
+
+  await advanceTime(MINUTE_MS);
+  await advanceTime(SECOND_MS);
+
+  expect(result.current.packages?.[0].details).not.toBeNull();
 });
 
 describe('a callable reply', () => {

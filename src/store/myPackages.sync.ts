@@ -4,6 +4,7 @@ import { useDevice } from '../device/DeviceContext';
 import { useAccountStorage } from '../libs/hooks/useAccountStorage';
 import { useIsForeground } from '../libs/hooks/useIsForeground';
 import { useIsOnline } from '../libs/hooks/useIsOnline';
+import { useNow } from '../libs/hooks/useNow';
 import { useProfile } from '../libs/hooks/useProfile';
 import { useBackend } from '../services/BackendContext';
 import {
@@ -85,7 +86,9 @@ function useListListener(role: PackageRole) {
   }, [backend, userId, role, limit, retryCount, dispatch]);
 }
 
+/** Reads missing details. A failed read is repeated at the next tick of `now`. */
 function useDetailsLoader(role: PackageRole) {
+  const now = useNow();
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
   const { isRestored } = useAppSelector(selectMyPackagesState);
@@ -96,7 +99,7 @@ function useDetailsLoader(role: PackageRole) {
       return;
     }
     for (const { listing } of list.entries) {
-      const request = getDetailsRequest(list, role, listing, Date.now());
+      const request = getDetailsRequest(list, role, listing, now);
       if (request) {
         dispatch(
           packagesApi.endpoints.getPackageDetails.initiate(request, {
@@ -105,7 +108,7 @@ function useDetailsLoader(role: PackageRole) {
         );
       }
     }
-  }, [list, role, isOnline, isRestored, dispatch]);
+  }, [list, role, now, isOnline, isRestored, dispatch]);
 }
 
 /** Timers pause in the background, so the timeout restarts on foreground. */

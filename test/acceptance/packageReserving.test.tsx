@@ -102,13 +102,13 @@ test('acceptance check 4: a fourth reservation is blocked with an explanation', 
 
 describe('with no sweep, 3 h 1 min after a reservation', () => {
   async function createTimedOutReservation() {
-    const [openedPackage, collector] = await Promise.all([
+    const [postedPackage, collector] = await Promise.all([
       createOpenPackage(),
       createCollector(),
     ]);
     const reservedAt = Date.now() - RESERVATION_DURATION_MS - MINUTE_MS;
-    await reserveAt(reservedAt, collector, openedPackage.packageId);
-    return { ...openedPackage, collector };
+    await reserveAt(reservedAt, collector, postedPackage.packageId);
+    return { ...postedPackage, collector };
   }
 
   test('acceptance check 5: the package is open again and can be reserved', async () => {

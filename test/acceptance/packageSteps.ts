@@ -58,14 +58,14 @@ export function createCollector(overrides: Partial<Profile> = {}) {
 }
 
 export async function createReservedPackage(options: PackageOptions = {}) {
-  const [openPackage, collector] = await Promise.all([
+  const [postedPackage, collector] = await Promise.all([
     createOpenPackage(options),
     createCollector(),
   ]);
   await callAs(collector, reservePackageContract, {
-    packageId: openPackage.packageId,
+    packageId: postedPackage.packageId,
   });
-  return { ...openPackage, collector };
+  return { ...postedPackage, collector };
 }
 
 /** Runs the handler in process, because the Functions emulator has no settable clock. */

@@ -172,7 +172,7 @@ export const packages = {
       "Tap to post this week's package. It's already filled in.",
   },
   blocks: {
-    title: 'Blocked people',
+    title: 'Blocked users',
     explanation:
       'There are no reservations, messages or alerts between you and these people.',
     blockedOn: 'Blocked on {{date}}',

@@ -10,10 +10,7 @@ export const post = {
   depositHint: 'Containers must be empty, uncrushed and carry the KAUCJA mark.',
   privacyHint:
     'Only the person who reserves it sees the address, note and photo.',
-  counts: {
-    title: 'What are you giving?',
-    scan: 'Scan to count',
-  },
+  countsTitle: 'What are you giving?',
   note: {
     label: 'Where are you leaving it?',
     placeholder: 'e.g. two bags by the gate',

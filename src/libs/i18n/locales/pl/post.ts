@@ -9,10 +9,7 @@ export const post = {
   locationRequired: 'Wskaż, gdzie jest paczka.',
   depositHint: 'Opakowania muszą być puste, niezgniecione i mieć znak KAUCJA.',
   privacyHint: 'Adres, notatkę i zdjęcie zobaczy tylko osoba z rezerwacją.',
-  counts: {
-    title: 'Co oddajesz?',
-    scan: 'Policz skanerem',
-  },
+  countsTitle: 'Co oddajesz?',
   note: {
     label: 'Gdzie je zostawiasz?',
     placeholder: 'np. dwie torby przy furtce',
