@@ -6,6 +6,7 @@ import {
 } from '@kapsel/domain/packages';
 import { fireEvent, waitFor } from '@testing-library/react-native';
 import { runBackgroundTask } from '../../src/backgroundTask';
+import { InboxList } from '../../src/screens/Notifications/InboxList';
 import { buildNotification } from '../factories/buildNotification';
 import { createFakeDevice } from '../fakes/createFakeDevice';
 import { adminFirestore, createUser } from '../support/admin';
@@ -142,6 +143,24 @@ test('"Mark all read" clears the unread marks', async () => {
   await waitUntilAllRead(user);
   expect(phone.queryByRole('button', { name: /^Unread: / })).toBeNull();
   expect(phone.getByText('Listing expired')).toBeOnTheScreen();
+});
+
+test('the end of the inbox loads older notifications', async () => {
+  const user = await createUser({ language: 'en' });
+  await Promise.all(
+    Array.from({ length: 31 }, () => storeNotification(user, { readAt: 1 })),
+  );
+  const phone = await renderApp({ user });
+  await openInbox(phone);
+  await phone.findAllByText('Package reserved');
+
+  fireEvent(phone.UNSAFE_getByType(InboxList), 'endReached');
+
+  await waitFor(() =>
+    expect(phone.UNSAFE_getByType(InboxList).props.notifications).toHaveLength(
+      31,
+    ),
+  );
 });
 
 describe('the reservation reminder', () => {
