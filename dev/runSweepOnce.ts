@@ -1,3 +1,4 @@
+import { runFinalPasses } from '../functions/src/account/runFinalPasses';
 import { runMailFallback } from '../functions/src/notifications/runMailFallback';
 import { createServerContext } from '../functions/src/runtime/createServerContext';
 import { runSweep } from '../functions/src/sweep/runSweep';
@@ -8,5 +9,6 @@ runCommand(async () => {
   connectToDevServices();
   await runSweep(createServerContext());
   await runMailFallback(createServerContext());
+  await runFinalPasses(createServerContext());
   return 0;
 });

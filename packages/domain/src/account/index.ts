@@ -1,0 +1,2 @@
+export * from './accountExport';
+export * from './contracts';
