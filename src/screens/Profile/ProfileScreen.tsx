@@ -23,20 +23,22 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>) {
       isScrollable
       hasTabBar
       header={
-        <Header
-          title={t('title')}
-          leading="logo"
-          actions={
-            <IconButton
-              icon="settings-outline"
-              label={t('settings.title')}
-              onPress={() => navigation.navigate('Settings')}
-            />
-          }
-        />
+        <>
+          <Header
+            title={t('title')}
+            leading="logo"
+            actions={
+              <IconButton
+                icon="settings-outline"
+                label={t('settings.title')}
+                onPress={() => navigation.navigate('Settings')}
+              />
+            }
+          />
+          <OfflineBanner />
+        </>
       }
     >
-      <OfflineBanner />
       {profile.status === 'suspended' && <SuspensionNotice />}
       <ProfileIdentity
         profile={profile}

@@ -77,7 +77,7 @@ export const profile = {
     keptTitle: 'What stays, with no link to you',
     kept: {
       pickups:
-        "The counts of past packages, so that other people's reports stay right",
+        "The counts and approximate area of past packages, so that other people's reports stay right",
       contributions:
         'The return points, status reports, products and flags that you added',
     },

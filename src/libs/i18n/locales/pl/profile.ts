@@ -22,7 +22,7 @@ export const profile = {
     unreadCount_few: '{{count}} nowe',
     unreadCount_many: '{{count}} nowych',
     unreadCount_other: '{{count}} nowych',
-    nearbyAlerts: 'Alerty w okolicy',
+    nearbyAlerts: 'Alerty z okolicy',
     returnHistory: 'Historia zwrotów',
     inspectorates: 'Inspektoraty ochrony środowiska',
     moderation: 'Moderacja',
@@ -83,7 +83,7 @@ export const profile = {
     keptTitle: 'Co zostanie, bez powiązania z Tobą',
     kept: {
       pickups:
-        'Liczba opakowań w dawnych paczkach, aby raporty innych osób się zgadzały',
+        'Zawartość i przybliżona okolica dawnych paczek, aby raporty innych osób się zgadzały',
       contributions:
         'Dodane przez Ciebie punkty zwrotu, stany automatów, produkty i zgłoszenia',
     },

@@ -1,0 +1,52 @@
+import { CONTAINER_CLASSES, DEPOSIT_PLN } from '@kapsel/domain/containers';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { ContainerIcon } from '../../components/ContainerIcon';
+import { DepositMark } from '../../components/DepositMark';
+import { ListRow } from '../../components/ListRow';
+import { useFormat } from '../../libs/i18n';
+import { spacing } from '../../libs/theme';
+import { PageHeading } from './PageHeading';
+
+export function DepositPage() {
+  const { t } = useTranslation(['profile', 'common']);
+  const format = useFormat();
+
+  return (
+    <>
+      <PageHeading
+        picture={<DepositMark width={170} />}
+        title={t('howItWorks.deposit.title')}
+        subtitle={t('howItWorks.deposit.subtitle')}
+      />
+      <View style={styles.facts}>
+        <Card style={styles.card}>
+          {CONTAINER_CLASSES.map(containerClass => (
+            <ListRow
+              key={containerClass}
+              leading={<ContainerIcon containerClass={containerClass} />}
+              title={t(`common:containers.${containerClass}.name`)}
+              subtitle={t(`common:containers.${containerClass}.limit`)}
+              trailing={
+                <AppText variant="bodyStrong" tone="accent" isTabular>
+                  {format.money(DEPOSIT_PLN[containerClass])}
+                </AppText>
+              }
+              hasDivider={false}
+            />
+          ))}
+        </Card>
+        <AppText variant="footnote" tone="muted" align="center">
+          {t('howItWorks.deposit.exclusions')}
+        </AppText>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { gap: spacing.md },
+  card: { paddingVertical: spacing.sm },
+});
