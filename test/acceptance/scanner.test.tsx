@@ -98,6 +98,20 @@ test('a package started from a scan is completed by scanning', async () => {
   expect(await phone.findByLabelText('Reusable glass')).toHaveDisplayValue('2');
 });
 
+test("a return's counts are filled in by scanning", async () => {
+  const product = await createVerifiedProduct();
+  const phone = await renderApp();
+  await pressTab(phone, 'Profile');
+  await pressButton(phone, 'Return history');
+  await pressButton(phone, /Log a return/);
+
+  await pressButton(phone, 'Scan to count');
+  await scanBarcode(phone, product.barcode);
+  await pressButton(phone, 'Add');
+
+  expect(await phone.findByLabelText('Reusable glass')).toHaveDisplayValue('1');
+});
+
 test('offline, an uncached barcode is checked once the network returns', async () => {
   const phone = await openScanner();
   await phone.setOnline(false);

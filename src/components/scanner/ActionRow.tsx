@@ -23,5 +23,5 @@ export function ActionRow({ actions }: { actions: ButtonProps[] }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, paddingHorizontal: spacing.md },
+  button: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: spacing.md },
 });

@@ -83,7 +83,9 @@ export function CameraLayout({
           !hasTabBar && { paddingBottom: insets.bottom },
         ]}
       >
+        {/* The key resets the scroll position when the panel changes its role. */}
         <ScrollView
+          key={isPanelLow ? 'low' : 'high'}
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}
         >

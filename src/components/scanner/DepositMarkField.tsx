@@ -2,7 +2,6 @@ import { getMaterialDeposit } from '@kapsel/domain/products';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../libs/i18n';
-import { Notice } from '../Notice';
 import { SwitchRow } from '../SwitchRow';
 import type { ProductFormControl } from './useProductForm';
 
@@ -16,22 +15,27 @@ export function DepositMarkField({ control }: { control: ProductFormControl }) {
     rules: { deps: 'volumeMl' },
   });
 
-  if (!material) {
-    return null;
+  const deposit = material && getMaterialDeposit(material);
+  const isExcluded = deposit === 0;
+
+  function getSubtitle() {
+    if (isExcluded) {
+      return t('form.excludedMaterial');
+    }
+    if (!field.value) {
+      return t('form.noDeposit');
+    }
+    return deposit
+      ? t('form.deposit', { amount: format.money(deposit) })
+      : t('form.markHint');
   }
-  const deposit = getMaterialDeposit(material);
-  if (deposit === 0) {
-    return <Notice tone="neutral" message={t('form.excludedMaterial')} />;
-  }
+
   return (
     <SwitchRow
       title={t('form.hasMark')}
-      subtitle={
-        field.value
-          ? t('form.deposit', { amount: format.money(deposit) })
-          : t('form.noDeposit')
-      }
-      value={field.value}
+      subtitle={getSubtitle()}
+      value={field.value && !isExcluded}
+      isDisabled={isExcluded}
       onValueChange={field.onChange}
     />
   );

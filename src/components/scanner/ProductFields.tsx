@@ -35,6 +35,7 @@ export function ProductFields({ control }: { control: ProductFormControl }) {
         placeholder={t('form.volumePlaceholder')}
         keyboardType="number-pad"
       />
+      <DepositMarkField control={control} />
       <View style={styles.field}>
         <AppText variant="subheadStrong">{t('form.material')}</AppText>
         <FieldError
@@ -50,7 +51,6 @@ export function ProductFields({ control }: { control: ProductFormControl }) {
           }))}
         />
       </View>
-      <DepositMarkField control={control} />
     </>
   );
 }

@@ -7,13 +7,15 @@ import { ProductThumbnail } from './ProductThumbnail';
 interface ProductHeadingProps {
   material: Material | null;
   title: string;
-  subtitle: string;
+  barcode: string;
+  details?: string;
 }
 
 export function ProductHeading({
   material,
   title,
-  subtitle,
+  barcode,
+  details,
 }: ProductHeadingProps) {
   return (
     <View style={styles.row}>
@@ -22,8 +24,13 @@ export function ProductHeading({
         <AppText role="heading" variant="heading" numberOfLines={3}>
           {title}
         </AppText>
+        {details ? (
+          <AppText variant="footnote" tone="muted">
+            {details}
+          </AppText>
+        ) : null}
         <AppText variant="footnote" tone="muted" isTabular>
-          {subtitle}
+          {barcode}
         </AppText>
       </View>
     </View>
@@ -32,5 +39,5 @@ export function ProductHeading({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1, gap: spacing.xxs },
+  texts: { flex: 1 },
 });

@@ -12,10 +12,10 @@ export function ProductSummary({ product }: { product: ProductInput }) {
     <ProductHeading
       material={product.material}
       title={product.name}
-      subtitle={joinTextParts(
+      barcode={product.barcode}
+      details={joinTextParts(
         t(`materials.${product.material}`),
         format.volume(product.volumeMl),
-        product.barcode,
       )}
     />
   );

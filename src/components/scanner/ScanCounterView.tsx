@@ -61,6 +61,12 @@ export function ScanCounterView({
 
   if (camera.problem) {
     const hasScans = scans.length > 0;
+    const problemMessage = (
+      <CameraProblemMessage
+        problem={camera.problem}
+        onResolve={camera.resolveProblem}
+      />
+    );
     return (
       <Screen
         isScrollable
@@ -73,14 +79,9 @@ export function ScanCounterView({
         }
         footer={hasScans && footer}
       >
-        {hasScans && panel}
-        {!hasScans && (
-          <CameraProblemMessage
-            problem={camera.problem}
-            onResolve={camera.resolveProblem}
-          />
-        )}
+        {hasScans ? panel : problemMessage}
         <ManualEntryForm {...manualEntry.formProps} />
+        {hasScans && problemMessage}
       </Screen>
     );
   }

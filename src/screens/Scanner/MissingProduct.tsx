@@ -20,7 +20,7 @@ export function MissingProduct({ barcode, status }: MissingProductProps) {
 
   return (
     <>
-      <ProductHeading material={null} title={title} subtitle={barcode} />
+      <ProductHeading material={null} title={title} barcode={barcode} />
       {status === 'unavailable' && (
         <Notice
           tone="warning"

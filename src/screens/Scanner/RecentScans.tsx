@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ListRow } from '../../components/ListRow';
 import { joinTextParts } from '../../components/packages/packageText.utils';
 import { ProductThumbnail } from '../../components/scanner/ProductThumbnail';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useFormat } from '../../libs/i18n';
+import { spacing } from '../../libs/theme';
 import type { RecentScan } from './useRecentScans';
 
 interface RecentScansProps {
@@ -35,10 +36,12 @@ export function RecentScans({ scans, onSelect, onClear }: RecentScansProps) {
   }
   return (
     <View>
-      <SectionTitle
-        title={t('recent.title')}
-        action={{ label: t('recent.clear'), onPress: onClear }}
-      />
+      <View style={styles.title}>
+        <SectionTitle
+          title={t('recent.title')}
+          action={{ label: t('recent.clear'), onPress: onClear }}
+        />
+      </View>
       {scans.map((scan, index) => (
         <ListRow
           key={scan.barcode}
@@ -57,3 +60,7 @@ export function RecentScans({ scans, onSelect, onClear }: RecentScansProps) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { paddingVertical: spacing.sm },
+});

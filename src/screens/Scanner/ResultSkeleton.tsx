@@ -11,7 +11,7 @@ export function ResultSkeleton({ barcode }: { barcode: string }) {
       <ProductHeading
         material={null}
         title={t('result.checking')}
-        subtitle={barcode}
+        barcode={barcode}
       />
       <Skeleton height={56} borderRadius={radius.md} />
     </>

@@ -83,6 +83,7 @@ export const scanner = {
     volume: 'Volume (ml)',
     volumePlaceholder: 'For example: 500',
     hasMark: 'It has the KAUCJA mark',
+    markHint: 'Look near the barcode.',
     deposit: 'Deposit: {{amount}}',
     noDeposit: 'No deposit',
     excludedMaterial:

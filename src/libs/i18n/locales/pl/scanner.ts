@@ -84,6 +84,7 @@ export const scanner = {
     volume: 'Pojemność (ml)',
     volumePlaceholder: 'Np. 500',
     hasMark: 'Ma znak KAUCJA',
+    markHint: 'Szukaj go obok kodu kreskowego.',
     deposit: 'Kaucja: {{amount}}',
     noDeposit: 'Bez kaucji',
     excludedMaterial: 'System kaucyjny nie obejmuje takich opakowań.',
