@@ -1,5 +1,6 @@
 import type { ContainerCounts } from '@kapsel/domain/containers';
 import type { Coordinates } from '@kapsel/domain/geo';
+import type { Machine } from '@kapsel/domain/machines';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type {
   CompositeScreenProps,
@@ -41,7 +42,7 @@ export type RootParamList = {
   SuggestProduct: { barcode: string };
   Inspectorates: undefined;
   Complaint: { machineId: string };
-  Moderation: { machineId: string } | undefined;
+  Moderation: { machine: Machine } | undefined;
 
   Inbox: undefined;
   NotificationSettings: undefined;

@@ -64,7 +64,7 @@ export function MachineContent({ machine }: { machine: Machine }) {
           variant="secondary"
           icon="create-outline"
           label={t('common:actions.edit')}
-          onPress={() => navigation.navigate('Moderation', { machineId })}
+          onPress={() => navigation.navigate('Moderation', { machine })}
         />
       )}
     </ScrollView>
