@@ -14,6 +14,7 @@ export type ValuePinVariant = 'open' | 'selected' | 'posted' | 'reserved';
 interface Appearance {
   fill: keyof Palette;
   label: keyof Palette;
+  outline?: keyof Palette;
   icon?: IconName;
 }
 
@@ -21,7 +22,12 @@ const APPEARANCES: Record<ValuePinVariant, Appearance> = {
   open: { fill: 'background', label: 'text' },
   selected: { fill: 'primary', label: 'onPrimary' },
   posted: { fill: 'background', label: 'accentText', icon: 'person' },
-  reserved: { fill: 'action', label: 'onAction', icon: 'bag-check' },
+  reserved: {
+    fill: 'accentTint',
+    label: 'accentText',
+    outline: 'accent',
+    icon: 'bag-check',
+  },
 };
 
 interface ValuePinProps {
@@ -33,10 +39,11 @@ interface ValuePinProps {
 
 export function ValuePin({ text, variant, hasPointer }: ValuePinProps) {
   const { colors, colorScheme } = useTheme();
-  const { fill, label, icon } = APPEARANCES[variant];
+  const { fill, label, outline = fill, icon } = APPEARANCES[variant];
   const isSelected = variant === 'selected';
   // A shadow does not separate a dark pin from the dark map.
-  const hasOutline = colorScheme === 'dark' && fill === 'background';
+  const isDarkPin = colorScheme === 'dark' && fill === 'background';
+  const borderColor = isDarkPin ? colors.textMuted : colors[outline];
 
   return (
     <View style={[styles.target, hasPointer && styles.pointerTarget]}>
@@ -46,7 +53,7 @@ export function ValuePin({ text, variant, hasPointer }: ValuePinProps) {
           isSelected && styles.selected,
           {
             backgroundColor: colors[fill],
-            borderColor: hasOutline ? colors.textMuted : colors[fill],
+            borderColor,
           },
         ]}
       >
@@ -61,7 +68,7 @@ export function ValuePin({ text, variant, hasPointer }: ValuePinProps) {
         </AppText>
       </View>
       {hasPointer && (
-        <View style={[styles.pointer, { backgroundColor: colors[fill] }]} />
+        <View style={[styles.pointer, { backgroundColor: borderColor }]} />
       )}
     </View>
   );

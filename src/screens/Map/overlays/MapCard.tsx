@@ -45,7 +45,15 @@ export function MapCard({
   const maxHeight = height * MAX_HEIGHT_RATIO;
 
   return (
-    <View style={[styles.card, { backgroundColor: colors.background }]}>
+    <View
+      style={[
+        styles.card,
+        {
+          backgroundColor: colors.background,
+          borderColor: colors.borderStrong,
+        },
+      ]}
+    >
       <ScrollView
         alwaysBounceVertical={false}
         style={{ maxHeight }}
@@ -92,6 +100,7 @@ const styles = StyleSheet.create({
     ...shadow.floating,
     marginHorizontal: spacing.lg,
     marginBottom: spacing.md,
+    borderWidth: StyleSheet.hairlineWidth,
     borderRadius: radius.lg,
   },
   content: { gap: spacing.md, padding: spacing.lg },

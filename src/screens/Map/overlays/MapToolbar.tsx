@@ -24,6 +24,7 @@ export function MapToolbar({
 }: MapToolbarProps) {
   const { t } = useTranslation('map');
   const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < MIN_LABELED_WIDTH;
   const listAction = {
     icon: 'list-outline',
     label: t('list.open'),
@@ -31,7 +32,10 @@ export function MapToolbar({
   } as const;
 
   return (
-    <View pointerEvents="box-none" style={styles.toolbar}>
+    <View
+      pointerEvents="box-none"
+      style={[styles.toolbar, isCompact && styles.compact]}
+    >
       <View style={styles.toggle}>
         <SegmentedControl
           isFloating
@@ -41,7 +45,7 @@ export function MapToolbar({
         />
       </View>
       <FilterButton layer={layer} variant="floating" />
-      {width / fontScale < MIN_LABELED_WIDTH ? (
+      {isCompact ? (
         <IconButton {...listAction} variant="floating" />
       ) : (
         <Chip {...listAction} isFloating />
@@ -51,6 +55,13 @@ export function MapToolbar({
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  toolbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  compact: { marginHorizontal: -spacing.sm },
   toggle: { flexShrink: 1, marginRight: 'auto' },
 });

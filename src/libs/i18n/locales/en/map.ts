@@ -3,7 +3,7 @@ export const map = {
   loadFailed: "Couldn't load this area. Try again",
   truncated: 'There is more here than we can show at once',
   offline: {
-    cached: 'Showing saved pins. They may be out of date.',
+    cached: 'Showing the last saved pins.',
     empty: 'Nothing is saved for this area yet.',
   },
   packages: {
@@ -58,8 +58,7 @@ export const map = {
     locate: 'Show my location',
     title: 'Where should we look?',
     message: {
-      requestable:
-        'Your location shows what is closest. You can also choose a city.',
+      requestable: 'See what is closest to you, or choose a city.',
       blocked:
         'Location is turned off for Kapsel. Allow it in Settings, or choose a city.',
       unavailable:

@@ -3,8 +3,8 @@ export const map = {
   loadFailed: 'Nie udało się wczytać. Ponów',
   truncated: 'Jest tu więcej, niż możemy pokazać naraz',
   offline: {
-    cached: 'Pokazujemy zapisane punkty. Mogą być nieaktualne.',
-    empty: 'Dla tej okolicy nie ma zapisanych danych.',
+    cached: 'Pokazujemy ostatnio zapisane punkty.',
+    empty: 'Brak zapisanych danych dla tej okolicy.',
   },
   packages: {
     layer: 'Paczki',
