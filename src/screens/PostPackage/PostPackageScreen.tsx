@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RootScreenProps } from '../../navigation/routes.types';
 import { useMyPackages } from '../../store/myPackages.hooks';
@@ -20,7 +21,8 @@ function useLatestPackage(): OwnPackage | null {
 
 export function PostPackageScreen({ route }: RootScreenProps<'PostPackage'>) {
   const { t } = useTranslation('post');
-  const { repostPackageId, counts } = route.params ?? {};
+  // Read once: a reminder tapped while the form is open must not replace its input.
+  const [{ repostPackageId, counts }] = useState(route.params ?? {});
   const latestPackage = useLatestPackage();
   const { submit, saveState } = usePostPackage();
 
