@@ -4,6 +4,7 @@ import { seedInboxes } from './inboxes.seed';
 import { seedInspectorates } from './inspectorates.seed';
 import { seedMachines } from './machines.seed';
 import { seedMessages } from './messages.seed';
+import { seedModeration } from './moderation.seed';
 import { seedPackages } from './packages.seed';
 import { seedProducts } from './products.seed';
 import { seedReturns } from './returns.seed';
@@ -18,6 +19,7 @@ export const SEEDS: Record<string, (now: number) => Promise<void>> = {
   inspectorates: seedInspectorates,
   messages: seedMessages,
   alerts: seedAlerts,
+  moderation: seedModeration,
   // Last, because every other seed can send notifications.
   inboxes: seedInboxes,
 };

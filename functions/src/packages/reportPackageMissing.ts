@@ -2,6 +2,7 @@ import {
   reportMissing,
   reportPackageMissingContract,
 } from '@kapsel/domain/packages';
+import { flagPackage } from '../flags/flagPackage';
 import { defineCallable } from '../runtime/defineCallable';
 import { hasJustEndedReservation } from './hasJustEndedReservation';
 import { runPackageCall } from './runPackageCall';
@@ -20,6 +21,12 @@ export const reportPackageMissingCallable = defineCallable(
       if (isRetry) {
         return state;
       }
-      return reportMissing(state, context.caller.id, context.now);
+      const flagged = await flagPackage(
+        context,
+        transaction,
+        reportMissing(state, context.caller.id, context.now),
+        { reason: 'missing', comment: '' },
+      );
+      return flagged.state;
     }),
 );

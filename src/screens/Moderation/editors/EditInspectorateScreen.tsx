@@ -1,0 +1,87 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  type InspectorateForm,
+  inspectorateFormSchema,
+} from '@kapsel/domain/inspectorates';
+import { useEffect } from 'react';
+import { useController, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { FormTextField } from '../../../components/FormTextField';
+import { SwitchRow } from '../../../components/SwitchRow';
+import { useDevice } from '../../../device/DeviceContext';
+import { useSaveInspectorateMutation } from '../../../store/moderation.api';
+import type { ModerationScreenProps } from '../moderationRoutes.types';
+import { EditorScreen } from '../shared/EditorScreen';
+
+export function EditInspectorateScreen({
+  route,
+}: ModerationScreenProps<'EditInspectorate'>) {
+  const { id, voivodeship, ...stored } = route.params.inspectorate;
+  const { t } = useTranslation(['moderation', 'common']);
+  const { links } = useDevice();
+  const [saveInspectorate, saving] = useSaveInspectorateMutation();
+  const { control, formState, handleSubmit, setValue } =
+    useForm<InspectorateForm>({
+      resolver: zodResolver(inspectorateFormSchema),
+      defaultValues: stored,
+    });
+  const email = useWatch({ control, name: 'email' });
+  const verified = useController({ control, name: 'emailVerified' }).field;
+
+  // A confirmation covers one address, so an edit withdraws it.
+  useEffect(() => {
+    setValue('emailVerified', stored.emailVerified && email === stored.email);
+  }, [email, setValue, stored.email, stored.emailVerified]);
+
+  return (
+    <EditorScreen
+      title={voivodeship}
+      isDirty={formState.isDirty}
+      save={{
+        label: t('common:actions.save'),
+        successMessage: t('saved'),
+        state: saving,
+        run: handleSubmit(form =>
+          saveInspectorate({ inspectorateId: id, form }),
+        ),
+      }}
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('inspectorates.name')}
+        multiline
+      />
+      <FormTextField
+        control={control}
+        name="website"
+        label={t('inspectorates.website')}
+        keyboardType="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <FormTextField
+        control={control}
+        name="email"
+        label={t('inspectorates.email')}
+        keyboardType="email-address"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <Button
+        variant="secondary"
+        size="small"
+        icon="open-outline"
+        label={t('inspectorates.openWebsite')}
+        onPress={() => links.openUrl(stored.website)}
+      />
+      <SwitchRow
+        title={t('inspectorates.confirm')}
+        subtitle={t('inspectorates.confirmHint')}
+        value={verified.value}
+        onValueChange={verified.onChange}
+      />
+    </EditorScreen>
+  );
+}

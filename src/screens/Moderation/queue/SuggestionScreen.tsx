@@ -1,0 +1,59 @@
+import { toProductForm } from '@kapsel/domain/products';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../components/Notice';
+import { ProductFields } from '../../../components/scanner/ProductFields';
+import { useProductForm } from '../../../components/scanner/useProductForm';
+import {
+  useApproveSuggestionMutation,
+  useRejectSuggestionMutation,
+} from '../../../store/moderation.api';
+import type { ModerationScreenProps } from '../moderationRoutes.types';
+import { AccountRow } from '../shared/AccountRow';
+import { EditorScreen } from '../shared/EditorScreen';
+
+export function SuggestionScreen({
+  route,
+}: ModerationScreenProps<'Suggestion'>) {
+  const { suggestion } = route.params;
+  const { barcode } = suggestion.product;
+  const suggestedAt = suggestion.createdAt;
+  const { t } = useTranslation(['moderation', 'scanner']);
+  const form = useProductForm(toProductForm(suggestion.product));
+  const [approveSuggestion, approval] = useApproveSuggestionMutation();
+  const [rejectSuggestion, rejection] = useRejectSuggestionMutation();
+
+  return (
+    <EditorScreen
+      title={t('suggestion.header')}
+      isDirty={form.formState.isDirty}
+      save={{
+        label: t('suggestion.approve'),
+        successMessage: t('suggestion.approved'),
+        state: approval,
+        run: form.handleSubmit(product =>
+          approveSuggestion({ product, suggestedAt }),
+        ),
+      }}
+      removal={{
+        label: t('suggestion.reject'),
+        title: t('suggestion.rejectTitle'),
+        message: t('suggestion.rejectMessage'),
+        successMessage: t('suggestion.rejected'),
+        state: rejection,
+        run: () => rejectSuggestion({ barcode, suggestedAt }),
+      }}
+    >
+      <Notice
+        tone="neutral"
+        icon="barcode-outline"
+        title={t('scanner:suggest.barcode', { barcode })}
+        message={t('suggestion.intro')}
+      />
+      <ProductFields control={form.control} />
+      <AccountRow
+        account={suggestion.author}
+        caption={t('suggestion.author')}
+      />
+    </EditorScreen>
+  );
+}
