@@ -2,9 +2,9 @@ import express from 'express';
 import { createConnectMiddleware, loadConfig } from 'metro';
 import http from 'node:http';
 import path from 'node:path';
+import { runCommand } from '../scripts/shared/runCommand';
 import { PROJECT_DIRECTORY } from './environment/paths';
 import { listen, LOOPBACK_HOST } from './environment/ports';
-import { runCommand } from './environment/runCommand';
 import type { PreviewEnvironment } from './shared/previewEnvironment';
 
 const DIRECTORIES_BY_ROUTE = {

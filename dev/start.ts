@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { type AddCleanup, runCommand } from '../scripts/shared/runCommand';
 import { runScript } from './environment/childProcess';
 import {
   DEV_EMULATOR_DIRECTORY,
@@ -16,7 +17,6 @@ import { startPhoneMetro } from './environment/phoneMetro';
 import { assertPortsFree } from './environment/ports';
 import { assertEmulatorPrerequisites } from './environment/prerequisites';
 import { compilePreview, startPreview } from './environment/preview';
-import { type AddCleanup, runCommand } from './environment/runCommand';
 import { DEV_PROJECT_ID } from './shared/demoProject';
 import { DEV_PORTS } from './shared/devPorts';
 import { TEST_LOGINS } from './shared/testLogins';

@@ -3,7 +3,7 @@ import { runScript } from '../dev/environment/childProcess';
 import { buildGazetteerOnce } from '../dev/environment/gazetteer';
 import { BUILD_DIRECTORY } from '../dev/environment/paths';
 import { assertEmulatorPrerequisites } from '../dev/environment/prerequisites';
-import { runCommand } from '../dev/environment/runCommand';
+import { runCommand } from '../scripts/shared/runCommand';
 import { startTestServices } from './support/startTestServices';
 
 runCommand(async addCleanup => {

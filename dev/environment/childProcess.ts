@@ -1,7 +1,7 @@
 import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import type { AddCleanup } from '../../scripts/shared/runCommand';
 import { PROJECT_DIRECTORY } from './paths';
-import type { AddCleanup } from './runCommand';
 
 /** Interrupts `child` as Ctrl-C does and waits until it has exited. */
 export async function stopProcess(child: ChildProcess): Promise<void> {

@@ -4,6 +4,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { DEV_PROJECT_ID } from '../shared/demoProject';
 import { DEV_PORTS } from '../shared/devPorts';
+import type { AddCleanup } from '../../scripts/shared/runCommand';
 import { runScript } from './childProcess';
 import { CONNECT_HOST, LISTEN_HOST } from './devSettings';
 import {
@@ -14,7 +15,6 @@ import {
 import { startEmulators } from './emulators';
 import { startMailCatcher } from './mailCatcher';
 import { BUILD_DIRECTORY, RULES_FILE } from './paths';
-import type { AddCleanup } from './runCommand';
 
 export const DEV_EMULATOR_DIRECTORY = path.join(
   BUILD_DIRECTORY,

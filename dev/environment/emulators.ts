@@ -3,10 +3,10 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import type { EmulatorPorts } from '../shared/devPorts';
+import type { AddCleanup } from '../../scripts/shared/runCommand';
+import { CommandError } from '../../scripts/shared/CommandError';
 import { stopProcess } from './childProcess';
 import { findFreePorts, LOOPBACK_HOST } from './ports';
-import type { AddCleanup } from './runCommand';
-import { SetupError } from './SetupError';
 
 const READY_MESSAGE = 'All emulators ready';
 const LOAD_FAILURE_MESSAGE = 'Failed to load function definition';
@@ -105,7 +105,9 @@ export async function startEmulators(
     let lastLine = '';
     const fail = () =>
       reject(
-        new SetupError(`The emulators did not start: ${lastLine} (${logFile})`),
+        new CommandError(
+          `The emulators did not start: ${lastLine} (${logFile})`,
+        ),
       );
     createInterface(child.stdout).on('line', line => {
       fs.appendFileSync(logFile, `${line}\n`);

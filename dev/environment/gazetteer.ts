@@ -1,9 +1,9 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import type { AddCleanup } from '../../scripts/shared/runCommand';
+import { CommandError } from '../../scripts/shared/CommandError';
 import { runScript } from './childProcess';
 import { GAZETTEER_DIRECTORY } from './paths';
-import type { AddCleanup } from './runCommand';
-import { SetupError } from './SetupError';
 
 /** Without `sourceDirectory` the gazetteer holds localities but no streets. */
 export async function buildGazetteerOnce(
@@ -20,6 +20,6 @@ export async function buildGazetteerOnce(
     addCleanup,
   );
   if (exitCode !== 0) {
-    throw new SetupError(`The gazetteer build exited with code ${exitCode}.`);
+    throw new CommandError(`The gazetteer build exited with code ${exitCode}.`);
   }
 }

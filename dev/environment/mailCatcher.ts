@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import http from 'node:http';
 import { SMTPServer } from 'smtp-server';
 import type { CaughtMail } from '../shared/caughtMail';
+import type { AddCleanup } from '../../scripts/shared/runCommand';
 import { listen } from './ports';
-import type { AddCleanup } from './runCommand';
 
 const MAX_MAIL_COUNT = 1000;
 

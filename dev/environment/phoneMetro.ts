@@ -2,10 +2,10 @@ import { spawn } from 'node:child_process';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { DEV_PORTS } from '../shared/devPorts';
+import type { AddCleanup } from '../../scripts/shared/runCommand';
 import { stopProcess } from './childProcess';
 import { LISTEN_HOST } from './devSettings';
 import { PROJECT_DIRECTORY } from './paths';
-import type { AddCleanup } from './runCommand';
 
 const PROBLEM_LINE = /\b(ERROR|WARN|error)\b/;
 

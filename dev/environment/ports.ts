@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import net from 'node:net';
-import { SetupError } from './SetupError';
+import { CommandError } from '../../scripts/shared/CommandError';
 
 export const LOOPBACK_HOST = '127.0.0.1';
 
@@ -35,7 +35,7 @@ async function assertPortFree(name: string, port: number, host: string) {
     await listen(server, port, host);
   } catch (error) {
     const { code } = error as NodeJS.ErrnoException;
-    throw new SetupError(
+    throw new CommandError(
       code === 'EADDRINUSE'
         ? `Port ${port} (${name}) is in use. Stop the program that listens on it and try again.`
         : `Cannot listen on ${host}:${port} (${name}): ${code}.`,

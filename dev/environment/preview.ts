@@ -1,11 +1,11 @@
 import { fork } from 'node:child_process';
 import path from 'node:path';
 import type { PreviewEnvironment } from '../shared/previewEnvironment';
+import type { AddCleanup } from '../../scripts/shared/runCommand';
+import { CommandError } from '../../scripts/shared/CommandError';
 import { stopProcess } from './childProcess';
 import { PROJECT_DIRECTORY } from './paths';
 import { LOOPBACK_HOST } from './ports';
-import type { AddCleanup } from './runCommand';
-import { SetupError } from './SetupError';
 
 const PHONE_BUNDLE_PATH = '/dev/preview/phone/main.bundle?platform=web';
 
@@ -29,7 +29,7 @@ export async function startPreview(
     child.once('message', resolve);
     child.once('exit', exitCode =>
       reject(
-        new SetupError(`The preview server exited with code ${exitCode}.`),
+        new CommandError(`The preview server exited with code ${exitCode}.`),
       ),
     );
   });

@@ -1,6 +1,6 @@
 import { connectToDevServices } from '../environment/devSettings';
-import { runCommand } from '../environment/runCommand';
-import { SetupError } from '../environment/SetupError';
+import { runCommand } from '../../scripts/shared/runCommand';
+import { CommandError } from '../../scripts/shared/CommandError';
 import { SEEDS } from './seeds';
 
 // Adds demo data to the emulators of `npm run dev`: the named seeds, or all.
@@ -13,7 +13,7 @@ runCommand(async () => {
   for (const name of names) {
     const seed = SEEDS[name];
     if (!seed) {
-      throw new SetupError(
+      throw new CommandError(
         `Unknown seed "${name}". Seeds: ${Object.keys(SEEDS).join(', ')}.`,
       );
     }

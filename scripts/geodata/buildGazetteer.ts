@@ -1,7 +1,8 @@
 import { parseArgs } from 'node:util';
 import { GAZETTEER_DIRECTORY } from '../../functions/src/gazetteerDirectory';
+import { CommandError } from '../shared/CommandError';
+import { runCommand } from '../shared/runCommand';
 import { describeManifest } from './describeManifest';
-import { runCommand } from './runCommand';
 import { readSources } from './sources/readSources';
 import { findSourceFiles, NO_SOURCE_FILES } from './sources/sourceFiles';
 import { writeGazetteer } from './writeGazetteer';
@@ -15,7 +16,7 @@ runCommand(async () => {
     options: { output: { type: 'string', default: GAZETTEER_DIRECTORY } },
   });
   if (positionals.length > 1) {
-    throw new Error(USAGE);
+    throw new CommandError(USAGE);
   }
   const [sourceDirectory] = positionals;
   if (sourceDirectory) {

@@ -2,10 +2,11 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import { CommandError } from '../shared/CommandError';
+import { runCommand } from '../shared/runCommand';
 import { isHeldOut } from './evaluation/isHeldOut';
 import { scoreAddresses } from './evaluation/scoreAddresses';
 import type { SourcePoint } from './pointStore';
-import { runCommand } from './runCommand';
 import { readSources } from './sources/readSources';
 import { findSourceFiles } from './sources/sourceFiles';
 import { writeGazetteer } from './writeGazetteer';
@@ -19,7 +20,7 @@ runCommand(async () => {
   });
   const [sourceDirectory] = positionals;
   if (!sourceDirectory) {
-    throw new Error(USAGE);
+    throw new CommandError(USAGE);
   }
 
   console.log(

@@ -1,6 +1,7 @@
 import { coordinatesSchema, type Coordinates } from '@kapsel/domain/geo';
 import { loadGazetteer } from '../../functions/src/geocoding/loadGazetteer';
-import { runCommand } from './runCommand';
+import { CommandError } from '../shared/CommandError';
+import { runCommand } from '../shared/runCommand';
 
 const USAGE = 'Usage: npm run geocode -- <lat,lng>...';
 const COORDINATE_PAIR = /^(-?\d+(?:\.\d+)?),\s*(-?\d+(?:\.\d+)?)$/;
@@ -12,7 +13,7 @@ function parseCoordinates(argument: string): Coordinates {
     lng: Number(lng),
   });
   if (!result.success) {
-    throw new Error(
+    throw new CommandError(
       `"${argument}" is not a <lat,lng> pair such as 52.2394,21.0259.`,
     );
   }
@@ -22,7 +23,7 @@ function parseCoordinates(argument: string): Coordinates {
 runCommand(async () => {
   const points = process.argv.slice(2).map(parseCoordinates);
   if (points.length === 0) {
-    throw new Error(USAGE);
+    throw new CommandError(USAGE);
   }
   const gazetteer = await loadGazetteer();
   console.log(points.map(point => gazetteer.getAddressLabel(point)).join('\n'));

@@ -7,7 +7,7 @@ import {
 import { startEmulators } from '../../dev/environment/emulators';
 import { startMailCatcher } from '../../dev/environment/mailCatcher';
 import { findFreePorts, LOOPBACK_HOST } from '../../dev/environment/ports';
-import type { AddCleanup } from '../../dev/environment/runCommand';
+import type { AddCleanup } from '../../scripts/shared/runCommand';
 import { TEST_PROJECT_ID } from './testServices';
 
 /**

@@ -7,6 +7,8 @@ export interface Gazetteer {
   getAddressLabel(coordinates: Coordinates): string;
   /** A neighbourhood or locality such as "Powiśle", never a street. */
   getAreaLabel(coordinates: Coordinates): string;
+  /** The town or village, or null outside Poland. */
+  getLocality(coordinates: Coordinates): string | null;
   /** The lower-case Polish name, or null outside Poland. */
   getVoivodeship(coordinates: Coordinates): string | null;
   /** Best match first: by text, then by population and distance to `near`. */

@@ -45,6 +45,8 @@ export function openGazetteer(directory: string): Gazetteer {
       );
     },
 
+    getLocality: coordinates => findArea(coordinates)?.locality ?? null,
+
     getVoivodeship: coordinates => findArea(coordinates)?.voivodeship ?? null,
 
     searchPlaces(query, near, scope = 'all') {

@@ -9,7 +9,7 @@ import {
   readDataFile,
   readManifest,
 } from '../../../functions/src/geocoding/data/dataFiles';
-import { groupBy } from '../indexing/groupBy';
+import { groupBy } from '../../shared/groupBy';
 import type { SourcePoint } from '../pointStore';
 import { getOutcome, summarizeOutcomes } from './scoreLabels';
 

@@ -1,6 +1,6 @@
 import { getSquareId } from '../../../functions/src/geocoding/data/cellGrid';
 import type { SourcePoint } from '../pointStore';
-import { groupBy } from './groupBy';
+import { groupBy } from '../../shared/groupBy';
 
 const MIN_ADDRESS_COUNT = 100;
 const MIN_STREET_SAMPLE_COUNT = 150;

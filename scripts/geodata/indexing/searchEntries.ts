@@ -12,7 +12,7 @@ import { createRecordTable } from '../../../functions/src/geocoding/data/recordT
 import { createSearchKey } from '../../../functions/src/geocoding/searchKey';
 import { getCentroid } from '../getCentroid';
 import type { SourceArea } from '../sources/sourceArea.types';
-import { groupBy } from './groupBy';
+import { groupBy } from '../../shared/groupBy';
 import type { ResolvedPoint } from './resolvePoints';
 
 const VILLAGE_RADIUS_METERS = 5000;

@@ -3,7 +3,7 @@ import { around } from 'geokdbush';
 import { getNameWords } from '../../../functions/src/geocoding/searchKey';
 import type { SourcePoint } from '../pointStore';
 import { createPointIndex } from './createPointIndex';
-import { groupBy } from './groupBy';
+import { groupBy } from '../../shared/groupBy';
 
 const MAX_PROBED_ADDRESS_COUNT = 10;
 const PROBE_RADIUS_KM = 0.12;

@@ -5,6 +5,7 @@ import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, gunzipSync } from 'node:zlib';
 import { z } from 'zod';
+import { CommandError } from '../../shared/CommandError';
 
 const FILE_SUFFIXES = {
   osm: '.osm.pbf',
@@ -37,7 +38,9 @@ export function findSourceFiles(directory: string): SourceFiles {
   const files = groupByKind(fileNames.map(name => path.join(directory, name)));
   if (Object.values(files).flat().length === 0) {
     const suffixes = Object.values(FILE_SUFFIXES).join(', ');
-    throw new Error(`${directory} has no file whose name ends in: ${suffixes}`);
+    throw new CommandError(
+      `${directory} has no file whose name ends in: ${suffixes}`,
+    );
   }
   return files;
 }
@@ -51,7 +54,9 @@ export async function readSourceFile<Result>(
     return await read();
   } catch (error) {
     const reason = error instanceof Error ? error.message : String(error);
-    throw new Error(`Cannot read ${filePath}: ${reason}`, { cause: error });
+    throw new CommandError(`Cannot read ${filePath}: ${reason}`, {
+      cause: error,
+    });
   }
 }
 
@@ -72,7 +77,9 @@ export function readCsvRows<Row>(
       rowNumber += 1;
       const result = rowSchema.safeParse(row);
       if (!result.success) {
-        throw new Error(`row ${rowNumber}: ${z.prettifyError(result.error)}`);
+        throw new CommandError(
+          `row ${rowNumber}: ${z.prettifyError(result.error)}`,
+        );
       }
       onRow(result.data);
     }

@@ -1,8 +1,8 @@
-import type { Browser } from 'playwright-core';
+import type { Browser, BrowserContextOptions } from 'playwright-core';
 import { launchBrowser, openPhone } from '../../../dev/environment/browser';
 import { findFreePorts, LOOPBACK_HOST } from '../../../dev/environment/ports';
 import { compilePreview, startPreview } from '../../../dev/environment/preview';
-import type { Cleanup } from '../../../dev/environment/runCommand';
+import type { Cleanup } from '../../../scripts/shared/runCommand';
 import type { PhoneSettings } from '../../../dev/preview/phoneSettings';
 import { getTestPorts, TEST_PROJECT_ID } from '../../support/testServices';
 
@@ -36,8 +36,10 @@ export function setUpPreview() {
 
   return {
     /** Each call opens a separate phone. `login` takes the id from `createUser`. */
-    openPhone: (settings?: Partial<PhoneSettings>) =>
-      openPhone(browser, origin, settings),
+    openPhone: (
+      settings?: Partial<PhoneSettings>,
+      pageOptions?: BrowserContextOptions,
+    ) => openPhone(browser, origin, settings, pageOptions),
     async openPanel() {
       const page = await browser.newPage();
       await page.goto(origin, { timeout: START_TIMEOUT_MS });

@@ -41,9 +41,8 @@ export function writeDataFile<Name extends keyof DataFiles>(
 
 export function readManifest(directory: string): Manifest {
   if (!existsSync(getDataFilePath(directory, 'manifest'))) {
-    throw new Error(
-      `No gazetteer in ${directory}. Run "npm run geodata:build".`,
-    );
+    const message = `No gazetteer in ${directory}. Run "npm run geodata:build".`;
+    throw Object.assign(new Error(message), { code: 'ENOENT' });
   }
   return readDataFile(directory, 'manifest');
 }

@@ -1,19 +1,26 @@
-import { SetupError } from './SetupError';
+import { CommandError } from './CommandError';
 
 export type Cleanup = () => unknown;
 export type AddCleanup = (cleanup: Cleanup) => void;
 
+/** Node and Firebase set `code` on failures such as a missing file or an unknown option. */
+function isExpectedError(error: unknown): error is Error {
+  return (
+    error instanceof CommandError || (error instanceof Error && 'code' in error)
+  );
+}
+
 /**
- * Runs `command` and exits with the code that it returns. The cleanups that it
- * adds run in reverse order when it ends, fails or is interrupted.
+ * Runs `command` and exits with the code that it returns, or 0. The cleanups
+ * that it adds run in reverse order when it ends, fails or is interrupted.
  */
 export function runCommand(
-  command: (addCleanup: AddCleanup) => Promise<number>,
+  command: (addCleanup: AddCleanup) => Promise<number | void>,
 ): void {
   const cleanups: Cleanup[] = [];
   let isExiting = false;
 
-  async function exit(exitCode: number): Promise<void> {
+  async function exit(exitCode: number | void): Promise<void> {
     if (isExiting) {
       return;
     }
@@ -21,12 +28,12 @@ export function runCommand(
     for (let cleanup = cleanups.pop(); cleanup; cleanup = cleanups.pop()) {
       await Promise.resolve().then(cleanup).catch(console.error);
     }
-    process.exit(exitCode);
+    process.exit(exitCode ?? 0);
   }
 
   function fail(error: unknown): void {
     if (!isExiting) {
-      console.error(error instanceof SetupError ? error.message : error);
+      console.error(isExpectedError(error) ? error.message : error);
     }
     exit(1);
   }

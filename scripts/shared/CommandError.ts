@@ -1,0 +1,2 @@
+/** A problem that the person running a command can fix, printed with no stack. */
+export class CommandError extends Error {}
