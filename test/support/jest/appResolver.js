@@ -1,10 +1,8 @@
 const resolveForReactNative = require('@react-native/jest-preset/jest/resolver');
 const resolveForWorklets = require('react-native-worklets/jest/resolver');
 
-// Firestore's React Native build needs XMLHttpRequest, which Jest does not
-// have, and the Admin SDK and its dependencies are Node libraries.
-const NODE_BUILDS =
-  /^(@firebase\/firestore|firebase-admin|@grpc\/|jose$|uuid$)/;
+// The Admin SDK and its dependencies are Node libraries.
+const NODE_BUILDS = /^(firebase-admin|@grpc\/|jose$|uuid$)/;
 
 module.exports = (request, options) =>
   resolveForWorklets(request, {
