@@ -20,10 +20,7 @@ export const permissionsSlice = createSlice({
         payload: { kind, status },
       }: PayloadAction<{ kind: PermissionKind; status: PermissionStatus }>,
     ) {
-      // On Android only a request reveals `blocked`; a check reports `requestable`.
-      if (!(state[kind] === 'blocked' && status === 'requestable')) {
-        state[kind] = status;
-      }
+      state[kind] = status;
     },
   },
   selectors: {

@@ -50,6 +50,7 @@ export function createFakeDevice(options: FakeDeviceOptions = {}) {
     DateTimePicker: FakeDateTimePicker,
     IconView: FakeIconView,
     ImageView: FakeImageView,
+    appearance: { setColorScheme: jest.fn() },
     backgroundTasks: createFakeBackgroundTasks(),
     clipboard: { copyText: jest.fn() },
     crashReporter: { reportError: jest.fn() },
