@@ -34,6 +34,22 @@ const NATIVE_LIBRARIES = {
   message: 'Native libraries are used through the interfaces in src/device/.',
 };
 const TEST_FILES = ['**/*.test.*', 'test/**', 'bench/**/*.tsx'];
+const HERMES_MESSAGE =
+  'Hermes lacks this API, though Jest and the preview have it.';
+const APIS_MISSING_IN_HERMES = [
+  ...[
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'RelativeTimeFormat',
+    'Segmenter',
+  ].map(property => ({ object: 'Intl', property })),
+  { object: 'crypto', property: 'randomUUID' },
+  { object: 'crypto', property: 'subtle' },
+  { property: 'formatRange' },
+  { property: 'toSorted' },
+].map(api => ({ ...api, message: HERMES_MESSAGE }));
 
 function forbidLayers(...layers) {
   return {
@@ -64,6 +80,23 @@ module.exports = {
     '@typescript-eslint/no-explicit-any': 'error',
   },
   overrides: [
+    {
+      files: ['src/**', 'packages/domain/**'],
+      excludedFiles: TEST_FILES,
+      rules: {
+        'no-restricted-properties': ['error', ...APIS_MISSING_IN_HERMES],
+        'no-restricted-globals': [
+          'error',
+          ...[
+            'Buffer',
+            'document',
+            'localStorage',
+            'ReadableStream',
+            'window',
+          ].map(name => ({ name, message: HERMES_MESSAGE })),
+        ],
+      },
+    },
     {
       files: ['src/**', 'packages/**', 'functions/src/**'],
       rules: { 'no-console': 'error' },
