@@ -1,8 +1,8 @@
 import {
   requestSignInCodeContract,
-  type SignInProof,
   verifySignInCodeContract,
 } from '@kapsel/domain/auth';
+import type { RequestOf } from '@kapsel/domain/common';
 import { signInWithToken } from '../services/auth.service';
 import { callFunction } from '../services/callable.service';
 import { api, defineCallableEndpoint, defineEndpoint } from './api';
@@ -13,15 +13,20 @@ const authApi = api.injectEndpoints({
       defineCallableEndpoint(requestSignInCodeContract),
     ),
     signInWithCode: build.mutation(
-      defineEndpoint(async (backend, proof: SignInProof) => {
-        const { customToken } = await callFunction(
+      defineEndpoint(
+        async (
           backend,
-          verifySignInCodeContract,
-          proof,
-        );
-        await signInWithToken(backend, customToken);
-        return null;
-      }),
+          request: RequestOf<typeof verifySignInCodeContract>,
+        ) => {
+          const { customToken } = await callFunction(
+            backend,
+            verifySignInCodeContract,
+            request,
+          );
+          await signInWithToken(backend, customToken);
+          return null;
+        },
+      ),
     ),
   }),
 });

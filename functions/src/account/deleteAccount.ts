@@ -29,7 +29,8 @@ export const deleteAccountCallable = defineCallable(
     if (!profile) {
       throw new DomainError('profile_required', 'The caller has no profile.');
     }
-    if ((await redeemSignInCode(context, proof)) !== profile.email) {
+    const email = await redeemSignInCode(context, proof, jobRef.path);
+    if (email !== profile.email) {
       throw new DomainError(
         'code_invalid',
         "The challenge's email is not the caller's.",

@@ -7,7 +7,6 @@ import { HOUR_MS } from '@kapsel/domain/common';
 import { isReservable, type PackageListing } from '@kapsel/domain/packages';
 import { isBlockedBetween } from '../blocks/isBlockedBetween';
 import { createNotificationId } from '../notifications/createNotificationId';
-import { sendNotification } from '../notifications/sendNotification';
 import { getListingsRef } from '../packages/store/packageRefs';
 import { getProfileRef } from '../runtime/collections';
 import { forEachPage } from '../runtime/forEachPage';
@@ -60,7 +59,8 @@ async function alertSubscriber(
     !(await isBlockedBetween(context.firestore, userId, giverId));
 
   if (isEligible && (await claimAlert(context, subscription, packageId))) {
-    await sendNotification(context, userId, {
+    // A failure rejects the event, which the trigger then delivers again.
+    await context.pushGateway.send(userId, {
       id: createNotificationId('nearby_package', packageId),
       kind: 'nearby_package',
       recipientRole: 'collector',

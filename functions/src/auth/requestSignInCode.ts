@@ -35,6 +35,7 @@ export const requestSignInCodeCallable = defineCallable(
       codeHmac: computeCodeHmac(context, { challengeId, code }),
       attemptCount: 0,
       expiresAt,
+      redeemedBy: null,
       ...createExpiry(expiresAt),
     });
 

@@ -13,6 +13,8 @@ export interface SignInChallenge extends Expiring {
   codeHmac: string;
   attemptCount: number;
   expiresAt: number;
+  /** The request that has used the code. */
+  redeemedBy: string | null;
 }
 
 export function getChallengesRef(firestore: Firestore) {
@@ -32,16 +34,24 @@ export function computeCodeHmac(
   return computeHmac(context, `${challengeId}:${code}`);
 }
 
-/** Counts one attempt, and deletes the challenge when the code is right. Returns its address. */
+/**
+ * Counts one attempt and returns the challenge's address. A code serves one
+ * `requestId`, which may repeat the call when its reply was lost.
+ */
 export async function redeemSignInCode(
   context: ServerContext,
   proof: SignInProof,
+  requestId: string,
 ): Promise<string> {
   const { firestore, now } = context;
   const challengeRef = getChallengesRef(firestore).doc(proof.challengeId);
   const email = await firestore.runTransaction(async transaction => {
     const challenge = (await transaction.get(challengeRef)).data();
-    if (!challenge || now >= challenge.expiresAt) {
+    if (
+      !challenge ||
+      now >= challenge.expiresAt ||
+      (challenge.redeemedBy ?? requestId) !== requestId
+    ) {
       throw new DomainError(
         'code_expired',
         'The challenge is used or expired.',
@@ -64,7 +74,7 @@ export async function redeemSignInCode(
       });
       return null;
     }
-    transaction.delete(challengeRef);
+    transaction.update(challengeRef, { redeemedBy: requestId });
     return challenge.email;
   });
   if (email === null) {

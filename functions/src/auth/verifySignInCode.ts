@@ -27,8 +27,8 @@ async function getOrCreateUserId(auth: Auth, email: string): Promise<string> {
 export const verifySignInCodeCallable = defineCallable(
   verifySignInCodeContract,
   { access: 'public' },
-  async (proof, context) => {
-    const email = await redeemSignInCode(context, proof);
+  async ({ requestId, ...proof }, context) => {
+    const email = await redeemSignInCode(context, proof, requestId);
     const userId = await getOrCreateUserId(context.auth, email);
     return { customToken: await context.auth.createCustomToken(userId) };
   },

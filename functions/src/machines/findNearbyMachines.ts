@@ -17,8 +17,13 @@ export async function findNearbyMachines(
   radiusMeters: number,
 ): Promise<Machine[]> {
   const bounds = getBoundsAround(coordinates, 2 * radiusMeters);
+  const cells = listCells(bounds, 6);
+  // An area outside Poland has no cells, and Firestore rejects an empty `in`.
+  if (cells.length === 0) {
+    return [];
+  }
   const snapshot = await getMachinesRef(firestore)
-    .where('geohash6', 'in', listCells(bounds, 6))
+    .where('geohash6', 'in', cells)
     .limit(CANDIDATE_LIMIT)
     .get();
   const candidates = snapshot.docs.map(candidate => candidate.data());

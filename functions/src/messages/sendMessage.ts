@@ -8,7 +8,6 @@ import { hasStatus, type PackageState } from '@kapsel/domain/packages';
 import type { Transaction } from 'firebase-admin/firestore';
 import { isBlockedBetween } from '../blocks/isBlockedBetween';
 import { createNotificationId } from '../notifications/createNotificationId';
-import { sendNotification } from '../notifications/sendNotification';
 import { runPackageTransaction } from '../packages/store/packageTransaction';
 import { assertActiveProfile } from '../runtime/authorizeCaller';
 import { createExpiry, getProfileRef } from '../runtime/collections';
@@ -67,16 +66,16 @@ async function assertDeliverable(
 export const sendMessageCallable = defineCallable(
   sendMessageContract,
   { access: 'member', dailyQuota: DAILY_MESSAGE_LIMIT },
-  async ({ messageId, packageId, reservationId, content }, context) => {
+  ({ messageId, packageId, reservationId, content }, context) => {
     const { firestore, caller, now } = context;
     const messageRef = getMessagesRef(firestore).doc(messageId);
 
-    const { message, delivery } = await runPackageTransaction(
+    return runPackageTransaction(
       context,
-      async ({ transaction, loadPackage }) => {
+      async ({ transaction, loadPackage, addNotification }) => {
         const stored = (await transaction.get(messageRef)).data();
         if (stored?.senderId === caller.id) {
-          return { message: stored, delivery: null };
+          return stored;
         }
         if (stored) {
           throw new DomainError(
@@ -101,23 +100,19 @@ export const sendMessageCallable = defineCallable(
           ...created,
           ...createExpiry(now + MESSAGE_RETENTION_MS),
         });
-        return {
-          message: created,
-          delivery: { recipientId, listing: state.listing },
-        };
+        const { giverId, estValue } = state.listing;
+        addNotification({
+          userId: recipientId,
+          payload: {
+            id: createNotificationId('message_received', messageId),
+            kind: 'message_received',
+            recipientRole: recipientId === giverId ? 'giver' : 'collector',
+            packageId,
+            estValue,
+          },
+        });
+        return created;
       },
     );
-
-    if (delivery) {
-      const { recipientId, listing } = delivery;
-      await sendNotification(context, recipientId, {
-        id: createNotificationId('message_received', messageId),
-        kind: 'message_received',
-        recipientRole: recipientId === listing.giverId ? 'giver' : 'collector',
-        packageId,
-        estValue: listing.estValue,
-      });
-    }
-    return message;
   },
 );

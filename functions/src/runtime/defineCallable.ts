@@ -1,7 +1,6 @@
 import {
   type CallableContract,
   DAY_MS,
-  DomainError,
   type ResponseOf,
 } from '@kapsel/domain/common';
 import type { z } from 'zod';
@@ -12,6 +11,7 @@ import {
 } from './authorizeCaller';
 import { getProfileRef } from './collections';
 import { consumeQuota } from './consumeQuota';
+import { parseRequest } from './parseRequest';
 import type { ServerContext } from './serverContext';
 
 export interface Call {
@@ -38,18 +38,6 @@ interface CallableOptions<Level extends Access> {
   access: Level;
   /** Calls a user may make in a day. Every callable that creates documents has one. */
   dailyQuota?: number;
-}
-
-function parseRequest({ name, request }: CallableContract, data: unknown) {
-  const result = request.safeParse(data);
-  if (!result.success) {
-    const paths = result.error.issues.map(issue => issue.path.join('.'));
-    throw new DomainError(
-      'invalid_input',
-      `Invalid ${name} request at: ${paths.join(', ')}.`,
-    );
-  }
-  return result.data;
 }
 
 /** Wraps `handle` in request validation, authorisation and the daily quota. */

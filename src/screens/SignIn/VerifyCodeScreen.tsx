@@ -7,6 +7,7 @@ import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { CodeInput } from '../../components/signInCode/CodeInput';
 import { ResendCodeButton } from '../../components/signInCode/ResendCodeButton';
+import { useDocumentId } from '../../libs/hooks/useDocumentId';
 import { useErrorMessage } from '../../libs/i18n';
 import type { RootScreenProps } from '../../navigation/routes.types';
 import { useSignInWithCodeMutation } from '../../store/auth.api';
@@ -19,6 +20,7 @@ export function VerifyCodeScreen({
   const { email, challengeId } = route.params;
   const { t } = useTranslation('auth');
   const getErrorMessage = useErrorMessage();
+  const requestId = useDocumentId();
   const [code, setCode] = useState('');
   const [signIn, { isLoading, isSuccess, error, reset }] =
     useSignInWithCodeMutation();
@@ -31,7 +33,7 @@ export function VerifyCodeScreen({
     setCode(nextCode);
     reset();
     if (nextCode.length === SIGN_IN_CODE_LENGTH) {
-      signIn({ challengeId, code: nextCode });
+      signIn({ challengeId, code: nextCode, requestId });
     }
   }
 
@@ -51,7 +53,7 @@ export function VerifyCodeScreen({
           label={t(error ? 'welcome.tryAgain' : 'code.submit')}
           isDisabled={code.length < SIGN_IN_CODE_LENGTH}
           isLoading={isBusy}
-          onPress={() => signIn({ challengeId, code })}
+          onPress={() => signIn({ challengeId, code, requestId })}
         />
       }
     >

@@ -84,11 +84,10 @@ test('the address can sign up again before the final pass', async () => {
   const user = await server.createUser();
   await account.requestDeletion(user);
   await account.runFirstPass(user);
-  await server.call(
-    verifySignInCodeCallable,
-    null,
-    await account.requestProof(user),
-  );
+  await server.call(verifySignInCodeCallable, null, {
+    ...(await account.requestProof(user)),
+    requestId: 'request',
+  });
 
   await account.runFinalPass();
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   SIGN_IN_CODE_LIFETIME_MS,
   SIGN_IN_CODE_MAX_ATTEMPTS,
@@ -25,7 +26,10 @@ async function requestCode(email = EMAIL, language = 'en') {
 }
 
 function verifyCode(proof) {
-  return server.call(verifySignInCodeCallable, null, proof);
+  return server.call(verifySignInCodeCallable, null, {
+    ...proof,
+    requestId: randomUUID(),
+  });
 }
 
 async function signIn(email) {

@@ -1,12 +1,13 @@
 import { DomainError } from '@kapsel/domain/common';
-import {
-  applyElapsedTime,
-  getPackageEvents,
-  type PackageState,
-} from '@kapsel/domain/packages';
+import { applyElapsedTime, type PackageState } from '@kapsel/domain/packages';
 import { GrpcStatus, type Transaction } from 'firebase-admin/firestore';
+import {
+  deliverNotification,
+  type OutgoingNotification,
+  queueNotification,
+} from '../../notifications/outbox';
 import type { ServerContext } from '../../runtime/serverContext';
-import { notifyParties, type PackageNotice } from './notifyParties';
+import { listNotifications } from './listNotifications';
 import {
   type DocumentReader,
   readPackage,
@@ -25,6 +26,8 @@ export interface PackageTransaction {
   loadPackage(packageId: string): Promise<PackageState>;
   /** Stages `state`, which is written when the callback returns. */
   savePackage(state: PackageState, jpeg?: Buffer): void;
+  /** Stages a notification besides those that the saved packages cause. */
+  addNotification(notification: OutgoingNotification): void;
 }
 
 type PackageUpdate<Result> = (packages: PackageTransaction) => Promise<Result>;
@@ -33,24 +36,14 @@ function createNotFoundError(packageId: string): DomainError {
   return new DomainError('not_found', `Package ${packageId} does not exist.`);
 }
 
-function getNotices(
-  stored: PackageState,
-  next: PackageState,
-  now: number,
-): PackageNotice[] {
-  const current = applyElapsedTime(stored, now);
-  return [
-    ...getPackageEvents(stored, current),
-    ...getPackageEvents(current, next),
-  ].map(event => ({ event, listing: next.listing }));
-}
-
 async function runAttempt<Result>(
-  { firestore, now }: ServerContext,
+  context: ServerContext,
   transaction: Transaction,
   reader: DocumentReader,
   update: PackageUpdate<Result>,
 ) {
+  const { firestore, now } = context;
+  const notifications: OutgoingNotification[] = [];
   const storedPackages = new Map<string, StoredPackage | null>();
   const stagedWrites = new Map<string, { next: PackageState; jpeg?: Buffer }>();
 
@@ -73,16 +66,19 @@ async function runAttempt<Result>(
     savePackage(next, jpeg) {
       stagedWrites.set(next.listing.id, { next, jpeg });
     },
+    addNotification: notification => notifications.push(notification),
   });
 
-  const notices: PackageNotice[] = [];
   for (const [packageId, { next, jpeg }] of stagedWrites) {
     const { state: stored = null, version: storedVersion = null } =
       storedPackages.get(packageId) ?? {};
     writePackage({ firestore, transaction, stored, storedVersion, next, jpeg });
-    notices.push(...(stored ? getNotices(stored, next, now) : []));
+    notifications.push(...(stored ? listNotifications(stored, next, now) : []));
   }
-  return { result, notices };
+  for (const notification of notifications) {
+    queueNotification(context, transaction, notification);
+  }
+  return { result, notifications };
 }
 
 async function commitAndNotify<Result>(
@@ -91,11 +87,15 @@ async function commitAndNotify<Result>(
   update: PackageUpdate<Result>,
 ): Promise<Result> {
   const { firestore } = context;
-  const { result, notices } = await firestore.runTransaction(transaction => {
-    const reader = mode === 'locking' ? transaction : firestore;
-    return runAttempt(context, transaction, reader, update);
-  });
-  await notifyParties(context, notices);
+  const { result, notifications } = await firestore.runTransaction(
+    transaction => {
+      const reader = mode === 'locking' ? transaction : firestore;
+      return runAttempt(context, transaction, reader, update);
+    },
+  );
+  for (const notification of notifications) {
+    await deliverNotification(context, notification);
+  }
   return result;
 }
 

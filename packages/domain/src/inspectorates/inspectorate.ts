@@ -5,11 +5,10 @@ import { createTextSchema } from '../common';
 export const inspectorateFormSchema = z.object({
   name: createTextSchema(2, 160),
   email: emailSchema,
-  website: z
-    .string()
-    .trim()
-    .max(200, 'too_long')
-    .regex(/^https?:\/\/[^\s/]+\.\S+$/, 'invalid'),
+  website: createTextSchema(0, 200).regex(
+    /^https?:\/\/[^\s/]+\.\S+$/,
+    'invalid',
+  ),
   /** True once `email` has been confirmed on the office's own current page. */
   emailVerified: z.boolean(),
 });
