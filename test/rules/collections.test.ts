@@ -1,6 +1,7 @@
 import { dirname } from 'node:path/posix';
 import {
   collectionGroup,
+  documentId,
   getDocsFromServer,
   limit,
   query,
@@ -69,6 +70,7 @@ const READABLE_DOCUMENTS = [
 
 const SERVER_ONLY_DOCUMENTS = [
   'users/owner/quotas/id',
+  'users/owner/outbox/id',
   'users/owner/serverState/reservationHistory',
   'packageRecords/id',
   'signInChallenges/id',
@@ -133,7 +135,16 @@ it.each(READABLE_DOCUMENTS.filter(({ filter }) => filter))(
   },
 );
 
-it.each(['private', 'reservations', 'notifications', 'blocks'])(
+it.each(['users', 'alertSubscriptions'])(
+  'denies a query for %s even by the own id',
+  async path => {
+    const operation = listDocuments(path, where(documentId(), '==', 'owner'));
+
+    expect(await getPermittedRoles(operation)).toEqual([]);
+  },
+);
+
+it.each(['private', 'reservations', 'notifications', 'blocks', 'outbox'])(
   'denies a collection group query on %s',
   async collectionId => {
     const operation = firestore =>

@@ -53,12 +53,22 @@ describe('a query for listings', () => {
   it.each([
     ['listed', false],
     ['hidden', true],
+    ['hidden', false],
     ['status', 'open'],
   ])('by %s == %s is denied', async (field, value) => {
     const operation = listDocuments('packages', where(field, '==', value));
 
     expect(await getPermittedRoles(operation)).toEqual([]);
   });
+});
+
+it('denies a query for private documents even to their giver', async () => {
+  const operation = listDocuments(
+    'packages/id/private',
+    where('giverId', '==', 'owner'),
+  );
+
+  expect(await getPermittedRoles(operation)).toEqual([]);
 });
 
 describe.each(['details', 'photo'])('private/%s', documentId => {
