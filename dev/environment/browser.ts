@@ -1,4 +1,9 @@
-import { type Browser, chromium, type Page } from 'playwright-core';
+import {
+  type Browser,
+  type BrowserContextOptions,
+  chromium,
+  type Page,
+} from 'playwright-core';
 import {
   FRAMES,
   getPhonePath,
@@ -21,12 +26,14 @@ export async function openPhone(
   browser: Browser,
   previewOrigin: string,
   settings: Partial<PhoneSettings> = {},
+  pageOptions: BrowserContextOptions = {},
 ): Promise<Page> {
   const { width, height } = FRAMES[settings.frame ?? 'regular'];
   const page = await browser.newPage({
     viewport: { width, height },
     deviceScaleFactor: 2,
     timezoneId: 'Europe/Warsaw',
+    ...pageOptions,
   });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   await page.goto(previewOrigin + getPhonePath(settings), {

@@ -29,6 +29,9 @@ const phoneSettingsSchema = z.strictObject({
   location: permissionSchema,
   camera: permissionSchema,
   notifications: permissionSchema,
+  /** The outcome of unpacking the map's tiles at launch. */
+  tiles: z.enum(['installed', 'installing', 'failing']).default('installed'),
+  mailApp: z.enum(['installed', 'missing']).default('installed'),
 });
 
 export type PhoneSettings = z.output<typeof phoneSettingsSchema>;

@@ -5,7 +5,7 @@ import { addMachineCallable } from '../../functions/src/machines/addMachine';
 import { reportMachineStatusCallable } from '../../functions/src/machines/reportMachineStatus';
 import { callAt } from './seedContext';
 
-interface DemoMachine {
+export interface DemoMachine {
   id: string;
   name: string;
   at: [lat: number, lng: number];
@@ -98,10 +98,14 @@ const DEMO_MACHINES: DemoMachine[] = [
   },
 ];
 
-async function seedMachine(demo: DemoMachine, now: number): Promise<void> {
+export async function seedMachine(
+  demo: DemoMachine,
+  authorId: string,
+  now: number,
+): Promise<void> {
   const { id: machineId, name, kind, openingNotes = '' } = demo;
   const [lat, lng] = demo.at;
-  await callAt(now - 30 * DAY_MS, 'tomek', addMachineCallable, {
+  await callAt(now - 30 * DAY_MS, authorId, addMachineCallable, {
     machineId,
     isDistinct: true,
     form: {
@@ -129,6 +133,6 @@ async function seedMachine(demo: DemoMachine, now: number): Promise<void> {
 
 export async function seedMachines(now: number): Promise<void> {
   for (const demo of DEMO_MACHINES) {
-    await seedMachine(demo, now);
+    await seedMachine(demo, 'tomek', now);
   }
 }

@@ -11,7 +11,7 @@ import { CAFE_HISTORY, type DemoPackage, STORY_PACKAGES } from './demoPackages';
 import { NEIGHBOR_PACKAGES } from './neighborPackages';
 import { callAt, getContextAt } from './seedContext';
 
-const PHOTO_FILE = path.join(__dirname, 'demoPhoto.jpg');
+export const PHOTO_FILE = path.join(__dirname, 'demoPhoto.jpg');
 
 function createForm(demo: DemoPackage, postedAt: number): PackageForm {
   const [lat, lng] = demo.at;

@@ -8,7 +8,7 @@ import { saveVerifiedProducts } from '../../functions/src/products/saveVerifiedP
 import { suggestProductCallable } from '../../functions/src/products/suggestProduct';
 import { callAt, getContextAt } from './seedContext';
 
-function createProduct(
+export function createProduct(
   barcode: string,
   name: string,
   material: Material,

@@ -37,6 +37,7 @@ export function Skeleton({
   return (
     <Animated.View
       aria-hidden
+      testID="skeleton"
       style={[
         { width, height, borderRadius, backgroundColor: colors.borderStrong },
         pulseStyle,

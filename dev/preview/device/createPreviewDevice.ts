@@ -2,7 +2,7 @@ import type { Device } from '../../../src/device/device.types';
 import type { Links } from '../../../src/device/links/links.types';
 import type { Permissions } from '../../../src/device/permissions/permissions.types';
 import { PreviewMapView } from '../map/PreviewMapView';
-import { previewTileStore } from '../map/previewTileStore';
+import { createPreviewTileStore } from '../map/previewTileStore';
 import type { PhoneController } from '../phoneController';
 import { createPreviewCameraView } from './createPreviewCameraView';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
@@ -37,7 +37,12 @@ function createPreviewLinks(phone: PhoneController): Links {
     return true;
   }
   return {
-    openUrl: url => recordLink('Opened link', url),
+    async openUrl(url) {
+      const isMailAppMissing = phone.getState().settings.mailApp === 'missing';
+      return url.startsWith('mailto:') && isMailAppMissing
+        ? false
+        : recordLink('Opened link', url);
+    },
     openDirections: ({ lat, lng }) =>
       recordLink('Opened directions', `${lat},${lng}`),
     getInitialUrl: async () => phone.getState().settings.link ?? null,
@@ -53,6 +58,7 @@ export function createPreviewDevice(phone: PhoneController): Device {
     IconView: PreviewIconView,
     ImageView: PreviewImageView,
     MapView: PreviewMapView,
+    appearance: { setColorScheme() {} },
     backgroundTasks: { register: async () => {} },
     clipboard: {
       copyText: content =>
@@ -93,6 +99,6 @@ export function createPreviewDevice(phone: PhoneController): Device {
       hide: async () => document.getElementById('splash')?.remove(),
     },
     storage: createPreviewStorage('storage'),
-    tileStore: previewTileStore,
+    tileStore: createPreviewTileStore(phone),
   };
 }

@@ -57,6 +57,10 @@ export function SystemSection({ phone }: { phone: Phone }) {
         })}
         {renderChoice('theme', 'Appearance', { light: 'Light', dark: 'Dark' })}
         {renderChoice('textScale', 'Text size', { '1': '100%', '2': '200%' })}
+        {renderChoice('mailApp', 'Mail app', {
+          installed: 'Installed',
+          missing: 'None',
+        })}
         <Choice
           label="Language"
           labelsByValue={{ en: 'English', pl: 'Polski' }}

@@ -41,6 +41,38 @@ body > [style*='safe-area-inset-top'] {
   zoom: var(--text-scale, 1);
 }
 
+/* Gives react-native-web's Switch the size, the thumb and the hit slop of a phone's. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+
+  > :nth-child(1) {
+    height: 100%;
+    border-radius: 16px !important;
+  }
+
+  > :nth-child(2) {
+    width: 27px !important;
+    height: 27px !important;
+    margin: 2px !important;
+    inset-inline-start: 0;
+    background: #fff !important;
+  }
+
+  &:has(:checked) > :nth-child(2) {
+    translate: 20px;
+  }
+
+  &:has(:disabled) {
+    opacity: 0.5;
+  }
+
+  > input {
+    top: -7px;
+    height: 45px;
+  }
+}
+
 #splash {
   position: fixed;
   inset: 0;

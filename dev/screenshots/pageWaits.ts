@@ -1,0 +1,48 @@
+import type { Page } from 'playwright-core';
+
+const QUIET_PERIOD_MS = 150;
+const PENDING_TILES = '.leaflet-tile:not(.leaflet-tile-loaded)';
+const LOADING_INDICATORS = '[data-testid="skeleton"], [aria-busy="true"]';
+
+function waitUntilAbsent(page: Page, selector: string) {
+  return page
+    .locator(selector)
+    .filter({ visible: true })
+    .first()
+    .waitFor({ state: 'detached' });
+}
+
+/** Resolves when the page has not changed for `QUIET_PERIOD_MS`. */
+export function waitUntilStill(page: Page): Promise<void> {
+  return page.evaluate(
+    quietPeriodMs =>
+      new Promise<void>(resolve => {
+        let changedAt = performance.now();
+        const observer = new MutationObserver(() => {
+          changedAt = performance.now();
+        });
+        observer.observe(document.body, {
+          subtree: true,
+          childList: true,
+          attributes: true,
+        });
+        const timer = setInterval(() => {
+          if (performance.now() - changedAt >= quietPeriodMs) {
+            clearInterval(timer);
+            observer.disconnect();
+            resolve();
+          }
+        }, quietPeriodMs / 3);
+      }),
+    QUIET_PERIOD_MS,
+  );
+}
+
+export async function waitUntilLoaded(page: Page): Promise<void> {
+  await waitUntilAbsent(page, LOADING_INDICATORS);
+}
+
+export async function waitUntilDrawn(page: Page): Promise<void> {
+  await waitUntilStill(page);
+  await waitUntilAbsent(page, PENDING_TILES);
+}

@@ -1,0 +1,117 @@
+import type { Language } from '@kapsel/domain/common';
+import type { BrowserContextOptions, Page } from 'playwright-core';
+import { FRAMES, type PhoneSettings } from '../preview/phoneSettings';
+import { CENTER, getId } from './data/scenarioIds';
+import { waitUntilDrawn, waitUntilLoaded, waitUntilStill } from './pageWaits';
+import type {
+  Capture,
+  Scenario,
+  ScenarioPhone,
+  Step,
+  Variant,
+} from './scenario.types';
+import { updateSettings } from './steps';
+
+const DEFAULT_VARIANT: Variant = { theme: 'light', frame: 'regular' };
+const VARIANTS: Variant[] = [
+  DEFAULT_VARIANT,
+  { theme: 'dark', frame: 'regular' },
+  { theme: 'dark', frame: 'small' },
+  { theme: 'light', frame: 'small' },
+];
+
+export interface ScenarioOptions {
+  language: Language;
+  /** Selects screenshots by name. Steps after the last selected one do not run. */
+  filter: RegExp;
+  openPhone(
+    settings: Partial<PhoneSettings>,
+    pageOptions: BrowserContextOptions,
+  ): Promise<Page>;
+  onCapture(page: Page, name: string): Promise<void>;
+}
+
+function getName(
+  { screen, state }: Capture,
+  { theme, frame }: Variant,
+  language: Language,
+): string {
+  return [screen, state, theme, language, FRAMES[frame].width].join('-');
+}
+
+/** The names of the screenshots that `filter` selects from `steps`. */
+export function listCaptureNames(
+  steps: Step[],
+  language: Language,
+  filter: RegExp,
+): string[] {
+  return steps
+    .filter(step => typeof step !== 'function')
+    .flatMap(step => VARIANTS.map(variant => getName(step, variant, language)))
+    .filter(name => filter.test(name));
+}
+
+async function applyVariant(phone: ScenarioPhone, variant: Variant) {
+  const { width, height } = FRAMES[variant.frame];
+  await updateSettings(variant)(phone);
+  await phone.page.setViewportSize({ width, height });
+  await waitUntilDrawn(phone.page);
+}
+
+async function captureVariants(
+  phone: ScenarioPhone,
+  step: Capture,
+  { filter, onCapture }: ScenarioOptions,
+) {
+  if (step.state !== 'loading') {
+    await waitUntilLoaded(phone.page);
+  }
+  let currentVariant = DEFAULT_VARIANT;
+  for (const variant of VARIANTS) {
+    const name = getName(step, variant, phone.language);
+    if (filter.test(name)) {
+      currentVariant = variant;
+      await applyVariant(phone, variant);
+      await onCapture(phone.page, name);
+    }
+  }
+  if (currentVariant !== DEFAULT_VARIANT) {
+    await applyVariant(phone, DEFAULT_VARIANT);
+  }
+}
+
+/** Launches one phone, and switches its theme and frame at each capture. */
+export async function runScenario(
+  { account, settings, steps }: Scenario,
+  options: ScenarioOptions,
+): Promise<void> {
+  const { language, filter } = options;
+  const stepCount =
+    steps.findLastIndex(
+      step => listCaptureNames([step], language, filter).length > 0,
+    ) + 1;
+  if (stepCount === 0) {
+    return;
+  }
+  const page = await options.openPhone(
+    {
+      login: account ? getId(account) : 'none',
+      position: `${CENTER.lat},${CENTER.lng}`,
+      language,
+      ...settings,
+    },
+    { deviceScaleFactor: 1, reducedMotion: 'reduce' },
+  );
+  try {
+    for (const step of steps.slice(0, stepCount)) {
+      if (typeof step === 'function') {
+        await step({ page, language });
+        await waitUntilStill(page);
+      } else {
+        await captureVariants({ page, language }, step, options);
+      }
+    }
+  } finally {
+    await page.close();
+  }
+}

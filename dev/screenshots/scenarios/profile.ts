@@ -1,0 +1,132 @@
+import type { Scenario } from '../scenario.types';
+import {
+  answerCallable,
+  capture,
+  close,
+  goBack,
+  goOffline,
+  press,
+  selectTab,
+  stallFirestore,
+  waitForText,
+} from '../steps';
+
+const openProfile = selectTab('navigation.tabs.Profile.title');
+
+const LINKED_SCREENS = {
+  inbox: 'profile.links.notifications',
+  nearbyAlerts: 'profile.links.nearbyAlerts',
+  returnHistory: 'profile.links.returnHistory',
+  inspectorates: 'profile.links.inspectorates',
+} as const;
+
+function captureLinkedScreens(state: string) {
+  return Object.entries(LINKED_SCREENS).flatMap(([screen, link]) => [
+    press(link),
+    capture(screen, state),
+    goBack,
+  ]);
+}
+
+export const PROFILE_SCENARIOS: Record<string, Scenario> = {
+  profile: {
+    account: 'collector',
+    steps: [
+      openProfile,
+      capture('profile'),
+      press('profile.links.notifications'),
+      capture('inbox'),
+      press('notifications.settings.title'),
+      capture('notificationSettings'),
+      goBack,
+      goBack,
+      press('profile.links.nearbyAlerts'),
+      capture('nearbyAlerts'),
+      goBack,
+      press('profile.links.returnHistory'),
+      capture('returnHistory'),
+      goBack,
+      press('profile.links.inspectorates'),
+      waitForText('inspectorates.ownRegion'),
+      capture('inspectorates'),
+      goBack,
+      press('profile.links.howItWorks'),
+      capture('howItWorks'),
+      press('common.actions.next'),
+      capture('howItWorks', 'deposit'),
+      press('common.actions.next'),
+      capture('howItWorks', 'safety'),
+      press('profile.howItWorks.finish'),
+      press('profile.signOut.action'),
+      capture('signOut'),
+      close,
+      goOffline,
+      capture('profile', 'offline'),
+    ],
+  },
+  settings: {
+    account: 'longText',
+    steps: [
+      openProfile,
+      capture('profile', 'longText'),
+      press('profile.edit.title'),
+      capture('editProfile'),
+      goBack,
+      press('profile.settings.title'),
+      capture('settings'),
+      press('profile.settings.theme'),
+      capture('themeChoice'),
+      close,
+      press('profile.settings.blockedUsers'),
+      capture('blockedUsers'),
+      goBack,
+      press('legal.licences.title'),
+      capture('licences'),
+      goBack,
+      goBack,
+      press('profile.deletion.title'),
+      capture('deleteAccount'),
+      answerCallable('requestSignInCode', { challengeId: 'challenge' }),
+      press('profile.deletion.sendCode'),
+      capture('deletionCode'),
+      goOffline,
+      capture('deletionCode', 'offline'),
+    ],
+  },
+  emptyProfile: {
+    account: 'newcomer',
+    settings: { notifications: 'blocked' },
+    steps: [
+      openProfile,
+      press('profile.links.notifications'),
+      capture('inbox', 'empty'),
+      press('notifications.settings.title'),
+      capture('notificationSettings', 'permissionDenied'),
+      goBack,
+      goBack,
+      press('profile.links.nearbyAlerts'),
+      capture('nearbyAlerts', 'empty'),
+      goBack,
+      press('profile.links.returnHistory'),
+      capture('returnHistory', 'empty'),
+      goBack,
+      press('profile.settings.title'),
+      press('profile.settings.blockedUsers'),
+      capture('blockedUsers', 'empty'),
+    ],
+  },
+  suspendedProfile: {
+    account: 'suspended',
+    steps: [openProfile, capture('profile', 'suspended')],
+  },
+  unloadedProfile: {
+    account: 'giver',
+    steps: [
+      openProfile,
+      stallFirestore,
+      ...captureLinkedScreens('loading'),
+      goOffline,
+      ...captureLinkedScreens('offline'),
+    ],
+  },
+};
