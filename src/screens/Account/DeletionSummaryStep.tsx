@@ -8,7 +8,7 @@ import { SubmitButton } from '../../components/SubmitButton';
 import { useProfile } from '../../libs/hooks/useProfile';
 import { useLanguage } from '../../libs/i18n';
 import { useRequestSignInCodeMutation } from '../../store/auth.api';
-import { ExportDataRow } from '../Settings/ExportDataRow';
+import { DataExportRow } from '../Settings/DataExportRow';
 import { StepHeading } from '../SignIn/StepHeading';
 
 interface DeletionSummaryStepProps {
@@ -50,7 +50,7 @@ export function DeletionSummaryStep({
           title={t('deletion.heading')}
           subtitle={t('deletion.subheading', { email })}
         />
-        <ExportDataRow />
+        <DataExportRow />
       </View>
       <SectionTitle title={t('deletion.removedTitle')} />
       <IconList

@@ -5,7 +5,6 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ContainerIcon } from '../../components/ContainerIcon';
 import { DepositMark } from '../../components/DepositMark';
-import { ListRow } from '../../components/ListRow';
 import { useFormat } from '../../libs/i18n';
 import { spacing } from '../../libs/theme';
 import { PageHeading } from './PageHeading';
@@ -24,18 +23,22 @@ export function DepositPage() {
       <View style={styles.facts}>
         <Card style={styles.card}>
           {CONTAINER_CLASSES.map(containerClass => (
-            <ListRow
-              key={containerClass}
-              leading={<ContainerIcon containerClass={containerClass} />}
-              title={t(`common:containers.${containerClass}.name`)}
-              subtitle={t(`common:containers.${containerClass}.limit`)}
-              trailing={
+            <View key={containerClass} accessible style={styles.row}>
+              <ContainerIcon containerClass={containerClass} />
+              <View style={styles.texts}>
+                <View style={styles.name}>
+                  <AppText>
+                    {t(`common:containers.${containerClass}.name`)}
+                  </AppText>
+                  <AppText variant="footnote" tone="muted">
+                    {t(`common:containers.${containerClass}.limit`)}
+                  </AppText>
+                </View>
                 <AppText variant="bodyStrong" tone="accent" isTabular>
                   {format.money(DEPOSIT_PLN[containerClass])}
                 </AppText>
-              }
-              hasDivider={false}
-            />
+              </View>
+            </View>
           ))}
         </Card>
         <AppText variant="footnote" tone="muted" align="center">
@@ -48,5 +51,14 @@ export function DepositPage() {
 
 const styles = StyleSheet.create({
   facts: { gap: spacing.md },
-  card: { paddingVertical: spacing.sm },
+  card: { gap: spacing.lg },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  name: { flexShrink: 1 },
 });

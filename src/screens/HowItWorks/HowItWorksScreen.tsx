@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
@@ -31,16 +31,9 @@ export function HowItWorksScreen({
       header={
         <Header
           title={t('links.howItWorks')}
-          leading={isFirstPage ? 'logo' : 'back'}
-          onLeadingPress={() => setPageIndex(pageIndex - 1)}
-          actions={
-            <Button
-              variant="text"
-              size="small"
-              label={t('howItWorks.skip')}
-              onPress={navigation.goBack}
-              style={styles.skipButton}
-            />
+          leading={isFirstPage ? 'close' : 'back'}
+          onLeadingPress={
+            isFirstPage ? navigation.goBack : () => setPageIndex(pageIndex - 1)
           }
         />
       }
@@ -53,10 +46,19 @@ export function HowItWorksScreen({
               onPress={navigation.goBack}
             />
           ) : (
-            <Button
-              label={t('common:actions.next')}
-              onPress={() => setPageIndex(pageIndex + 1)}
-            />
+            <View style={styles.buttons}>
+              <Button
+                variant="secondary"
+                label={t('howItWorks.skip')}
+                onPress={navigation.goBack}
+                style={styles.button}
+              />
+              <Button
+                label={t('common:actions.next')}
+                onPress={() => setPageIndex(pageIndex + 1)}
+                style={styles.button}
+              />
+            </View>
           )}
         </>
       }
@@ -72,5 +74,6 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     paddingHorizontal: spacing.xl,
   },
-  skipButton: { paddingHorizontal: 10 },
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  button: { flex: 1 },
 });

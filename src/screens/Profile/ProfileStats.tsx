@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { useFormat } from '../../libs/i18n';
-import { MAX_BAR_FONT_SCALE, spacing, useTheme } from '../../libs/theme';
+import { spacing, useTheme } from '../../libs/theme';
 
 export function ProfileStats({ profile }: { profile: Profile }) {
   const { t } = useTranslation('profile');
@@ -30,32 +30,17 @@ export function ProfileStats({ profile }: { profile: Profile }) {
 
   return (
     <Card style={styles.card}>
-      {stats.map(({ name, value, caption }, index) => (
+      {stats.map(({ name, value, caption }) => (
         <View
           key={name}
           accessible
           aria-label={t(`stats.${name}Label`, { value })}
-          style={[
-            styles.stat,
-            index > 0 && styles.divider,
-            { borderLeftColor: colors.borderStrong },
-          ]}
+          style={[styles.stat, { borderLeftColor: colors.borderStrong }]}
         >
-          <AppText
-            variant="title"
-            tone="accent"
-            isTabular
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          >
+          <AppText variant="title" tone="accent" isTabular>
             {value}
           </AppText>
-          <AppText
-            variant="footnote"
-            tone="muted"
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          >
+          <AppText variant="footnote" tone="muted">
             {caption}
           </AppText>
         </View>
@@ -67,15 +52,19 @@ export function ProfileStats({ profile }: { profile: Profile }) {
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.md,
+    overflow: 'hidden',
     paddingHorizontal: 0,
     paddingVertical: spacing.md,
   },
   stat: {
     flexGrow: 1,
-    flexShrink: 1,
     minWidth: '26%',
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
+    // The card clips the divider of the first figure in each row.
+    marginLeft: -1,
+    borderLeftWidth: 1,
   },
-  divider: { borderLeftWidth: 1 },
 });

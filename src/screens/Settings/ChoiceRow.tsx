@@ -32,7 +32,7 @@ export function ChoiceRow<Value extends string>({
       <ListRow
         icon={icon}
         title={title}
-        value={options.find(option => option.value === value)?.label}
+        subtitle={options.find(option => option.value === value)?.label}
         onPress={() => setIsOpen(true)}
       />
       <Sheet isOpen={isOpen} title={title} onClose={() => setIsOpen(false)}>

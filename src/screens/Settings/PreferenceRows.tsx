@@ -49,8 +49,7 @@ export function PreferenceRows() {
       <ListRow
         icon="business-outline"
         title={t('settings.city')}
-        subtitle={t('settings.cityHint')}
-        value={preferences.city?.name ?? t('settings.noCity')}
+        subtitle={preferences.city?.name ?? t('settings.cityHint')}
         onPress={() => setIsCityPickerOpen(true)}
       />
       <CityPickerModal

@@ -7,7 +7,7 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { spacing } from '../../libs/theme';
 import type { RootScreenProps } from '../../navigation/routes.types';
 import { ContactRow } from './ContactRow';
-import { ExportDataRow } from './ExportDataRow';
+import { DataExportRow } from './DataExportRow';
 import { PreferenceRows } from './PreferenceRows';
 
 export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
@@ -40,7 +40,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
           title={t('settings.blockedUsers')}
           onPress={() => navigation.navigate('BlockedUsers')}
         />
-        <ExportDataRow />
+        <DataExportRow />
       </View>
       <View>
         <SectionTitle title={t('settings.sections.about')} />

@@ -7,7 +7,7 @@ export const legal = {
     sections: {
       service: {
         heading: 'Usługa',
-        body: 'Aplikację Kapsel prowadzi {{operatorName}}. Łączy ona osoby, które mają opakowania kaucyjne, z osobami, które je zwrócą, pokazuje punkty zwrotu i sprawdza kody kreskowe. Działa w Polsce i wymaga telefonu z Androidem lub iPhone’a, internetu oraz adresu e-mail.\nKapsel nie jest operatorem systemu kaucyjnego. Nie przyjmuje płatności i nie wypłaca kaucji.',
+        body: '{{operatorName}} prowadzi aplikację Kapsel. Łączy ona osoby, które mają opakowania kaucyjne, z osobami, które je zwrócą, pokazuje punkty zwrotu i sprawdza kody kreskowe. Działa w Polsce i wymaga telefonu z Androidem lub iPhone’a, internetu oraz adresu e-mail.\nKapsel nie jest operatorem systemu kaucyjnego. Nie przyjmuje płatności i nie wypłaca kaucji.',
       },
       account: {
         heading: 'Twoje konto',
@@ -42,7 +42,7 @@ export const legal = {
     sections: {
       controller: {
         heading: 'Kto odpowiada za dane',
-        body: 'Administratorem Twoich danych osobowych jest {{operatorName}}. Przetwarzamy je, aby świadczyć usługę (art. 6 ust. 1 lit. b RODO), oraz w prawnie uzasadnionym interesie, aby zapobiegać nadużyciom i usuwać błędy (art. 6 ust. 1 lit. f). Podanie danych jest dobrowolne, ale konto wymaga adresu e-mail i nazwy.',
+        body: '{{operatorName}} jest administratorem Twoich danych osobowych. Przetwarzamy je, aby świadczyć usługę (art. 6 ust. 1 lit. b RODO), oraz w prawnie uzasadnionym interesie, aby zapobiegać nadużyciom i usuwać błędy (art. 6 ust. 1 lit. f). Podanie danych jest dobrowolne, ale konto wymaga adresu e-mail i nazwy.',
       },
       data: {
         heading: 'Co przechowujemy',

@@ -54,8 +54,7 @@ export const profile = {
     theme: 'Motyw',
     themes: { system: 'Jak w telefonie', light: 'Jasny', dark: 'Ciemny' },
     city: 'Miasto',
-    cityHint: 'Tu otworzy się mapa bez Twojej lokalizacji',
-    noCity: 'Nie wybrano',
+    cityHint: 'Wybierz, gdzie otwierać mapę bez lokalizacji',
     notifications: 'Ustawienia powiadomień',
     blockedUsers: 'Zablokowane osoby',
     contact: 'Kontakt',
@@ -96,29 +95,31 @@ export const profile = {
   howItWorks: {
     skip: 'Pomiń',
     finish: 'Wszystko jasne',
-    progress: 'Krok {{number}} z {{total}}',
+    progress: 'Krok {{number}} z\u00a0{{total}}',
     basics: {
       title: 'Kaucja się nie zmarnuje',
       subtitle:
-        'Nie masz czasu iść do automatu? Ktoś z okolicy chętnie pójdzie.',
-      post: 'Wystaw paczkę: policz opakowania i wskaż, gdzie czekają.',
-      reserve: 'Ktoś z sąsiedztwa ją rezerwuje i ma 3 godziny na odbiór.',
-      return: 'Oddaje opakowania w punkcie zwrotu i zatrzymuje kaucję.',
+        'Nie masz czasu iść do automatu? Ktoś z\u00a0okolicy chętnie pójdzie.',
+      post: 'Wystaw paczkę: policz opakowania i\u00a0wskaż, gdzie czekają.',
+      reserve:
+        'Ktoś z\u00a0sąsiedztwa ją rezerwuje i\u00a0ma 3\u00a0godziny na odbiór.',
+      return:
+        'Oddaje opakowania w\u00a0punkcie zwrotu i\u00a0zatrzymuje kaucję.',
     },
     deposit: {
       title: 'Szukaj znaku KAUCJA',
-      subtitle: 'Opakowania muszą być puste i niezgniecione.',
+      subtitle: 'Opakowania muszą być puste i\u00a0niezgniecione.',
       exclusions:
-        'Napoje mleczne i szkło jednorazowe nie mają kaucji. Niektóre browary prowadzą własny system zwrotu butelek.',
+        'Napoje mleczne i\u00a0szkło jednorazowe nie mają kaucji. Niektóre browary prowadzą własny system zwrotu butelek.',
     },
     safety: {
       title: 'Przekazuj bezpiecznie',
       subtitle:
-        'Kapsel jest bezpłatny. Nikt nie powinien prosić Cię o pieniądze ani kody.',
+        'Kapsel jest bezpłatny. Nikt nie powinien prosić Cię o\u00a0pieniądze ani kody.',
       location:
-        'Mapa pokazuje punkt oddalony o najwyżej 150 m. Adres widzi tylko osoba, która zarezerwuje paczkę.',
+        'Mapa pokazuje punkt oddalony o\u00a0najwyżej 150\u00a0m. Adres widzi tylko osoba, która zarezerwuje paczkę.',
       meeting:
-        'Zostaw torby na zewnątrz lub spotkaj się przy wejściu. Nie wpuszczaj obcych i nie podawaj kodu do domofonu.',
+        'Zostaw torby na zewnątrz lub spotkaj się przy wejściu. Nie wpuszczaj obcych i\u00a0nie podawaj kodu do domofonu.',
       flag: 'Coś Cię niepokoi? Anuluj, zgłoś paczkę lub zablokuj tę osobę.',
     },
   },

@@ -9,7 +9,7 @@ import { useAppSettings } from '../../libs/settings';
 import { useTheme } from '../../libs/theme';
 import { useExportAccountMutation } from '../../store/account.api';
 
-export function ExportDataRow() {
+export function DataExportRow() {
   const { t } = useTranslation(['profile', 'common']);
   const { colors } = useTheme();
   const { sharing } = useDevice();
