@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { fireEvent, userEvent } from '@testing-library/react-native';
-import { adminAuth, adminFirestore } from '../support/admin';
+import { userEvent } from '@testing-library/react-native';
+import { adminAuth, adminFirestore, createUser } from '../support/admin';
 import { waitForSignInCode } from '../support/mail';
 import { renderApp } from '../support/renderApp';
 import { pressButton, typeText } from './packageSteps';
@@ -36,8 +36,43 @@ test('a new user signs in with the mailed code and reaches the map', async () =>
 
   await typeText(phone, 'Display name', 'Ola');
   await pressButton(phone, 'Get started');
+  await pressButton(phone, 'Skip');
 
   expect(await phone.findByRole('tab', { name: 'Map' })).toBeSelected();
+});
+
+test('the onboarding does not return after a restart', async () => {
+  const phone = await openProfileStep();
+  await typeText(phone, 'Display name', 'Ola');
+  await pressButton(phone, 'Get started');
+  await phone.findByRole('button', { name: 'Skip' });
+
+  const restartedPhone = await phone.restart();
+
+  expect(
+    await restartedPhone.findByRole('tab', { name: 'Map' }),
+  ).toBeSelected();
+  expect(restartedPhone.queryByRole('button', { name: 'Skip' })).toBeNull();
+});
+
+test('an existing user signs in without the onboarding', async () => {
+  const { email } = await createUser();
+  const { phone, code } = await requestCode(email);
+
+  await typeText(phone, 'Code from the e-mail', code);
+
+  expect(await phone.findByRole('tab', { name: 'Map' })).toBeSelected();
+  expect(phone.queryByRole('button', { name: 'Skip' })).toBeNull();
+});
+
+test('the privacy notice opens signed out', async () => {
+  const phone = await renderApp({ user: null });
+
+  await pressButton(phone, 'Privacy');
+
+  expect(
+    await phone.findByText(/is the controller of your personal data/),
+  ).toBeOnTheScreen();
 });
 
 test('a code pasted with a space is submitted once', async () => {
@@ -90,7 +125,7 @@ test('a pasted NIP is stored as 10 digits', async () => {
   const phone = await openProfileStep(email);
 
   await submitBusinessProfile(phone, 'PL 526-025-02-74');
-  await phone.findByRole('tab', { name: 'Map' });
+  await phone.findByRole('button', { name: 'Skip' });
 
   const { uid } = await adminAuth.getUserByEmail(email);
   const profile = await adminFirestore.doc(`users/${uid}`).get();
