@@ -1,5 +1,12 @@
 import { deleteApp } from 'firebase/app';
-import { disableNetwork, enableNetwork, terminate } from 'firebase/firestore';
+import {
+  disableNetwork,
+  doc,
+  enableNetwork,
+  type Firestore,
+  getDocFromServer,
+  terminate,
+} from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import { LOOPBACK_HOST } from '../../../dev/environment/ports';
 import { createEmulatorBackend } from '../../../dev/shared/createEmulatorBackend';
@@ -10,6 +17,14 @@ import { startProxy } from './startProxy';
 
 // Auth stores its session under the app's name, which a restart must keep.
 const appNamesByDevice = new WeakMap<FakeDevice, string>();
+
+/**
+ * The emulator keeps the listeners of a closed connection and runs them on every
+ * write. Any reply, a refusal too, shows that it has processed their removal.
+ */
+async function waitForListenerRemoval(firestore: Firestore): Promise<void> {
+  await Promise.allSettled([getDocFromServer(doc(firestore, 'machines/none'))]);
+}
 
 /** Creates the Firebase clients of one run of the app on `device`. */
 export async function connectPhone(device: FakeDevice, isOnline: boolean) {
@@ -44,6 +59,7 @@ export async function connectPhone(device: FakeDevice, isOnline: boolean) {
     getCalledFunctionNames: () =>
       functionsProxy.requestPaths.map(path => path.split('/').at(-1)),
     async disconnect(): Promise<void> {
+      await waitForListenerRemoval(backend.firestore);
       await terminate(backend.firestore);
       await deleteApp(backend.auth.app);
       await Promise.all([authProxy.close(), functionsProxy.close()]);
