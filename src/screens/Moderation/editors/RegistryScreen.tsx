@@ -47,15 +47,18 @@ export function RegistryScreen({
             onPress={() => navigation.navigate('EditProduct', { product })}
             style={styles.card}
           >
-            <ProductLines product={product}>
-              {!product.verified && (
-                <StatusChip
-                  tone="warning"
-                  icon="people"
-                  label={t('scanner:result.community')}
-                />
-              )}
-            </ProductLines>
+            <ProductLines
+              product={product}
+              chip={
+                !product.verified && (
+                  <StatusChip
+                    tone="warning"
+                    icon="people"
+                    label={t('scanner:result.community')}
+                  />
+                )
+              }
+            />
           </Card>
         )}
         renderEmptyState={() => (

@@ -19,7 +19,10 @@ export function CaseContent({ details }: { details: CaseDetails }) {
   const now = useNow();
   const navigation = useNavigation();
   const { flagCase, author, packageStatus, notes, flags } = details;
-  const { content } = flagCase;
+  const { content, hiddenAt } = flagCase;
+  // "Open" would contradict the Hidden chip.
+  const displayedStatus =
+    packageStatus === 'open' && hiddenAt !== null ? null : packageStatus;
 
   return (
     <>
@@ -27,7 +30,7 @@ export function CaseContent({ details }: { details: CaseDetails }) {
         flagCase={flagCase}
         caption={joinTextParts(
           t('case.posted', { time: format.dayTime(content.createdAt, now) }),
-          packageStatus && t(`packages:status.${packageStatus}`),
+          displayedStatus && t(`packages:status.${displayedStatus}`),
         )}
       />
       {content.type !== 'machine_report' && (

@@ -3,10 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/Notice';
 import { ProductFields } from '../../../components/scanner/ProductFields';
 import { useProductForm } from '../../../components/scanner/useProductForm';
-import {
-  useApproveSuggestionMutation,
-  useRejectSuggestionMutation,
-} from '../../../store/moderation.api';
+import { useApproveSuggestionMutation } from '../../../store/moderation.api';
 import type { ModerationScreenProps } from '../moderationRoutes.types';
 import { AccountRow } from '../shared/AccountRow';
 import { EditorScreen } from '../shared/EditorScreen';
@@ -20,7 +17,6 @@ export function SuggestionScreen({
   const { t } = useTranslation(['moderation', 'scanner']);
   const form = useProductForm(toProductForm(suggestion.product));
   const [approveSuggestion, approval] = useApproveSuggestionMutation();
-  const [rejectSuggestion, rejection] = useRejectSuggestionMutation();
 
   return (
     <EditorScreen
@@ -33,14 +29,6 @@ export function SuggestionScreen({
         run: form.handleSubmit(product =>
           approveSuggestion({ product, suggestedAt }),
         ),
-      }}
-      removal={{
-        label: t('suggestion.reject'),
-        title: t('suggestion.rejectTitle'),
-        message: t('suggestion.rejectMessage'),
-        successMessage: t('suggestion.rejected'),
-        state: rejection,
-        run: () => rejectSuggestion({ barcode, suggestedAt }),
       }}
     >
       <Notice

@@ -1,56 +1,27 @@
-import { type ReactNode, useState } from 'react';
-import { Button } from '../../../components/Button';
-import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import type { ReactNode } from 'react';
 import { DiscardGuard } from '../../../components/DiscardGuard';
 import { SubmitButton } from '../../../components/SubmitButton';
-import { useErrorMessage } from '../../../libs/i18n';
+import {
+  type MutationState,
+  type Removal,
+  RemovalButton,
+} from './RemovalButton';
 import { SubScreen } from './SubScreen';
 import { useCompletion } from './useCompletion';
 
 interface EditorAction {
   label: string;
   successMessage: string;
-  state: { error?: unknown; isLoading: boolean; isSuccess: boolean };
+  state: MutationState;
   run(): void;
-}
-
-interface RemovalAction extends EditorAction {
-  title: string;
-  message: string;
 }
 
 interface EditorScreenProps {
   title: string;
   isDirty: boolean;
   save: EditorAction;
-  removal?: RemovalAction;
+  removal?: EditorAction & Removal;
   children: ReactNode;
-}
-
-function RemovalButton({ label, title, message, state, run }: RemovalAction) {
-  const getErrorMessage = useErrorMessage();
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  return (
-    <>
-      <Button
-        variant="destructive"
-        label={label}
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmSheet
-        isOpen={isConfirming && !state.isSuccess}
-        title={title}
-        message={message}
-        confirmLabel={label}
-        isDestructive
-        isLoading={state.isLoading}
-        error={state.error ? getErrorMessage(state.error) : undefined}
-        onConfirm={run}
-        onClose={() => setIsConfirming(false)}
-      />
-    </>
-  );
 }
 
 /** A form that closes once `save` or `removal` succeeds. */
@@ -80,7 +51,7 @@ export function EditorScreen({
       }
     >
       {children}
-      {removal && <RemovalButton {...removal} />}
+      {removal && <RemovalButton removal={removal} />}
       <DiscardGuard hasUnsavedInput={isDirty && !completedAction} />
     </SubScreen>
   );

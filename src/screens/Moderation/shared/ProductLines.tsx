@@ -10,11 +10,18 @@ import { spacing } from '../../../libs/theme';
 
 interface ProductLinesProps {
   product: ProductInput;
-  children?: ReactNode;
+  caption?: string;
+  chip?: ReactNode;
+  trailing?: ReactNode;
 }
 
 /** Every field of a product, so that a moderator can check it in a list. */
-export function ProductLines({ product, children }: ProductLinesProps) {
+export function ProductLines({
+  product,
+  caption,
+  chip,
+  trailing,
+}: ProductLinesProps) {
   const { t } = useTranslation('scanner');
   const format = useFormat();
   const { name, material, volumeMl, deposit, barcode } = product;
@@ -34,13 +41,19 @@ export function ProductLines({ product, children }: ProductLinesProps) {
         <AppText variant="footnote" tone="muted" isTabular>
           {barcode}
         </AppText>
-        {children}
+        {caption ? (
+          <AppText variant="footnote" tone="muted">
+            {caption}
+          </AppText>
+        ) : null}
+        {chip ? <View style={styles.row}>{chip}</View> : null}
       </View>
+      {trailing}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
-  texts: { flex: 1, alignItems: 'flex-start', gap: spacing.xxs },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  texts: { flex: 1, gap: spacing.xxs },
 });

@@ -1,0 +1,36 @@
+import type { Profile } from '@kapsel/domain/users';
+import { adminFirestore, createUser } from '../support/admin';
+import { renderApp, type RenderAppOptions } from '../support/renderApp';
+import { pressButton, pressTab } from './packageSteps';
+
+export function createModerator(): Promise<Profile> {
+  return createUser({
+    displayName: 'Marta',
+    language: 'en',
+    isModerator: true,
+  });
+}
+
+/** Queues list the oldest first, so this puts `path` ahead of other tests' items. */
+export function moveToQueueFront(
+  path: string,
+  field: 'queuedAt' | 'createdAt',
+) {
+  // A time in 1970 that decreases with every call.
+  const earlierTime = Math.floor((Date.UTC(2100, 0) - Date.now()) / 1000);
+  return adminFirestore.doc(path).update({ [field]: earlierTime });
+}
+
+export async function openModeration(options: RenderAppOptions = {}) {
+  const phone = await renderApp({ user: await createModerator(), ...options });
+  await pressTab(phone, 'Profile');
+  await pressButton(phone, 'Moderation');
+  return phone;
+}
+
+export async function openTool(name: RegExp, options?: RenderAppOptions) {
+  const phone = await openModeration(options);
+  await pressTab(phone, 'Tools');
+  await pressButton(phone, name);
+  return phone;
+}
