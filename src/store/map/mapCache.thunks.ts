@@ -11,6 +11,7 @@ import {
   packageListingSchema,
 } from '@kapsel/domain/packages';
 import { z } from 'zod';
+import { MAX_ZOOM, MIN_ZOOM } from '../../device/map/tileLayers';
 import type { ScopedStorage } from '../../services/storage.service';
 import { selectProfile } from '../session.slice';
 import type { AppThunk } from '../store.types';
@@ -25,6 +26,11 @@ import {
 /** Both layers take under 1 MB; Android reads at most 2 MB from one entry. */
 export const MAX_CACHED_PIN_COUNT = 400;
 
+// A pinch can overshoot the limits, so a stored zoom is clamped instead of rejected.
+const zoomSchema = z
+  .number()
+  .transform(zoom => Math.min(Math.max(zoom, MIN_ZOOM), MAX_ZOOM));
+
 function createLayerCacheSchema<Pin>(pinSchema: z.ZodType<Pin>) {
   return z.object({
     pins: z.array(pinSchema),
@@ -35,7 +41,7 @@ function createLayerCacheSchema<Pin>(pinSchema: z.ZodType<Pin>) {
 export const mapCacheEntry = {
   key: 'map',
   schema: z.object({
-    camera: z.object({ center: coordinatesSchema, zoom: z.number() }),
+    camera: z.object({ center: coordinatesSchema, zoom: zoomSchema }),
     packages: createLayerCacheSchema(packageListingSchema),
     machines: createLayerCacheSchema(machineSchema),
   }),

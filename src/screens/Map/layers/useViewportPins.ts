@@ -33,9 +33,10 @@ export function useViewportPins<Layer extends MapLayer>(
       return [];
     }
     const bounds = padBounds(viewport.bounds, VIEWPORT_PADDING_RATIO);
-    return Object.values(query.pinsById).filter(pin =>
-      isInsideBounds(getCoordinates(pin), bounds),
-    );
+    // Clusters depend on the order of the markers, which each snapshot would change.
+    return Object.values(query.pinsById)
+      .filter(pin => isInsideBounds(getCoordinates(pin), bounds))
+      .sort((first, second) => (first.id < second.id ? -1 : 1));
   }, [viewport, plan.mode, query.pinsById, getCoordinates]);
 
   function getAreaContent(shownPins: Pin[], allPins: Pin[]): AreaContent {
