@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
-import { Modal, StyleSheet } from 'react-native';
+import { createContext, type ReactNode, useContext } from 'react';
+import { Modal, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { IosWindowOverlay } from '../device/windowOverlay/IosWindowOverlay';
 import { ToastOutlet } from './ToastOutlet';
 
 interface ModalWindowProps {
@@ -11,6 +12,8 @@ interface ModalWindowProps {
   children: ReactNode;
 }
 
+const IsInModalContext = createContext(false);
+
 /** A native edge-to-edge window, which needs its own gesture root. */
 export function ModalWindow({
   label,
@@ -18,6 +21,17 @@ export function ModalWindow({
   onClose,
   children,
 }: ModalWindowProps) {
+  const isNested = useContext(IsInModalContext);
+  const content = (
+    <GestureHandlerRootView onAccessibilityEscape={onClose} style={styles.root}>
+      {children}
+      <ToastOutlet />
+    </GestureHandlerRootView>
+  );
+
+  if (isNested && Platform.OS === 'ios') {
+    return <IosWindowOverlay>{content}</IosWindowOverlay>;
+  }
   return (
     <Modal
       aria-label={label}
@@ -27,13 +41,7 @@ export function ModalWindow({
       animationType={animationType}
       onRequestClose={() => onClose()}
     >
-      <GestureHandlerRootView
-        onAccessibilityEscape={onClose}
-        style={styles.root}
-      >
-        {children}
-        <ToastOutlet />
-      </GestureHandlerRootView>
+      <IsInModalContext value>{content}</IsInModalContext>
     </Modal>
   );
 }

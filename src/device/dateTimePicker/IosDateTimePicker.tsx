@@ -1,8 +1,9 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
-import { Button, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Button, Pressable, StyleSheet, View } from 'react-native';
 import { radius, spacing } from '../../libs/theme/metrics';
 import { palettes } from '../../libs/theme/palettes';
+import { IosWindowOverlay } from '../windowOverlay/IosWindowOverlay';
 import type { DateTimePickerProps } from './dateTimePicker.types';
 
 /** The iOS picker is an inline view, so it is presented in a sheet. */
@@ -12,7 +13,7 @@ export function IosDateTimePicker(props: DateTimePickerProps) {
   const colors = palettes[colorScheme];
 
   return (
-    <Modal transparent animationType="fade" onRequestClose={onCancel}>
+    <IosWindowOverlay>
       <View style={[styles.screen, { backgroundColor: colors.backdrop }]}>
         <Pressable
           accessible={false}
@@ -50,7 +51,7 @@ export function IosDateTimePicker(props: DateTimePickerProps) {
           />
         </View>
       </View>
-    </Modal>
+    </IosWindowOverlay>
   );
 }
 

@@ -1,5 +1,6 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
 import { unlink } from '@dr.pogodin/react-native-fs';
+import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { phonePhotoPicker } from './phonePhotoPicker';
 
@@ -19,6 +20,8 @@ const ORIGINAL_URI = 'file:///cache/original.heic';
 
 beforeEach(() => {
   jest.clearAllMocks();
+  jest.useRealTimers();
+  jest.replaceProperty(Platform, 'OS', 'android');
   launchImageLibrary.mockResolvedValue({ assets: [{ uri: ORIGINAL_URI }] });
 });
 
@@ -41,6 +44,19 @@ test('scales the photo down to a JPEG without metadata', async () => {
     mode: 'contain',
     onlyScaleDown: true,
   });
+});
+
+test('resolves on iOS only after the library picker has closed', async () => {
+  jest.useFakeTimers();
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  const onPicked = jest.fn();
+  phonePhotoPicker.pickPhoto('library', 1600).then(onPicked);
+
+  await jest.advanceTimersByTimeAsync(500);
+  expect(onPicked).not.toHaveBeenCalled();
+
+  await jest.advanceTimersByTimeAsync(500);
+  expect(onPicked).toHaveBeenCalledTimes(1);
 });
 
 test('deletes both temporary files', async () => {
