@@ -7,7 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { ToastProvider } from './components/ToastProvider';
 import type { Device } from './device/device.types';
-import { DeviceContext } from './device/DeviceContext';
+import { DeviceContext, useDevice } from './device/DeviceContext';
 import { usePreferredLanguage } from './libs/hooks/usePreferredLanguage';
 import { createI18n } from './libs/i18n';
 import { type AppSettings, SettingsContext } from './libs/settings';
@@ -25,9 +25,14 @@ export interface AppDependencies {
 }
 
 function PreferencesProvider({ children }: PropsWithChildren) {
+  const { appearance } = useDevice();
   const { theme } = useAppSelector(selectPreferences);
   const language = usePreferredLanguage();
   const [i18n] = useState(() => createI18n(language));
+
+  useEffect(() => {
+    appearance.setColorScheme(theme);
+  }, [appearance, theme]);
 
   useEffect(() => {
     if (i18n.language !== language) {

@@ -1,3 +1,4 @@
+import { phoneAppearance } from './appearance/phoneAppearance';
 import { phoneBackgroundTasks } from './backgroundTasks/phoneBackgroundTasks';
 import { PhoneCameraView } from './camera/PhoneCameraView';
 import { phoneClipboard } from './clipboard/phoneClipboard';
@@ -35,6 +36,7 @@ export function createPhoneDevice(
     IconView: PhoneIconView,
     ImageView: PhoneImageView,
     MapView: PhoneMapView,
+    appearance: phoneAppearance,
     backgroundTasks: phoneBackgroundTasks,
     clipboard: phoneClipboard,
     crashReporter,

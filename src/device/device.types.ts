@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { Appearance } from './appearance/appearance.types';
 import type { BackgroundTasks } from './backgroundTasks/backgroundTasks.types';
 import type { CameraViewProps } from './camera/camera.types';
 import type { Clipboard } from './clipboard/clipboard.types';
@@ -27,6 +28,7 @@ export interface Device {
   IconView: ComponentType<IconViewProps>;
   ImageView: ComponentType<ImageViewProps>;
   MapView: ComponentType<MapViewProps>;
+  appearance: Appearance;
   backgroundTasks: BackgroundTasks;
   clipboard: Clipboard;
   crashReporter: CrashReporter;

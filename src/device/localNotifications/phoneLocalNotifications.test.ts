@@ -28,7 +28,11 @@ const TAP = {
   detail: { notification: { data: { url } } },
 };
 
-const notifications = createPhoneLocalNotifications();
+let notifications;
+
+beforeEach(() => {
+  notifications = createPhoneLocalNotifications();
+});
 
 function subscribeToTaps() {
   const onUrl = jest.fn();
@@ -85,6 +89,13 @@ test('reports a tap in the background', async () => {
   await getTask()(TAP);
 
   expect(onUrl.mock.calls).toEqual([[url]]);
+});
+
+test('reports an earlier tap to the first listener only', () => {
+  DeviceEventEmitter.emit(EVENT_NAME, TAP);
+
+  expect(subscribeToTaps().mock.calls).toEqual([[url]]);
+  expect(subscribeToTaps()).not.toHaveBeenCalled();
 });
 
 test('ignores a dismissal', () => {

@@ -50,10 +50,14 @@ function getUrl(notification: Notification | undefined): string | null {
 
 export function createPhoneLocalNotifications(): LocalNotifications {
   const tapListeners = new Set<(url: string) => void>();
+  // With a scene delegate, iOS reports the tap that launched the app only as an
+  // event, which can arrive before the first listener.
+  let undeliveredUrl: string | null = null;
 
   async function handleEvent({ type, detail }: Event): Promise<void> {
     const url = getUrl(detail.notification);
     if (type === EventType.PRESS && url !== null) {
+      undeliveredUrl = tapListeners.size === 0 ? url : null;
       tapListeners.forEach(onUrl => onUrl(url));
     }
   }
@@ -98,6 +102,10 @@ export function createPhoneLocalNotifications(): LocalNotifications {
 
     subscribeToTaps(onUrl) {
       tapListeners.add(onUrl);
+      if (undeliveredUrl !== null) {
+        onUrl(undeliveredUrl);
+        undeliveredUrl = null;
+      }
       return () => tapListeners.delete(onUrl);
     },
   };

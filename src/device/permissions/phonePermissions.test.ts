@@ -25,6 +25,11 @@ async function createWithBlockedCamera() {
 }
 
 test('requests both Android location permissions together', async () => {
+  checkMultiple.mockResolvedValue({
+    [ACCESS_FINE_LOCATION]: 'denied',
+    [ACCESS_COARSE_LOCATION]: 'denied',
+  });
+
   await createPhonePermissions().request('location');
 
   expect(requestMultiple).toHaveBeenLastCalledWith([
@@ -40,6 +45,18 @@ test('approximate location counts as granted', async () => {
   });
 
   expect(await createPhonePermissions().check('location')).toBe('granted');
+});
+
+test('does not prompt again after approximate location is granted', async () => {
+  requestMultiple.mockClear();
+  checkMultiple.mockResolvedValue({
+    [ACCESS_FINE_LOCATION]: 'denied',
+    [ACCESS_COARSE_LOCATION]: 'granted',
+  });
+
+  await createPhonePermissions().request('location');
+
+  expect(requestMultiple).not.toHaveBeenCalled();
 });
 
 test.each([

@@ -62,6 +62,10 @@ export function createPhonePermissions(): Permissions {
     },
 
     async request(kind) {
+      // With approximate location, Android would prompt for the precise one each time.
+      if (combineStatuses(await checkStatuses(kind)) === 'granted') {
+        return 'granted';
+      }
       const status = combineStatuses(await requestStatuses(kind));
       if (status === 'blocked') {
         blockedKinds.add(kind);

@@ -11,7 +11,11 @@ NativeModules.RNKeychainManager = {
     items.get(service) ?? false,
   resetGenericPasswordForOptions: async ({ service }) => items.delete(service),
 };
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
 const { phoneSecureStorage } = require('./phoneSecureStorage');
+const { phoneStorage } = require('./phoneStorage');
 
 const SESSION_KEY = 'firebase:authUser:api-key:[DEFAULT]';
 
@@ -27,6 +31,14 @@ test('keeps the values of different keys apart', async () => {
 test('returns null for a removed key', async () => {
   await phoneSecureStorage.setItem(SESSION_KEY, 'session');
   await phoneSecureStorage.removeItem(SESSION_KEY);
+
+  expect(await phoneSecureStorage.getItem(SESSION_KEY)).toBeNull();
+});
+
+test('ignores a value that an earlier installation left', async () => {
+  await phoneSecureStorage.setItem(SESSION_KEY, 'session');
+
+  await phoneStorage.clear();
 
   expect(await phoneSecureStorage.getItem(SESSION_KEY)).toBeNull();
 });

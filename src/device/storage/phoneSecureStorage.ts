@@ -5,6 +5,7 @@ import {
   resetGenericPassword,
   setGenericPassword,
 } from 'react-native-keychain';
+import { phoneStorage } from './phoneStorage';
 import type { SecureStorage } from './storage.types';
 
 const USERNAME = 'kapsel';
@@ -17,8 +18,19 @@ function getService(key: string): string {
   return `pl.kapsel.app.${encodeURIComponent(key)}`;
 }
 
+/**
+ * The iOS keychain outlasts an uninstall, and ordinary storage does not. A value
+ * without this marker belongs to an earlier installation.
+ */
+function getMarkerKey(key: string): string {
+  return `keychain/${key}`;
+}
+
 export const phoneSecureStorage: SecureStorage = {
   async getItem(key) {
+    if ((await phoneStorage.getItem(getMarkerKey(key))) === null) {
+      return null;
+    }
     const credentials = await getGenericPassword({ service: getService(key) });
     return credentials ? credentials.password : null;
   },
@@ -33,6 +45,7 @@ export const phoneSecureStorage: SecureStorage = {
     if (!result) {
       throw new Error('setGenericPassword did not store the value.');
     }
+    await phoneStorage.setItem(getMarkerKey(key), 'true');
   },
 
   async removeItem(key) {
