@@ -1,6 +1,8 @@
 import { findAndroidProblems } from './native/findAndroidProblems';
 import { findAutolinkingProblems } from './native/findAutolinkingProblems';
+import { findEntryProblems } from './native/findEntryProblems';
 import { findIosResourceProblems } from './native/findIosResourceProblems';
+import { findLibraryProblems } from './native/findLibraryProblems';
 import { findXcodeProblems } from './native/findXcodeProblems';
 import { PROJECT_ROOT } from './projectRoot';
 import { runNodeScript } from './runNodeScript';
@@ -16,6 +18,8 @@ const problems = [
   ...findAndroidProblems(PROJECT_ROOT),
   ...findXcodeProblems(PROJECT_ROOT),
   ...findIosResourceProblems(PROJECT_ROOT),
+  ...findEntryProblems(PROJECT_ROOT),
+  ...findLibraryProblems(PROJECT_ROOT),
   ...findAutolinkingProblems(),
 ];
 

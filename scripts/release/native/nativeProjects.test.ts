@@ -10,13 +10,21 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { PROJECT_ROOT } from '../projectRoot';
 import { findAndroidProblems } from './findAndroidProblems';
+import { findEntryProblems } from './findEntryProblems';
 import { findIosResourceProblems } from './findIosResourceProblems';
+import { findLibraryProblems } from './findLibraryProblems';
 import { findXcodeProblems } from './findXcodeProblems';
 
-const COPIED_DIRECTORIES = [
+const COPIED_PATHS = [
   'android/app/src',
+  'android/build.gradle',
+  'app.json',
+  'dev/phone',
+  'index.js',
   'ios/Kapsel',
   'ios/Kapsel.xcodeproj',
+  'node_modules/expo/ios/AppDelegates',
+  'node_modules/react-native-maps/android/build.gradle',
 ];
 
 let root;
@@ -24,8 +32,8 @@ let root;
 beforeEach(() => {
   root = mkdtempSync(path.join(tmpdir(), 'kapsel-native-'));
   mkdirSync(path.join(root, 'assets/tiles'), { recursive: true });
-  for (const directory of COPIED_DIRECTORIES) {
-    cpSync(path.join(PROJECT_ROOT, directory), path.join(root, directory), {
+  for (const copiedPath of COPIED_PATHS) {
+    cpSync(path.join(PROJECT_ROOT, copiedPath), path.join(root, copiedPath), {
       recursive: true,
     });
   }
@@ -88,5 +96,38 @@ test('reports an untranslated permission text', () => {
 
   expect(findIosResourceProblems(root)).toEqual([
     'pl.lproj/InfoPlist.strings lacks NSCameraUsageDescription',
+  ]);
+});
+
+test('reports a root component name that the native code lacks', () => {
+  replaceInFile('app.json', 'Kapsel', 'Renamed');
+
+  expect(findEntryProblems(root)).toEqual([
+    'MainActivity.kt lacks "Renamed"',
+    'AppDelegate.swift lacks "Renamed"',
+  ]);
+});
+
+test('reports a missing debug entry', () => {
+  rmSync(`${root}/dev/phone/index.ts`);
+
+  expect(findEntryProblems(root)).toEqual([
+    'The entry dev/phone/index.ts is missing',
+  ]);
+});
+
+test('reports a scene delegate that Expo does not define', () => {
+  replaceInFile('ios/Kapsel/Info.plist', 'EXExpoApp', 'Other');
+
+  expect(findLibraryProblems(root)).toEqual([
+    'ios/Kapsel/Info.plist has the scene delegate class OtherSceneDelegate, expected EXExpoAppSceneDelegate',
+  ]);
+});
+
+test('reports a location library version that the map does not link', () => {
+  replaceInFile('android/build.gradle', /(LocationVersion = )".*"/, '$1"18.0"');
+
+  expect(findLibraryProblems(root)).toEqual([
+    expect.stringContaining('play-services-location version 18.0, expected'),
   ]);
 });
