@@ -10,6 +10,8 @@ async function findWcagViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
     // The page has no frames, so the slower mode that joins their results is not needed.
     .setLegacyMode()
+    // react-native-web takes the role from a modal that another one covers.
+    .exclude('[aria-modal]:not([role])')
     .options({ runOnly: WCAG_TAGS, resultTypes: ['violations'] })
     .disableRules(BROWSER_ONLY_RULES)
     .analyze();

@@ -4,14 +4,6 @@ const QUIET_PERIOD_MS = 150;
 const PENDING_TILES = '.leaflet-tile:not(.leaflet-tile-loaded)';
 const LOADING_INDICATORS = '[data-testid="skeleton"], [aria-busy="true"]';
 
-function waitUntilAbsent(page: Page, selector: string) {
-  return page
-    .locator(selector)
-    .filter({ visible: true })
-    .first()
-    .waitFor({ state: 'detached' });
-}
-
 /** Resolves when the page has not changed for `QUIET_PERIOD_MS`. */
 export function waitUntilStill(page: Page): Promise<void> {
   return page.evaluate(
@@ -39,10 +31,14 @@ export function waitUntilStill(page: Page): Promise<void> {
 }
 
 export async function waitUntilLoaded(page: Page): Promise<void> {
-  await waitUntilAbsent(page, LOADING_INDICATORS);
+  await page
+    .locator(LOADING_INDICATORS)
+    .filter({ visible: true })
+    .first()
+    .waitFor({ state: 'detached' });
 }
 
 export async function waitUntilDrawn(page: Page): Promise<void> {
   await waitUntilStill(page);
-  await waitUntilAbsent(page, PENDING_TILES);
+  await page.locator(PENDING_TILES).first().waitFor({ state: 'detached' });
 }

@@ -1,3 +1,4 @@
+import { useContext } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import {
   typography,
@@ -5,6 +6,7 @@ import {
   type Palette,
   type TextVariant,
 } from '../libs/theme';
+import { FontScaleLimitContext } from './FontScaleLimitContext';
 
 const TONE_COLORS = {
   default: 'text',
@@ -15,6 +17,13 @@ const TONE_COLORS = {
   error: 'error',
   info: 'info',
 } satisfies Record<string, keyof Palette>;
+
+/** Headings grow less than body text, as they do in the system's own apps. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  largeTitle: 1.5,
+  title: 1.65,
+  heading: 1.7,
+};
 
 export type TextTone = keyof typeof TONE_COLORS;
 
@@ -33,14 +42,19 @@ export function AppText({
   color,
   align,
   isTabular = false,
+  maxFontSizeMultiplier,
   style,
   ...textProps
 }: AppTextProps) {
   const { colors } = useTheme();
+  const fontScaleLimit = useContext(FontScaleLimitContext);
 
   return (
     <Text
-      maxFontSizeMultiplier={variant === 'largeTitle' ? 1.5 : 2}
+      maxFontSizeMultiplier={Math.min(
+        maxFontSizeMultiplier ?? MAX_FONT_SCALES[variant] ?? 2,
+        fontScaleLimit,
+      )}
       {...textProps}
       style={[
         typography[variant],

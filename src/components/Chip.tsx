@@ -34,8 +34,10 @@ export function Chip({
   const { colors } = useTheme();
   const labelColor = isSelected ? colors.onPrimary : colors.text;
   const backgroundColor = isSelected ? colors.primary : colors.background;
-  const borderColor =
-    isSelected || isFloating ? backgroundColor : colors.borderStrong;
+  const outlineColor = isFloating
+    ? colors.floatingOutline
+    : colors.borderStrong;
+  const borderColor = isSelected ? backgroundColor : outlineColor;
 
   return (
     <Touchable

@@ -3,8 +3,8 @@ import {
   type ContainerCounts,
 } from '@kapsel/domain/containers';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { radius, spacing, useTheme } from '../libs/theme';
+import { StyleSheet, View } from 'react-native';
+import { radius, spacing, useTheme, useHasLargeText } from '../libs/theme';
 import { AppText } from './AppText';
 import { ContainerIcon } from './ContainerIcon';
 
@@ -13,7 +13,8 @@ const MIN_TILE_WIDTH = 84;
 export function CountsSummary({ counts }: { counts: ContainerCounts }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
+  const hasLargeText = useHasLargeText();
+  const flexBasis = hasLargeText ? '100%' : MIN_TILE_WIDTH;
 
   return (
     <View style={styles.tiles}>
@@ -26,7 +27,7 @@ export function CountsSummary({ counts }: { counts: ContainerCounts }) {
           style={[styles.tile, { flexBasis, backgroundColor: colors.card }]}
         >
           <ContainerIcon containerClass={key} />
-          <View>
+          <View style={hasLargeText && styles.line}>
             <AppText variant="bodyStrong" isTabular>
               {counts[key]}
             </AppText>
@@ -42,6 +43,7 @@ export function CountsSummary({ counts }: { counts: ContainerCounts }) {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  line: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   tile: {
     flexGrow: 1,
     flexDirection: 'row',

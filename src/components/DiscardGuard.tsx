@@ -4,8 +4,7 @@ import {
   usePreventRemove,
 } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from './ConfirmSheet';
+import { DiscardSheet } from './DiscardSheet';
 
 /**
  * Asks before the screen closes by any route while `hasUnsavedInput` is true.
@@ -16,7 +15,6 @@ export function DiscardGuard({
 }: {
   hasUnsavedInput: boolean;
 }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(
     null,
@@ -34,15 +32,10 @@ export function DiscardGuard({
   }
 
   return (
-    <ConfirmSheet
+    <DiscardSheet
       isOpen={pendingAction !== null}
-      title={t('discardChanges.title')}
-      message={t('discardChanges.message')}
-      confirmLabel={t('actions.discard')}
-      cancelLabel={t('actions.keepEditing')}
-      isDestructive
-      onConfirm={discardInput}
-      onClose={() => setPendingAction(null)}
+      onDiscard={discardInput}
+      onKeepEditing={() => setPendingAction(null)}
     />
   );
 }

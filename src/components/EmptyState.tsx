@@ -5,7 +5,7 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
-import { spacing } from '../libs/theme';
+import { spacing, useHasLargeText } from '../libs/theme';
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
 import { Illustration, type IllustrationName } from './Illustration';
@@ -30,6 +30,7 @@ export function EmptyState({
   children,
 }: EmptyStateProps) {
   const isSmallWindow = useWindowDimensions().height < SMALL_WINDOW_HEIGHT;
+  const hasLargeText = useHasLargeText();
 
   return (
     <ScrollView
@@ -37,7 +38,9 @@ export function EmptyState({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
-      <Illustration name={illustration} width={isSmallWindow ? 130 : 200} />
+      {!(isSmallWindow && hasLargeText) && (
+        <Illustration name={illustration} width={isSmallWindow ? 130 : 200} />
+      )}
       <AppText role="heading" variant="heading" align="center">
         {title}
       </AppText>

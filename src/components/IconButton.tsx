@@ -42,8 +42,11 @@ export function IconButton({
         styles.button,
         variant === 'filled' && { backgroundColor: colors.card },
         variant === 'floating' && [
-          shadow.floating,
-          { backgroundColor: colors.background },
+          styles.floating,
+          {
+            backgroundColor: colors.background,
+            borderColor: colors.floatingOutline,
+          },
         ],
         isSelected && { backgroundColor: colors.primary },
         style,
@@ -77,6 +80,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
+  floating: { ...shadow.floating, borderWidth: 1 },
   badge: {
     position: 'absolute',
     top: spacing.xxs,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing, useTheme } from '../libs/theme';
+import { spacing, useTheme, useHasLargeText } from '../libs/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -32,28 +32,36 @@ export function ListRow({
   accessibilityLabel,
 }: ListRowProps) {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const titleColor = isDestructive ? colors.error : colors.text;
   const rowStyle = [
     styles.row,
+    hasLargeText && styles.wrappingRow,
     hasDivider && [styles.divider, { borderBottomColor: colors.border }],
   ];
+  const valueText = value ? (
+    <AppText
+      variant="subhead"
+      tone="muted"
+      style={!hasLargeText && styles.value}
+    >
+      {value}
+    </AppText>
+  ) : null;
   const content = (
     <>
       {leading}
-      {icon && <Icon name={icon} color={titleColor} />}
-      <View style={styles.texts}>
+      {icon && !hasLargeText && <Icon name={icon} color={titleColor} />}
+      <View style={[styles.texts, hasLargeText && styles.wideTexts]}>
         <AppText color={titleColor}>{title}</AppText>
         {subtitle ? (
           <AppText variant="footnote" tone="muted">
             {subtitle}
           </AppText>
         ) : null}
+        {hasLargeText && valueText}
       </View>
-      {value ? (
-        <AppText variant="subhead" tone="muted" style={styles.value}>
-          {value}
-        </AppText>
-      ) : null}
+      {!hasLargeText && valueText}
       {trailing}
     </>
   );
@@ -79,9 +87,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingVertical: 10,
   },
   divider: { borderBottomWidth: 1 },
   texts: { flex: 1, gap: spacing.xxs },
+  // A wide trailing control moves below the texts.
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  wideTexts: { minWidth: '55%' },
   value: { maxWidth: '45%', textAlign: 'right' },
 });

@@ -1,19 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radius, spacing } from '../libs/theme';
 import { Card } from './Card';
 import { Skeleton } from './Skeleton';
+import { SkeletonGroup } from './SkeletonGroup';
 
 export function ListSkeleton({ rowCount = 4 }: { rowCount?: number }) {
-  const { t } = useTranslation();
-
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('loading')}
-      style={styles.list}
-    >
+    <SkeletonGroup style={styles.list}>
       {Array.from({ length: rowCount }, (_, rowIndex) => (
         <Card key={rowIndex} style={styles.row}>
           <Skeleton width={68} height={68} borderRadius={radius.md} />
@@ -24,7 +17,7 @@ export function ListSkeleton({ rowCount = 4 }: { rowCount?: number }) {
           </View>
         </Card>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

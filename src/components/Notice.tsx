@@ -37,7 +37,10 @@ export function Notice({
           style={styles.texts}
         >
           {title ? (
-            <AppText variant="subheadStrong" color={foreground}>
+            <AppText
+              variant="subheadStrong"
+              color={tone === 'neutral' ? colors.text : foreground}
+            >
               {title}
             </AppText>
           ) : null}

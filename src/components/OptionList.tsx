@@ -1,5 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, sizes, spacing, useTheme } from '../libs/theme';
+import {
+  radius,
+  sizes,
+  spacing,
+  useTheme,
+  useHasLargeText,
+} from '../libs/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -26,6 +32,7 @@ export function OptionList<Value extends string | number>({
   onChange,
 }: OptionListProps<Value>) {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.list}>
@@ -45,7 +52,7 @@ export function OptionList<Value extends string | number>({
               { backgroundColor: colors.card, borderColor },
             ]}
           >
-            {option.icon && <Icon name={option.icon} />}
+            {option.icon && !hasLargeText && <Icon name={option.icon} />}
             <View style={styles.texts}>
               <AppText variant={isSelected ? 'bodyStrong' : 'body'}>
                 {option.label}

@@ -5,7 +5,8 @@ import {
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { spacing, useTheme } from '../libs/theme';
+import { spacing, useTheme, MAX_BAR_FONT_SCALE } from '../libs/theme';
+import { FontScaleLimitContext } from './FontScaleLimitContext';
 
 interface ScreenProps {
   children: ReactNode;
@@ -64,7 +65,9 @@ export function Screen({
               { borderTopColor: colors.border },
             ]}
           >
-            {footer}
+            <FontScaleLimitContext value={MAX_BAR_FONT_SCALE}>
+              {footer}
+            </FontScaleLimitContext>
           </View>
         </KeyboardStickyView>
       ) : null}

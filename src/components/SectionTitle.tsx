@@ -37,9 +37,10 @@ const styles = StyleSheet.create({
   },
   texts: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'baseline',
     flexShrink: 1,
-    gap: 6,
+    columnGap: 6,
   },
   title: { flexShrink: 1 },
   // The touch target overflows the row, so that an action adds no height.

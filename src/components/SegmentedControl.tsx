@@ -30,7 +30,10 @@ export function SegmentedControl<Value extends string | number>({
       style={[
         styles.control,
         { backgroundColor },
-        isFloating && shadow.floating,
+        isFloating && [
+          styles.floating,
+          { borderColor: colors.floatingOutline },
+        ],
       ]}
     >
       {options.map(option => {
@@ -71,6 +74,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     borderRadius: radius.pill,
   },
+  // The margin keeps the border from adding to the height.
+  floating: { ...shadow.floating, borderWidth: 1, marginVertical: -1 },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

@@ -1,7 +1,15 @@
 import { StyleSheet, View } from 'react-native';
-import { MAX_BAR_FONT_SCALE, spacing, useTheme } from '../libs/theme';
+import {
+  MAX_BAR_FONT_SCALE,
+  spacing,
+  useTheme,
+  useHasLargeText,
+} from '../libs/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+
+/** Keeps the words of three or four tabs whole on the smallest phone. */
+const MAX_CROWDED_FONT_SCALE = 1.2;
 
 export interface SegmentsProps<Value> {
   options: readonly { value: Value; label: string }[];
@@ -15,6 +23,7 @@ export function SegmentedTabs<Value extends string | number>({
   onChange,
 }: SegmentsProps<Value>) {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
 
   return (
     <View role="tablist" style={[styles.tabs, { borderColor: colors.border }]}>
@@ -26,13 +35,15 @@ export function SegmentedTabs<Value extends string | number>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.tab}
+            style={[styles.tab, !hasLargeText && styles.equalTab]}
           >
             <AppText
               variant={isSelected ? 'subheadStrong' : 'subhead'}
               tone={isSelected ? 'default' : 'muted'}
               align="center"
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              maxFontSizeMultiplier={
+                options.length > 2 ? MAX_CROWDED_FONT_SCALE : MAX_BAR_FONT_SCALE
+              }
             >
               {option.label}
             </AppText>
@@ -50,8 +61,10 @@ export function SegmentedTabs<Value extends string | number>({
 
 const styles = StyleSheet.create({
   tabs: { flexDirection: 'row', borderBottomWidth: 1 },
+  equalTab: { flexBasis: 0 },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: 46,
     justifyContent: 'center',
     padding: spacing.xs,

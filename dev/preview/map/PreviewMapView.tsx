@@ -122,7 +122,11 @@ export function PreviewMapView(props: MapViewProps) {
             key={marker.id}
             map={map}
             marker={marker}
-            zIndexOffset={UNCLUSTERED_Z_INDEX_OFFSET}
+            zIndexOffset={
+              marker.isBelowPins
+                ? -UNCLUSTERED_Z_INDEX_OFFSET
+                : UNCLUSTERED_Z_INDEX_OFFSET
+            }
             onPress={onMarkerPress}
           />
         ))}

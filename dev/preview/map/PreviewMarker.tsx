@@ -18,6 +18,7 @@ export const PreviewMarker = memo(function PreviewMarkerView({
 }: PreviewMarkerProps) {
   const [container] = useState(() => document.createElement('div'));
   const handlePress = useEffectEvent(() => onPress?.(id));
+  const isPressable = onPress !== undefined;
   const { lat, lng } = coordinates;
 
   useEffect(() => {
@@ -26,10 +27,15 @@ export const PreviewMarker = memo(function PreviewMarkerView({
       className: '',
       iconSize: undefined,
     });
-    const leafletMarker = marker([lat, lng], { icon, zIndexOffset })
+    const leafletMarker = marker([lat, lng], {
+      icon,
+      zIndexOffset,
+      keyboard: isPressable,
+    })
       .on('click', () => handlePress())
       .addTo(map);
     const element = leafletMarker.getElement();
+    element?.setAttribute('role', isPressable ? 'button' : 'img');
     element?.setAttribute('aria-label', accessibilityLabel);
     element?.style.setProperty('width', 'max-content');
     element?.style.setProperty(
@@ -39,7 +45,16 @@ export const PreviewMarker = memo(function PreviewMarkerView({
     return () => {
       leafletMarker.remove();
     };
-  }, [map, container, lat, lng, anchor, accessibilityLabel, zIndexOffset]);
+  }, [
+    map,
+    container,
+    lat,
+    lng,
+    anchor,
+    accessibilityLabel,
+    zIndexOffset,
+    isPressable,
+  ]);
 
   return createPortal(content, container);
 });

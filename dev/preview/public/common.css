@@ -16,6 +16,10 @@
   fill: currentColor;
 }
 
+.icon path[stroke-width] {
+  stroke: currentColor;
+}
+
 .ionicon-fill-none {
   fill: none;
   stroke: currentColor;

@@ -26,6 +26,11 @@ body,
   scrollbar-width: none;
 }
 
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 input:focus,
 textarea:focus {
   outline: none;
@@ -137,6 +142,10 @@ div:has(> input[role='switch']) {
   border-radius: 20px;
 }
 
+.picker::backdrop {
+  background: #0007;
+}
+
 .picker form {
   display: grid;
   grid-template-columns: 1fr 1fr;
@@ -154,4 +163,11 @@ div:has(> input[role='switch']) {
   border: 1px solid #8886;
   border-radius: 12px;
   font-size: 17px;
+  color: inherit;
+  background: none;
+}
+
+.picker [type='submit'] {
+  color: Canvas;
+  background: CanvasText;
 }

@@ -10,7 +10,6 @@ import {
   scanBarcode,
   selectTab,
   stallFirestore,
-  updateSettings,
   waitForText,
 } from '../steps';
 
@@ -63,7 +62,15 @@ export const SCANNER_SCENARIOS: Record<string, Scenario> = {
       goOffline,
       capture('scanResult', 'offline'),
       scanNext,
-      updateSettings({ camera: 'blocked' }),
+      capture('scanner', 'offline'),
+    ],
+  },
+  scanningWithoutCamera: {
+    account: 'newcomer',
+    settings: { camera: 'blocked' },
+    steps: [
+      openScanner,
+      waitForText('scanner.camera.blocked.title'),
       capture('scanner', 'permissionDenied'),
     ],
   },

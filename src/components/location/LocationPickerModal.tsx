@@ -2,7 +2,7 @@ import type { LabeledLocation } from '@kapsel/domain/geocoding';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUserLocation } from '../../libs/hooks/useUserLocation';
-import { ConfirmSheet } from '../ConfirmSheet';
+import { DiscardSheet } from '../DiscardSheet';
 import { FullScreenModal } from '../FullScreenModal';
 import { Header } from '../Header';
 import { CITY_ZOOM, STREET_ZOOM } from '../map/zoomLevels';
@@ -24,7 +24,7 @@ function LocationPicker({
   onConfirm,
   onClose,
 }: LocationPickerProps) {
-  const { t } = useTranslation(['location', 'common']);
+  const { t } = useTranslation('location');
   const { position, referencePoint } = useUserLocation();
   const [pin, setPin] = useState(
     initialLocation?.coordinates ?? referencePoint,
@@ -64,15 +64,10 @@ function LocationPicker({
           onPinChange={setPin}
         />
       </Screen>
-      <ConfirmSheet
+      <DiscardSheet
         isOpen={isDiscardSheetOpen}
-        title={t('common:discardChanges.title')}
-        message={t('common:discardChanges.message')}
-        confirmLabel={t('common:actions.discard')}
-        cancelLabel={t('common:actions.keepEditing')}
-        isDestructive
-        onConfirm={onClose}
-        onClose={() => setIsDiscardSheetOpen(false)}
+        onDiscard={onClose}
+        onKeepEditing={() => setIsDiscardSheetOpen(false)}
       />
     </FullScreenModal>
   );

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../libs/theme';
 import { Icon } from '../Icon';
 import { BaseMap } from '../map/BaseMap';
-import { STREET_ZOOM } from '../map/zoomLevels';
+import { getLegibleCamera } from '../map/streetCoverage';
 import { Skeleton } from '../Skeleton';
 import { CenterPin } from './CenterPin';
 
@@ -28,7 +28,7 @@ export function LocationPreview({
         <>
           <BaseMap
             key={`${coordinates.lat},${coordinates.lng}`}
-            initialCamera={{ center: coordinates, zoom: STREET_ZOOM }}
+            initialCamera={getLegibleCamera(coordinates)}
             isInteractive={false}
           />
           <CenterPin />

@@ -1,9 +1,8 @@
 import { addressLabelSchema } from '@kapsel/domain/geocoding';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { useValidationMessage } from '../../libs/i18n';
-import { MAX_BAR_FONT_SCALE } from '../../libs/theme';
+import { useHasLargeText } from '../../libs/theme';
 import { Button } from '../Button';
 import { TextField } from '../TextField';
 import { useAnnouncement } from '../useAnnouncement';
@@ -31,7 +30,7 @@ export function PinAddressForm({ address, onConfirm }: PinAddressFormProps) {
   useAnnouncement(status === 'ready' && !isCorrected ? text : undefined);
 
   // With large text, the general hint would leave no room for the map.
-  const hasLargeText = useWindowDimensions().fontScale > MAX_BAR_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   const hintKey = HINT_KEYS[status];
   const isHintHidden = hasLargeText && hintKey === 'picker.hint';
 

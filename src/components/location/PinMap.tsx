@@ -1,17 +1,13 @@
 import { getDistanceMeters, type Coordinates } from '@kapsel/domain/geo';
 import type { Place } from '@kapsel/domain/geocoding';
-import { useMemo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type {
-  MapHandle,
-  MapMarker,
-  MapViewport,
-} from '../../device/map/map.types';
-import { useUserLocation } from '../../libs/hooks/useUserLocation';
+import type { MapHandle, MapViewport } from '../../device/map/map.types';
 import { spacing } from '../../libs/theme';
 import { BaseMap } from '../map/BaseMap';
-import { UserLocationDot } from '../map/UserLocationDot';
+import { useTileInstallation } from '../map/useTileInstallation';
+import { useUserMarker } from '../map/useUserMarker';
 import { CITY_ZOOM, STREET_ZOOM } from '../map/zoomLevels';
 import { AddressSearchModal } from './AddressSearchModal';
 import { CenterPin } from './CenterPin';
@@ -32,25 +28,10 @@ interface PinMapProps {
 /** A map that moves under a fixed pin. */
 export function PinMap({ pin, initialZoom, onPinChange }: PinMapProps) {
   const { t } = useTranslation('location');
-  const { position } = useUserLocation();
+  const userMarker = useUserMarker();
+  const isMapInstalled = useTileInstallation().state.status === 'installed';
   const mapRef = useRef<MapHandle>(null);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
-
-  const markers = useMemo<MapMarker[]>(
-    () =>
-      position
-        ? [
-            {
-              id: 'user',
-              coordinates: position,
-              content: <UserLocationDot />,
-              accessibilityLabel: t('picker.userPosition'),
-              anchor: 'center',
-            },
-          ]
-        : [],
-    [position, t],
-  );
 
   function movePin(center: Coordinates, zoom: number) {
     onPinChange(center);
@@ -78,10 +59,10 @@ export function PinMap({ pin, initialZoom, onPinChange }: PinMapProps) {
         ref={mapRef}
         initialCamera={{ center: pin, zoom: initialZoom }}
         isInteractive
-        markers={markers}
+        markers={userMarker ? [userMarker] : []}
         onViewportChange={followViewport}
       />
-      <CenterPin />
+      {isMapInstalled && <CenterPin />}
       <SearchBarButton
         label={t('picker.search')}
         onPress={() => setIsSearchOpen(true)}

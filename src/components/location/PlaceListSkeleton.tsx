@@ -1,20 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radius, spacing } from '../../libs/theme';
 import { Skeleton } from '../Skeleton';
+import { SkeletonGroup } from '../SkeletonGroup';
 
 const TITLE_WIDTHS = ['55%', '40%', '65%', '45%'] as const;
 
 export function PlaceListSkeleton() {
-  const { t } = useTranslation();
-
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('loading')}
-      style={styles.list}
-    >
+    <SkeletonGroup style={styles.list}>
       {TITLE_WIDTHS.map(width => (
         <View key={width} style={styles.row}>
           <Skeleton width={36} height={36} borderRadius={radius.pill} />
@@ -24,7 +17,7 @@ export function PlaceListSkeleton() {
           </View>
         </View>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

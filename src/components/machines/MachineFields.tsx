@@ -50,15 +50,26 @@ export function MachineFields({ form }: { form: UseFormReturn<MachineForm> }) {
         placeholder={t('form.namePlaceholder')}
         autoCapitalize="words"
       />
-      <OptionList
-        label={t('form.kind')}
-        value={kind.value}
-        onChange={kind.onChange}
-        options={[
-          { value: 'rvm', icon: 'hardware-chip-outline', label: t('form.rvm') },
-          { value: 'manual', icon: 'person-outline', label: t('form.manual') },
-        ]}
-      />
+      <View style={styles.section}>
+        <AppText variant="subheadStrong">{t('form.kind')}</AppText>
+        <OptionList
+          label={t('form.kind')}
+          value={kind.value}
+          onChange={kind.onChange}
+          options={[
+            {
+              value: 'rvm',
+              icon: 'hardware-chip-outline',
+              label: t('form.rvm'),
+            },
+            {
+              value: 'manual',
+              icon: 'person-outline',
+              label: t('form.manual'),
+            },
+          ]}
+        />
+      </View>
       <View style={styles.section}>
         <AppText variant="subheadStrong">{t('form.accepts')}</AppText>
         <View style={styles.chips}>

@@ -56,9 +56,13 @@ export function BaseMap({
           </View>
         </>
       ) : (
-        <View style={[styles.status, { bottom: attributionInset }]}>
-          <TileInstallationStatus state={state} onRetry={retry} />
-        </View>
+        // A static map lies inside a button, under a pin.
+        mapProps.isInteractive && (
+          <View style={[styles.status, { bottom: attributionInset }]}>
+            {' '}
+            <TileInstallationStatus state={state} onRetry={retry} />{' '}
+          </View>
+        )
       )}
     </View>
   );

@@ -17,7 +17,6 @@ interface TileInstallationStatusProps {
   onRetry(): void;
 }
 
-/** Compact enough for the smallest map, the one in a form. */
 export function TileInstallationStatus({
   state,
   onRetry,

@@ -6,7 +6,7 @@ export function UserLocationDot() {
   const { colors } = useTheme();
 
   return (
-    <MarkerHalo color={colors.userLocation} width={9}>
+    <MarkerHalo color={colors.userLocation} width={12}>
       <View style={[styles.dot, { backgroundColor: colors.userLocation }]} />
     </MarkerHalo>
   );

@@ -1,6 +1,6 @@
 import manifest from '../../../assets/tiles/manifest.json';
 import type { MapCamera } from '../../device/map/map.types';
-import { CITY_ZOOM } from './zoomLevels';
+import { CITY_ZOOM, NEIGHBORHOOD_ZOOM, TOWN_ZOOM } from './zoomLevels';
 
 /** Whether the camera is close enough for streets where the pack has none. */
 export function isOutsideStreetCoverage({ center, zoom }: MapCamera): boolean {
@@ -14,4 +14,10 @@ export function isOutsideStreetCoverage({ center, zoom }: MapCamera): boolean {
         center.lng <= bounds.east,
     )
   );
+}
+
+/** The closest view of `center` in which the tiles are sharp and labelled. */
+export function getLegibleCamera(center: MapCamera['center']): MapCamera {
+  const camera = { center, zoom: NEIGHBORHOOD_ZOOM };
+  return isOutsideStreetCoverage(camera) ? { center, zoom: TOWN_ZOOM } : camera;
 }

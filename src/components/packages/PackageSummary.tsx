@@ -46,7 +46,6 @@ export function PackageSummary({
             listing.areaLabel,
             distanceText,
             t('common:bagCount', { count: listing.bags }),
-            isOpen && format.deadline(listing.availableUntil, now),
           )}
         </AppText>
       </View>
@@ -54,6 +53,14 @@ export function PackageSummary({
       <CountsSummary counts={listing.counts} />
       <View style={styles.lines}>
         {children}
+        {isOpen && (
+          <IconLine
+            icon="time-outline"
+            text={t('detail.availableUntil', {
+              deadline: format.deadline(listing.availableUntil, now),
+            })}
+          />
+        )}
         <PickupTerms listing={listing} />
         {isOpen && !isOwn && (
           <IconLine

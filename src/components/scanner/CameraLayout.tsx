@@ -3,7 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { palettes, radius, spacing, useTheme } from '../../libs/theme';
+import {
+  palettes,
+  radius,
+  spacing,
+  useTheme,
+  MAX_BAR_FONT_SCALE,
+} from '../../libs/theme';
+import { FontScaleLimitContext } from '../FontScaleLimitContext';
 import { IconButton } from '../IconButton';
 import { Sheet } from '../Sheet';
 import { ManualEntryForm } from './ManualEntryForm';
@@ -91,7 +98,13 @@ export function CameraLayout({
         >
           {children}
         </ScrollView>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={styles.footer}>
+            <FontScaleLimitContext value={MAX_BAR_FONT_SCALE}>
+              {footer}
+            </FontScaleLimitContext>
+          </View>
+        ) : null}
       </View>
       <Sheet
         isOpen={manualEntry.isSheetOpen}

@@ -1,6 +1,6 @@
 import type { Material } from '@kapsel/domain/products';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../libs/theme';
+import { spacing, useHasLargeText } from '../../libs/theme';
 import { AppText } from '../AppText';
 import { ProductThumbnail } from './ProductThumbnail';
 
@@ -17,9 +17,10 @@ export function ProductHeading({
   barcode,
   details,
 }: ProductHeadingProps) {
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.row}>
-      <ProductThumbnail material={material} />
+      {!hasLargeText && <ProductThumbnail material={material} />}
       <View style={styles.texts}>
         <AppText role="heading" variant="heading" numberOfLines={3}>
           {title}

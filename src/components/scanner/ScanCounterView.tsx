@@ -1,9 +1,10 @@
 import { type ContainerCounts, getTotalCount } from '@kapsel/domain/containers';
 import type { Dispatch } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
 import { Header } from '../Header';
 import { Screen } from '../Screen';
-import { ActionRow } from './ActionRow';
 import { CameraLayout } from './CameraLayout';
 import { CameraProblemMessage } from './CameraProblemMessage';
 import { CounterPanel } from './CounterPanel';
@@ -40,23 +41,21 @@ export function ScanCounterView({
 
   const panel = <CounterPanel scans={scans} dispatch={dispatch} />;
   const footer = (
-    <ActionRow
-      actions={[
-        {
-          label: t('counter.undo'),
-          icon: 'arrow-undo-outline',
-          variant: 'secondary',
-          isDisabled: !canUndo(scans),
-          onPress: () => dispatch({ type: 'undone' }),
-        },
-        {
-          label: t('counter.submit'),
-          icon: 'checkmark',
-          isDisabled: getTotalCount(counts) === 0,
-          onPress: () => onDone(counts),
-        },
-      ]}
-    />
+    <ButtonRow>
+      <Button
+        label={t('counter.undo')}
+        icon="arrow-undo-outline"
+        variant="secondary"
+        isDisabled={!canUndo(scans)}
+        onPress={() => dispatch({ type: 'undone' })}
+      />
+      <Button
+        label={t('counter.submit')}
+        icon="checkmark"
+        isDisabled={getTotalCount(counts) === 0}
+        onPress={() => onDone(counts)}
+      />
+    </ButtonRow>
   );
 
   if (camera.problem) {

@@ -2,9 +2,12 @@ import { SIGN_IN_CODE_RESEND_DELAY_MS } from '@kapsel/domain/auth';
 import { SECOND_MS } from '@kapsel/domain/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useNow } from '../../libs/hooks/useNow';
 import { useErrorMessage, useLanguage } from '../../libs/i18n';
+import { spacing } from '../../libs/theme';
 import { useRequestSignInCodeMutation } from '../../store/auth.api';
+import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { useToast } from '../ToastContext';
 
@@ -36,14 +39,29 @@ export function ResendCodeButton({ email, onResent }: ResendCodeButtonProps) {
     onResent(data.challengeId);
   }
 
+  if (seconds > 0) {
+    return (
+      <AppText
+        variant="subhead"
+        tone="muted"
+        align="center"
+        isTabular
+        style={styles.countdown}
+      >
+        {t('code.resendIn', { seconds })}
+      </AppText>
+    );
+  }
   return (
     <Button
       variant="accent"
-      size="small"
-      label={seconds > 0 ? t('code.resendIn', { seconds }) : t('code.resend')}
-      isDisabled={seconds > 0}
+      label={t('code.resend')}
       isLoading={isLoading}
       onPress={resendCode}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { paddingVertical: spacing.md },
+});

@@ -56,7 +56,9 @@ export function PhoneOverlays() {
           key={marker.id}
           marker={marker}
           colorScheme={colorScheme}
-          zIndex={Z_INDEXES.marker}
+          zIndex={
+            marker.isBelowPins ? Z_INDEXES.markerBelowPins : Z_INDEXES.marker
+          }
           onPress={onMarkerPress}
         />
       ))}

@@ -19,6 +19,8 @@ export interface MapMarker {
   content: ReactElement;
   accessibilityLabel: string;
   anchor: 'center' | 'bottom';
+  /** Draws an unclustered marker under all others, so that it takes none of their taps. */
+  isBelowPins?: boolean;
 }
 
 export interface MapCircle {

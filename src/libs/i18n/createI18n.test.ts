@@ -1,11 +1,11 @@
 import { createI18n } from './createI18n';
 
 test.each([
-  [1, '1 torba'],
-  [2, '2 torby'],
-  [5, '5 toreb'],
-  [12, '12 toreb'],
-  [22, '22 torby'],
+  [1, '1\u00a0torba'],
+  [2, '2\u00a0torby'],
+  [5, '5\u00a0toreb'],
+  [12, '12\u00a0toreb'],
+  [22, '22\u00a0torby'],
 ])('selects the Polish plural form for %d', (count, expectedText) => {
   expect(createI18n('pl').t('bagCount', { count })).toBe(expectedText);
 });

@@ -2,6 +2,7 @@
 import 'intl-pluralrules';
 import type { Language } from '@kapsel/domain/common';
 import { createInstance, type i18n } from 'i18next';
+import { bindShortWords } from './bindShortWords';
 import { en } from './locales/en';
 import { pl } from './locales/pl';
 
@@ -12,12 +13,14 @@ declare module 'i18next' {
   }
 }
 
+const POLISH_TEXTS = bindShortWords(pl);
+
 export function createI18n(language: Language): i18n {
   const instance = createInstance();
   instance.init({
     lng: language,
     fallbackLng: 'en',
-    resources: { en, pl },
+    resources: { en, pl: POLISH_TEXTS },
     defaultNS: 'common',
     initAsync: false,
     // Values are users' text: neither HTML nor templates.

@@ -31,7 +31,9 @@ export function ReportChart({ report }: { report: BusinessReport }) {
       return t('quarterShort', { quarter: getQuarter(start) });
     }
     if (unit === 'month') {
-      return format.month(start.getTime()).slice(0, isDense ? 1 : 3);
+      return isDense
+        ? String(start.getMonth() + 1)
+        : format.month(start.getTime()).slice(0, 3);
     }
     return from === to || isDense
       ? String(start.getDate())

@@ -1,9 +1,10 @@
 import type { BusinessReport } from '@kapsel/domain/reports';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { Skeleton } from '../../components/Skeleton';
+import { SkeletonGroup } from '../../components/SkeletonGroup';
 import { radius, spacing } from '../../libs/theme';
 import { ReportFigures } from './ReportFigures';
 
@@ -41,11 +42,11 @@ export function ReportContent({ report, onPost }: ReportContentProps) {
 
 export function ReportSkeleton() {
   return (
-    <View style={styles.content}>
+    <SkeletonGroup style={styles.content}>
       <Skeleton height={230} borderRadius={radius.md} />
       <Skeleton height={72} borderRadius={radius.md} />
       <Skeleton height={120} borderRadius={radius.md} />
-    </View>
+    </SkeletonGroup>
   );
 }
 

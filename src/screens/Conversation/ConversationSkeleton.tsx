@@ -1,15 +1,13 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Skeleton } from '../../components/Skeleton';
+import { SkeletonGroup } from '../../components/SkeletonGroup';
 import { radius, spacing } from '../../libs/theme';
 
 const BUBBLE_WIDTHS = [180, 140, 220, 110];
 
 export function ConversationSkeleton() {
-  const { t } = useTranslation();
-
   return (
-    <View accessible aria-label={t('loading')} aria-busy style={styles.list}>
+    <SkeletonGroup style={styles.list}>
       {BUBBLE_WIDTHS.map((width, index) => (
         <Skeleton
           key={width}
@@ -19,7 +17,7 @@ export function ConversationSkeleton() {
           style={index % 2 === 1 && styles.own}
         />
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

@@ -34,7 +34,9 @@ export function InspectorateCard({
       >
         <View style={styles.texts}>
           <View style={styles.headline}>
-            <AppText variant="bodyStrong">{voivodeship}</AppText>
+            <AppText variant="bodyStrong" style={styles.region}>
+              {voivodeship}
+            </AppText>
             {isOwnRegion && (
               <StatusChip
                 label={t('ownRegion')}
@@ -75,6 +77,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   texts: { flex: 1, gap: spacing.xxs },
+  region: { flexShrink: 1, textTransform: 'capitalize' },
   headline: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -86,7 +89,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
 });

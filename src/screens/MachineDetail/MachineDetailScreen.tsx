@@ -47,7 +47,7 @@ export function MachineDetailScreen({
         )
       }
     >
-      <OfflineBanner />
+      {machine && <OfflineBanner />}
       <AsyncContent
         data={machine}
         error={error}

@@ -7,7 +7,13 @@ import { Icon } from '../../components/Icon';
 import { getMachineAppearance } from '../../components/machines/machineAppearance';
 import { useMachineStatusLabel } from '../../components/machines/useMachineStatusLabel';
 import { useFormat } from '../../libs/i18n';
-import { getToneColors, radius, spacing, useTheme } from '../../libs/theme';
+import {
+  getToneColors,
+  radius,
+  spacing,
+  useTheme,
+  useHasLargeText,
+} from '../../libs/theme';
 
 interface MachineStatusCardProps {
   machine: Machine;
@@ -18,6 +24,7 @@ export function MachineStatusCard({ machine, now }: MachineStatusCardProps) {
   const { t } = useTranslation('machines');
   const { colors } = useTheme();
   const format = useFormat();
+  const hasLargeText = useHasLargeText();
   const getStatusLabel = useMachineStatusLabel();
   const { tone, icon } = getMachineAppearance(machine, now);
   const { foreground } = getToneColors(colors, tone);
@@ -26,9 +33,11 @@ export function MachineStatusCard({ machine, now }: MachineStatusCardProps) {
 
   return (
     <Card tone={tone} style={styles.card}>
-      <View style={[styles.badge, { backgroundColor: foreground }]}>
-        <Icon name={icon} color={colors.background} />
-      </View>
+      {!hasLargeText && (
+        <View style={[styles.badge, { backgroundColor: foreground }]}>
+          <Icon name={icon} color={colors.background} />
+        </View>
+      )}
       <View
         accessible
         aria-live="polite"

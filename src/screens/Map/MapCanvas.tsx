@@ -2,12 +2,12 @@ import { type Coordinates, getDistanceMeters } from '@kapsel/domain/geo';
 import { useTranslation } from 'react-i18next';
 import { BaseMap } from '../../components/map/BaseMap';
 import { ClusterBubble } from '../../components/map/ClusterBubble';
+import { useUserMarker } from '../../components/map/useUserMarker';
 import { MAX_ZOOM } from '../../components/map/zoomLevels';
 import type { MapMarker } from '../../device/map/map.types';
 import type { MapLayer } from '../../store/map/map.slice';
 import type { LayerView } from './layers/layer.types';
 import { useCountMarkers } from './layers/useCountMarkers';
-import { useUserMarker } from './layers/useUserMarker';
 import type { MapCameraControls } from './useMapCamera';
 import type { MapSelection } from './useMapSelection';
 

@@ -51,7 +51,6 @@ export function WeeklyReminderForm({
             label={t(`reminder.weekdays.${weekday}`)}
             isSelected={weekday === reminder.weekday}
             onPress={() => setReminder({ ...reminder, weekday })}
-            style={styles.weekday}
           />
         ))}
       </View>
@@ -83,6 +82,5 @@ export function WeeklyReminderForm({
 }
 
 const styles = StyleSheet.create({
-  weekday: { flexGrow: 1 },
   weekdays: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

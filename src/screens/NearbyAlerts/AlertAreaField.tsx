@@ -13,7 +13,6 @@ import { radius, sizes, spacing, useTheme } from '../../libs/theme';
 const MAP_HEIGHT = 190;
 const CIRCLE_RADIUS_POINTS = 80;
 const EQUATOR_METERS_PER_POINT_AT_ZOOM_0 = 156_543;
-const AREA_FILL_ALPHA_HEX = '33';
 
 interface AlertAreaFieldProps {
   center: Coordinates;
@@ -58,7 +57,7 @@ export function AlertAreaField({
               center,
               radiusMeters,
               strokeColor: colors.accent,
-              fillColor: colors.accent + AREA_FILL_ALPHA_HEX,
+              fillColor: colors.mapArea,
             }}
           />
         </View>

@@ -7,9 +7,9 @@ import {
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ChipGroup } from '../../components/ChipGroup';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useFormat } from '../../libs/i18n';
-import { ChipGroup } from '../Map/filters/ChipGroup';
 import { AlertAreaField } from './AlertAreaField';
 import { QuietHoursField } from './QuietHoursField';
 

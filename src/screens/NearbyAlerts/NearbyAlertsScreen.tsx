@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ErrorState } from '../../components/ErrorState';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
+import { SkeletonGroup } from '../../components/SkeletonGroup';
 import { useProfile } from '../../libs/hooks/useProfile';
 import { useSubscription } from '../../libs/hooks/useSubscription';
 import { radius, sizes, spacing } from '../../libs/theme';
@@ -12,22 +13,15 @@ import { subscribeToAlertSubscription } from '../../services/alerts.service';
 import { AlertForm } from './AlertForm';
 
 function AlertFormSkeleton() {
-  const { t } = useTranslation();
-
   return (
-    <View
-      accessible
-      aria-label={t('loading')}
-      aria-busy
-      style={styles.skeleton}
-    >
+    <SkeletonGroup style={styles.skeleton}>
       <Skeleton height={sizes.touchTarget} borderRadius={radius.md} />
       <Skeleton height={234} borderRadius={radius.md} />
       <Skeleton width={100} />
       <Skeleton height={sizes.touchTarget} borderRadius={radius.pill} />
       <Skeleton width={140} />
       <Skeleton height={sizes.touchTarget} borderRadius={radius.pill} />
-    </View>
+    </SkeletonGroup>
   );
 }
 

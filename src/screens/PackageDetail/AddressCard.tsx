@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { StoredPhoto } from '../../components/packages/StoredPhoto';
 import { useOpenDirections } from '../../components/useOpenDirections';
 import { spacing } from '../../libs/theme';
 import { useUnreadMessageCount } from '../../store/notifications.hooks';
-import { ButtonRow } from './ButtonRow';
 
 interface AddressCardProps {
   details: PackageDetails;

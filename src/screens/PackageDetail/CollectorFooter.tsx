@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { usePackageNavigation } from '../../components/packages/usePackageNavigation';
 import { ActionButton } from './ActionButton';
-import { ButtonRow } from './ButtonRow';
 import { useCollectorActions } from './usePackageActions';
 
 interface CollectorFooterProps {

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { useFormat } from '../../libs/i18n';
 import { spacing } from '../../libs/theme';
 import { ActionButton } from './ActionButton';
-import { ButtonRow } from './ButtonRow';
 import { useGiverActions } from './usePackageActions';
 
 interface MissingQuestionProps {

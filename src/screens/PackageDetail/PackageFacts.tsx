@@ -31,16 +31,27 @@ export function PackageFacts({ listing, now }: PackageFactsProps) {
           }),
         )}
       />
-      <PickupTerms listing={listing} />
+      {pickedUpAt === null && <PickupTerms listing={listing} />}
       <IconLine
-        icon="time-outline"
-        text={joinTextParts(
-          t('detail.postedAt', { time: format.dayTime(createdAt, now) }),
-          isOpen && format.deadline(availableUntil, now),
-          pickedUpAt !== null &&
-            t('detail.pickedUpAt', { time: format.dayTime(pickedUpAt, now) }),
-        )}
+        icon="calendar-outline"
+        text={t('detail.postedAt', { time: format.dayTime(createdAt, now) })}
       />
+      {isOpen && (
+        <IconLine
+          icon="time-outline"
+          text={t('detail.availableUntil', {
+            deadline: format.deadline(availableUntil, now),
+          })}
+        />
+      )}
+      {pickedUpAt !== null && (
+        <IconLine
+          icon="checkmark-circle-outline"
+          text={t('detail.pickedUpAt', {
+            time: format.dayTime(pickedUpAt, now),
+          })}
+        />
+      )}
     </View>
   );
 }

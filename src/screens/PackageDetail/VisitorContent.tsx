@@ -23,7 +23,7 @@ export function VisitorContent({ listing, now }: VisitorContentProps) {
         icon="bag-handle-outline"
         text={t('detail.weighs', { weight })}
       />
-      <IconLine icon="time-outline" text={t('detail.postedAt', { time })} />
+      <IconLine icon="calendar-outline" text={t('detail.postedAt', { time })} />
     </PackageSummary>
   );
 }

@@ -21,7 +21,7 @@ export function PickupRouteScreen({
     <Screen
       header={<Header title={t('header')} onLeadingPress={navigation.goBack} />}
     >
-      <OfflineBanner />
+      {reservations && <OfflineBanner />}
       <AsyncContent
         data={reservations && getRoutePackages(reservations, now)}
         error={error}

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MachinePin } from '../../components/machines/MachinePin';
 import { BaseMap } from '../../components/map/BaseMap';
+import { useUserMarker } from '../../components/map/useUserMarker';
 import { NEIGHBORHOOD_ZOOM } from '../../components/map/zoomLevels';
 import type { MapHandle, MapMarker } from '../../device/map/map.types';
 import { useUserLocation } from '../../libs/hooks/useUserLocation';
 import { useTheme } from '../../libs/theme';
-import { useUserMarker } from '../Map/layers/useUserMarker';
 import { StopNumber } from './StopNumber';
 import type { PackageRoute } from './usePickupRoute';
 

@@ -23,7 +23,7 @@ export function NoteField({ control }: { control: DraftControl }) {
       returnKeyType="done"
       submitBehavior="blurAndSubmit"
       error={
-        errorKey === 'too_short'
+        errorKey === 'required' || errorKey === 'too_short'
           ? t('note.tooShort', { minLength: NOTE_MIN_LENGTH })
           : getValidationMessage(errorKey)
       }

@@ -1,10 +1,11 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ErrorState } from '../../components/ErrorState';
 import { PackageUnavailable } from '../../components/packages/PackageUnavailable';
 import { usePackage } from '../../components/packages/usePackage';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
+import { SkeletonGroup } from '../../components/SkeletonGroup';
 import { radius, spacing } from '../../libs/theme';
 import { FormHeader } from './FormHeader';
 import type { OwnPackage } from './packageDraft';
@@ -17,13 +18,13 @@ interface OwnPackageLoaderProps {
 
 function FormSkeleton() {
   return (
-    <View style={styles.skeleton}>
+    <SkeletonGroup style={styles.skeleton}>
       <Skeleton height={132} borderRadius={radius.md} />
       <Skeleton width="40%" />
       <Skeleton height={156} borderRadius={radius.md} />
       <Skeleton width="50%" />
       <Skeleton height={52} borderRadius={radius.md} />
-    </View>
+    </SkeletonGroup>
   );
 }
 

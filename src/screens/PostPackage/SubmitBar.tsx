@@ -33,7 +33,9 @@ export function SubmitBar({
 
   return (
     <>
-      {error ? <Notice tone="error" message={getErrorMessage(error)} /> : null}
+      {error && isOnline ? (
+        <Notice tone="error" message={getErrorMessage(error)} />
+      ) : null}
       <View style={styles.bar}>
         <View accessible>
           <AppText variant="footnote" tone="muted">
@@ -59,7 +61,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.sm,
+    rowGap: spacing.sm,
+    columnGap: spacing.xxl,
   },
-  button: { minWidth: '52%' },
+  button: { flexGrow: 1, minWidth: '45%' },
 });

@@ -6,7 +6,7 @@ import { DepositMark } from '../../components/DepositMark';
 import { Notice } from '../../components/Notice';
 import { ProductHeading } from '../../components/scanner/ProductHeading';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import { spacing } from '../../libs/theme';
+import { spacing, useHasLargeText } from '../../libs/theme';
 
 interface MissingProductProps {
   barcode: string;
@@ -16,6 +16,7 @@ interface MissingProductProps {
 export function MissingProduct({ barcode, status }: MissingProductProps) {
   const { t } = useTranslation(['scanner', 'validation']);
   const title = t(`result.${status}`);
+  const hasLargeText = useHasLargeText();
   useAnnouncement(title);
 
   return (
@@ -31,7 +32,7 @@ export function MissingProduct({ barcode, status }: MissingProductProps) {
       {status === 'mistyped' ? (
         <Notice tone="warning" message={t('validation:invalid_check_digit')} />
       ) : (
-        <Card style={styles.mark}>
+        <Card style={[styles.mark, hasLargeText && styles.stackedMark]}>
           <DepositMark width={92} />
           <AppText variant="subhead" style={styles.hint}>
             {t('result.markHint')}
@@ -49,5 +50,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.md,
   },
-  hint: { flex: 1 },
+  stackedMark: { flexDirection: 'column' },
+  hint: { flexShrink: 1 },
 });

@@ -2,8 +2,8 @@ import { mapCounts } from '@kapsel/domain/containers';
 import { getContainerClass } from '@kapsel/domain/products';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import type { ButtonProps } from '../../components/Button';
-import { ActionRow } from '../../components/scanner/ActionRow';
+import { Button, type ButtonProps } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import type { ProductLookup } from '../../components/scanner/useProductLookup';
 import { useIsOnline } from '../../libs/hooks/useIsOnline';
 
@@ -57,15 +57,11 @@ export function ResultActions({
     }
   }
 
-  const dismissAction = { label: dismissLabel, onPress: onDismiss };
   const followUp = getFollowUp();
   return (
-    <ActionRow
-      actions={
-        followUp
-          ? [dismissAction, { ...followUp, variant: 'secondary' }]
-          : [dismissAction]
-      }
-    />
+    <ButtonRow>
+      <Button label={dismissLabel} onPress={onDismiss} />
+      {followUp && <Button {...followUp} variant="secondary" />}
+    </ButtonRow>
   );
 }

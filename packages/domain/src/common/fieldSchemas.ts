@@ -14,7 +14,9 @@ export function createTextSchema(minLength: number, maxLength: number) {
   return z
     .string()
     .trim()
-    .min(minLength, minLength === 1 ? 'required' : 'too_short')
+    .min(minLength, {
+      error: ({ input }) => (input === '' ? 'required' : 'too_short'),
+    })
     .max(maxLength, { error: 'too_long', abort: true })
     .refine(text => !UNSTORABLE_CHARACTER.test(text), 'invalid_characters');
 }

@@ -77,7 +77,7 @@ describe('productFormSchema', () => {
     );
 
     expect(error?.issues).toMatchObject([
-      { path: ['name'], message: 'too_short' },
+      { path: ['name'], message: 'required' },
       { path: ['material'], message: 'choose_material' },
       { path: ['volumeMl'], message: 'invalid_volume' },
     ]);

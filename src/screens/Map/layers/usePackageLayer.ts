@@ -22,7 +22,6 @@ import { usePackageMarkerBuilders } from './usePackageMarkerBuilders';
 import { useViewportPins } from './useViewportPins';
 
 /** Appended to a `#RRGGBB` colour. */
-const CIRCLE_FILL_ALPHA = '29';
 
 export interface PackageLayerView extends LayerView<PackageListing> {
   isSelectionReservedByUser: boolean;
@@ -36,7 +35,7 @@ function useFuzzCircle(listing: PackageListing | undefined) {
         center: getFuzzedCoordinates(listing),
         radiusMeters: FUZZ_RADIUS_METERS,
         strokeColor: colors.accent,
-        fillColor: colors.accent + CIRCLE_FILL_ALPHA,
+        fillColor: colors.mapArea,
       },
     [listing, colors],
   );

@@ -86,7 +86,7 @@ export function NearbyList<Pin extends MapPin>({
         />
       }
     >
-      <OfflineBanner />
+      {hasResult && <OfflineBanner />}
       <AsyncContent
         data={hasResult ? entries : undefined}
         error={query.failure}

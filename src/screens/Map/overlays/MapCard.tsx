@@ -14,7 +14,7 @@ import {
 } from '../../../components/Illustration';
 import { radius, shadow, spacing, useTheme } from '../../../libs/theme';
 
-const MAX_HEIGHT_RATIO = 0.42;
+const MAX_HEIGHT_RATIO = 0.55;
 /** The width, at the default text size, that leaves room for the illustration. */
 const MIN_ILLUSTRATED_WIDTH = 350;
 

@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { FontScaleLimitContext } from '../../../components/FontScaleLimitContext';
 import { IconButton } from '../../../components/IconButton';
 import { CityPickerModal } from '../../../components/location/CityPickerModal';
 import { useIsOnline } from '../../../libs/hooks/useIsOnline';
-import { spacing } from '../../../libs/theme';
+import { spacing, MAX_BAR_FONT_SCALE } from '../../../libs/theme';
 import type { MapLayer } from '../../../store/map/map.slice';
 import type { LayerView } from '../layers/layer.types';
 import { useEmptyAreaContent } from '../useEmptyAreaContent';
@@ -89,7 +90,9 @@ export function MapFooter({
         pointerEvents="box-none"
         onLayout={event => onCardHeightChange(event.nativeEvent.layout.height)}
       >
-        {sheetHeight === null && renderCard()}
+        <FontScaleLimitContext value={MAX_BAR_FONT_SCALE}>
+          {sheetHeight === null && renderCard()}
+        </FontScaleLimitContext>
       </View>
       <CityPickerModal {...prompt.cityPicker} />
     </View>

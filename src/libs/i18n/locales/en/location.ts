@@ -18,7 +18,6 @@ export const location = {
     title: 'Choose a location',
     search: 'Search for an address or town',
     myLocation: 'My location',
-    userPosition: 'You are here',
     address: 'Address',
     addressLoading: 'Finding the address…',
     addressPlaceholder: 'Street and number',

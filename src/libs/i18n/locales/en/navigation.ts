@@ -9,5 +9,5 @@ export const navigation = {
   noMapsApp: 'This phone has no maps app to show the way.',
   post: 'Post',
   postUnavailable: 'Post, unavailable offline',
-  postOffline: 'You are offline. Connect to the internet to post a package.',
+  postOffline: "You're offline. Connect to the internet to post a package.",
 };

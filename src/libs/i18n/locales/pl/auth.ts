@@ -32,7 +32,7 @@ export const auth = {
     private: 'Prywatne',
     privateDescription: 'Oddawaj i odbieraj opakowania.',
     business: 'Firmowe',
-    businessDescription: 'To samo oraz raporty z oddanych opakowań.',
+    businessDescription: 'Dodatkowo raporty z oddanych opakowań.',
     companyName: 'Nazwa firmy',
     taxId: 'NIP',
     submit: 'Zaczynamy',

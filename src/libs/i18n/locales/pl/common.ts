@@ -20,7 +20,7 @@ export const common = {
   offline: {
     title: 'Brak internetu',
     message: 'Widzisz zapisane dane.',
-    actionUnavailable: 'Brak internetu. Połącz się z siecią, aby to zrobić.',
+    actionUnavailable: 'Brak internetu. Połącz się z siecią, aby kontynuować.',
   },
   discardChanges: {
     title: 'Odrzucić zmiany?',

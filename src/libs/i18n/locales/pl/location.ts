@@ -1,6 +1,6 @@
 export const location = {
   field: {
-    locating: 'Ustalamy Twoje położenie…',
+    locating: 'Ustalamy Twoją lokalizację…',
     chooseTitle: 'Wskaż miejsce',
     choose: 'Wybierz',
     chooseLabel: 'Wybierz miejsce na mapie',
@@ -8,18 +8,18 @@ export const location = {
     noPermission:
       'Nie mamy dostępu do lokalizacji. Wybierz miejsce na mapie lub wyszukaj adres.',
     noFix:
-      'Nie udało się ustalić położenia. Wybierz miejsce na mapie lub wyszukaj adres.',
+      'Nie udało się ustalić lokalizacji. Wybierz miejsce na mapie lub wyszukaj adres.',
     outsidePoland:
       'Jesteś poza Polską. Wybierz miejsce na mapie lub wyszukaj adres.',
-    imprecise: 'Położenie jest przybliżone (do {{distance}}). Sprawdź pinezkę.',
+    imprecise:
+      'Lokalizacja jest przybliżona (do {{distance}}). Sprawdź pinezkę.',
     noAddress:
       'Nie udało się ustalić adresu. Możesz go wpisać po wybraniu „Zmień”.',
   },
   picker: {
     title: 'Wskaż miejsce',
     search: 'Szukaj adresu lub miejscowości',
-    myLocation: 'Moje położenie',
-    userPosition: 'Jesteś tutaj',
+    myLocation: 'Pokaż moją lokalizację',
     address: 'Adres',
     addressLoading: 'Szukamy adresu…',
     addressPlaceholder: 'Ulica i numer',
@@ -28,7 +28,7 @@ export const location = {
     errorHint: 'Nie udało się ustalić adresu. Wpisz go albo spróbuj ponownie.',
     outsidePoland: 'Kapsel działa tylko w Polsce. Przesuń mapę.',
     confirm: 'Potwierdź',
-    noFix: 'Nie udało się ustalić położenia. Wyszukaj adres.',
+    noFix: 'Nie udało się ustalić lokalizacji. Wyszukaj adres.',
     blockedTitle: 'Włącz dostęp do lokalizacji',
     blockedMessage:
       'Zezwól na dostęp w Ustawieniach, a ustawimy pinezkę tam, gdzie jesteś. Możesz też wyszukać adres.',

@@ -1,6 +1,6 @@
 export const map = {
   openDetails: 'Otwiera szczegóły',
-  loadFailed: 'Nie udało się wczytać. Ponów',
+  loadFailed: 'Błąd wczytywania. Spróbuj ponownie',
   truncated: 'Jest tu więcej, niż możemy pokazać naraz',
   offline: {
     cached: 'Pokazujemy ostatnio zapisane punkty.',
@@ -60,7 +60,7 @@ export const map = {
     neverReported: 'Nie ma jeszcze zgłoszeń. Daj znać, czy działa.',
     report: 'Zgłoś stan',
     reportOffline:
-      'Jesteś offline. Połącz się z internetem, aby wysłać zgłoszenie.',
+      'Brak internetu. Połącz się z siecią, aby wysłać zgłoszenie.',
     add: 'Dodaj punkt zwrotu',
     listTitle: 'Punkty zwrotu w okolicy',
   },
@@ -76,7 +76,7 @@ export const map = {
       unavailable:
         'Lokalizacja jest niedostępna na tym telefonie. Wybierz miasto.',
       granted:
-        'Nie udało się ustalić Twojej pozycji. Sprawdź, czy lokalizacja jest włączona, albo wybierz miasto.',
+        'Nie udało się ustalić lokalizacji. Sprawdź, czy jest włączona, albo wybierz miasto.',
     },
     use: 'Użyj lokalizacji',
     chooseCity: 'Wybierz miasto',

@@ -7,7 +7,7 @@ export const messages = {
   reservationOver: 'Rezerwacja zakończona',
   newMessages: 'Nowe wiadomości',
   input: 'Wiadomość',
-  placeholder: 'Wiadomość…',
+  placeholder: 'Napisz…',
   send: 'Wyślij',
   sendQuickReply: 'Wyślij: {{text}}',
   sending: 'Wysyłanie…',

@@ -8,6 +8,6 @@ export const navigation = {
   directions: 'Prowadź',
   noMapsApp: 'Na tym telefonie nie ma aplikacji z mapami.',
   post: 'Wystaw paczkę',
-  postUnavailable: 'Wystaw paczkę, niedostępne offline',
-  postOffline: 'Jesteś offline. Połącz się z internetem, aby wystawić paczkę.',
+  postUnavailable: 'Wystaw paczkę, niedostępne bez internetu',
+  postOffline: 'Brak internetu. Połącz się z siecią, aby wystawić paczkę.',
 };

@@ -79,10 +79,10 @@ export const scanner = {
   },
   form: {
     name: 'Nazwa produktu',
-    namePlaceholder: 'Np. woda niegazowana',
+    namePlaceholder: 'np. woda niegazowana',
     material: 'Opakowanie',
     volume: 'Pojemność (ml)',
-    volumePlaceholder: 'Np. 500',
+    volumePlaceholder: 'np. 500',
     hasMark: 'Ma znak KAUCJA',
     markHint: 'Szukaj go obok kodu kreskowego.',
     deposit: 'Kaucja: {{amount}}',

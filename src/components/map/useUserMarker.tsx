@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { UserLocationDot } from '../../../components/map/UserLocationDot';
-import type { MapMarker } from '../../../device/map/map.types';
-import { useAppSelector } from '../../../store/hooks';
-import { selectPosition } from '../../../store/location.slice';
+import { UserLocationDot } from './UserLocationDot';
+import type { MapMarker } from '../../device/map/map.types';
+import { useAppSelector } from '../../store/hooks';
+import { selectPosition } from '../../store/location.slice';
 
 export function useUserMarker(): MapMarker | null {
   const { t } = useTranslation('map');
@@ -15,6 +15,7 @@ export function useUserMarker(): MapMarker | null {
         id: 'user-position',
         coordinates: position,
         anchor: 'center',
+        isBelowPins: true,
         accessibilityLabel: t('location.userDot'),
         content: <UserLocationDot />,
       },

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../../components/Chip';
-import { SectionTitle } from '../../../components/SectionTitle';
-import { spacing } from '../../../libs/theme';
+import { Chip } from './Chip';
+import { SectionTitle } from './SectionTitle';
+import { spacing } from '../libs/theme';
 
 interface ChipGroupProps<Value> {
   title: string;

@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../libs/theme';
+import { spacing } from '../libs/theme';
 
 /** Buttons share the width, and stack when their labels do not fit. */
 export function ButtonRow({ children }: { children: ReactNode }) {
