@@ -16,7 +16,8 @@ const NATIVE_LIBRARIES = {
     '@react-native-community/*',
     '@react-native-vector-icons/*',
     '@sentry/*',
-    'expo*',
+    'expo',
+    'expo-*',
     'react-native-background-fetch',
     'react-native-bootsplash',
     'react-native-config',
@@ -108,6 +109,7 @@ module.exports = {
       rules: {
         'i18next/no-literal-string': 'error',
         'react-native/no-color-literals': 'error',
+        'react-native/no-raw-text': ['error', { skip: ['AppText'] }],
       },
     },
     { files: TEST_FILES, env: { jest: true, node: true } },
