@@ -1,3 +1,4 @@
+const { readFileSync } = require('node:fs');
 const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
@@ -10,6 +11,8 @@ function matchDirectory(directory) {
 }
 
 module.exports = mergeConfig(defaultConfig, {
+  // Metro does not notice a change of the Babel configuration by itself.
+  cacheVersion: readFileSync(path.join(__dirname, 'babel.config.js'), 'utf8'),
   transformer: {
     babelTransformerPath:
       require.resolve('react-native-svg-transformer/react-native'),

@@ -1,8 +1,11 @@
 import { buildSync } from 'esbuild';
-import { execFileSync } from 'node:child_process';
 import { isBuiltin } from 'node:module';
 import path from 'node:path';
 import { createBundleOptions } from './bundle';
+import {
+  HEAVY_MODULE_PATTERN,
+  listColdStartModules,
+} from './listColdStartModules';
 import manifest from './package.json';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../build/functions-bundle-test');
@@ -24,11 +27,8 @@ test('the bundle imports only packages that its package.json installs', () => {
 });
 
 test('a cold start loads no image, mail or geocoding library', () => {
-  const loadedFiles = execFileSync(process.execPath, [
-    '--print',
-    `require(${JSON.stringify(path.join(OUTPUT_DIRECTORY, manifest.main))}); Object.keys(require.cache).join()`,
-  ]).toString();
+  const loadedFiles = listColdStartModules(OUTPUT_DIRECTORY).join();
 
   expect(loadedFiles).toContain('firebase-functions');
-  expect(loadedFiles).not.toMatch(/node_modules.(sharp|nodemailer|kdbush)/);
+  expect(loadedFiles).not.toMatch(HEAVY_MODULE_PATTERN);
 });

@@ -1,12 +1,12 @@
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
+import { buildBundle, JAVASCRIPT_BUDGET_BYTES } from './buildBundle';
 import { findDevSources } from './findDevSources';
 import { PROJECT_ROOT } from './projectRoot';
 import { runNodeScript } from './runNodeScript';
 
 const PLATFORMS = ['android', 'ios'];
-const JAVASCRIPT_BUDGET_BYTES = 7_500_000;
 const HERMESC_PATHS: Record<string, string> = {
   'darwin-arm64': 'osx-bin/hermesc',
   'darwin-x64': 'osx-bin/hermesc',
@@ -16,24 +16,6 @@ const HERMESC_PATHS: Record<string, string> = {
 
 function formatMegabytes(byteCount: number): string {
   return `${(byteCount / 1_000_000).toFixed(2)} MB`;
-}
-
-function buildBundle(platform: string): string {
-  const outputDirectory = path.join(PROJECT_ROOT, 'build', platform);
-  const bundlePath = path.join(outputDirectory, 'index.bundle');
-  rmSync(outputDirectory, { recursive: true, force: true });
-  mkdirSync(outputDirectory, { recursive: true });
-
-  runNodeScript('node_modules/react-native/cli.js', [
-    'bundle',
-    `--platform=${platform}`,
-    '--dev=false',
-    '--entry-file=index.js',
-    `--bundle-output=${bundlePath}`,
-    `--sourcemap-output=${bundlePath}.map`,
-    `--assets-dest=${outputDirectory}`,
-  ]);
-  return bundlePath;
 }
 
 function assertNoDevSources(bundlePath: string): void {
