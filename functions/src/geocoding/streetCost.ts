@@ -8,7 +8,10 @@ const MAX_LINE_DISTANCE_METERS = 50;
 /** Nearer than this to an address point, the point is probably that house. */
 const HOUSE_RADIUS_METERS = 4;
 
-function getDistanceToSegment(start: NearbyPoint, end: NearbyPoint): number {
+export function getDistanceToSegment(
+  start: NearbyPoint,
+  end: NearbyPoint,
+): number {
   const deltaX = end.x - start.x;
   const deltaY = end.y - start.y;
   const squaredLength = deltaX * deltaX + deltaY * deltaY;

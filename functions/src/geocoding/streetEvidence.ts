@@ -20,6 +20,8 @@ export interface StreetEvidence {
   addresses: NearbyPoint[];
   nearestAddress: NearbyPoint | null;
   nearestSample: NearbyPoint | null;
+  /** With `nearestSample`, it gives the direction of the street. */
+  secondSample: NearbyPoint | null;
 }
 
 export function collectStreetEvidence(
@@ -41,7 +43,7 @@ export function collectStreetEvidence(
     const street = getOrAddStreet(streets, cell.streetIds[index]!);
     const point = { index, x, y, distance };
     if (cell.houseNumberIds[index] === 0) {
-      street.nearestSample = getNearer(street.nearestSample, point);
+      addSample(street, point);
     } else {
       street.nearestAddress = getNearer(street.nearestAddress, point);
       street.addresses.push(point);
@@ -64,9 +66,20 @@ function getOrAddStreet(
     addresses: [],
     nearestAddress: null,
     nearestSample: null,
+    secondSample: null,
   };
   streets.push(street);
   return street;
+}
+
+function addSample(street: StreetEvidence, sample: NearbyPoint): void {
+  const { nearestSample, secondSample } = street;
+  if (nearestSample && nearestSample.distance <= sample.distance) {
+    street.secondSample = getNearer(secondSample, sample);
+  } else {
+    street.secondSample = nearestSample;
+    street.nearestSample = sample;
+  }
 }
 
 function getNearer(

@@ -1,14 +1,18 @@
 import { splitIntoWords } from '@kapsel/domain/geocoding';
 import { around } from 'geokdbush';
+import { getSquareId } from '../../../functions/src/geocoding/data/cellGrid';
 import { getNameWords } from '../../../functions/src/geocoding/searchKey';
+import { groupBy } from '../../shared/groupBy';
 import type { SourcePoint } from '../pointStore';
 import { createPointIndex } from './createPointIndex';
-import { groupBy } from '../../shared/groupBy';
+import { findDenseSquares } from './findDenseSquares';
 
 const MAX_PROBED_ADDRESS_COUNT = 10;
 const PROBE_RADIUS_KM = 0.12;
 /** A map's spelling yields to a register's, but not to a few stray points. */
 const LINE_NAME_WEIGHT = 5;
+/** An address in a dense square comes from a register. */
+const REGISTER_ADDRESS_WEIGHT = 6;
 const TITLE_WORDS = new Set(
   'gen generala ks ksiedza sw swietego swietej plk pulkownika mjr majora kpt kapitana marsz marszalka bp biskupa kard kardynala dr doktora prof profesora im'.split(
     ' ',
@@ -72,6 +76,7 @@ export function unifyStreetNames(
   const lineNames = new Set(samples.map(sample => sample.street));
   const lineKeys = new Set([...lineNames].map(getSpellingKey));
   const findLineName = createLineMatcher(samples);
+  const denseSquareIds = findDenseSquares(points);
 
   function getGroupKey(name: string): string {
     const key = getSpellingKey(name);
@@ -82,8 +87,12 @@ export function unifyStreetNames(
   }
 
   function getWeight(name: string): number {
-    const addressCount = addressesByName.get(name)?.length ?? 0;
-    return addressCount + (lineNames.has(name) ? LINE_NAME_WEIGHT : 0);
+    let weight = lineNames.has(name) ? LINE_NAME_WEIGHT : 0;
+    for (const address of addressesByName.get(name) ?? []) {
+      const isInRegister = denseSquareIds.has(getSquareId(address));
+      weight += isInRegister ? REGISTER_ADDRESS_WEIGHT : 1;
+    }
+    return weight;
   }
 
   const streetNames = new Map<string, StreetName>();

@@ -39,14 +39,15 @@ describe('address label among dense data', () => {
   const houses = Array.from({ length: 120 }, (_, index) =>
     createAddress(at(index * 5 - 300, 15), 'ul. Dobra', `${index + 1}`),
   );
-  const gazetteer = buildGazetteer([
+  const points = [
     ...houses,
     createAddress(at(100, 23), 'ul. Cicha', '1'),
     ...createStreetLine('Dobra', at(-300), at(300)),
     ...[-400, -450, -500, -550, -600].flatMap(north =>
       createStreetLine(`Numer ${-north}`, at(-300, north), at(300, north)),
     ),
-  ]);
+  ];
+  const gazetteer = buildGazetteer(points);
 
   test('names the street from further away, without a number', () => {
     expect(gazetteer.getAddressLabel(at(0, 100))).toBe('ul. Dobra, Warszawa');
@@ -58,11 +59,62 @@ describe('address label among dense data', () => {
     );
   });
 
+  test("a short street takes the register's spelling", () => {
+    const spelled = buildGazetteer([
+      ...points,
+      ...createStreetLine('Adama Asnyka', at(-100, -200), at(100, -200)),
+      createAddress(at(0, -190), 'ul. A. Asnyka', '7'),
+    ]);
+    expect(spelled.getAddressLabel(at(0, -190))).toBe(
+      'ul. A. Asnyka 7, Warszawa',
+    );
+  });
+
   test('gives a pin on an address point that address', () => {
     expect(gazetteer.getAddressLabel(at(100, 23))).toBe(
       'ul. Cicha 1, Warszawa',
     );
   });
+});
+
+describe('address label at a corner', () => {
+  function buildCorner(firstDobraNumber, firstTamkaNumber) {
+    const steps = [0, 1, 2, 3];
+    const distantHouses = Array.from({ length: 100 }, (_, index) =>
+      createAddress(at(index - 50, -400), 'ul. Daleka', `${index + 1}`),
+    );
+    return buildGazetteer([
+      ...createStreetLine('Dobra', at(0), at(200)),
+      ...createStreetLine('Tamka', at(0), at(0, 200)),
+      ...steps.flatMap(step => [
+        createAddress(
+          at(35 + 20 * step, 15),
+          'ul. Dobra',
+          `${firstDobraNumber + 2 * step}`,
+        ),
+        createAddress(
+          at(15, 35 + 20 * step),
+          'ul. Tamka',
+          `${firstTamkaNumber + 2 * step}`,
+        ),
+      ]),
+      ...distantHouses,
+      ...[-400, -450, -500, -550, -600].flatMap(north =>
+        createStreetLine('Daleka', at(-300, north), at(300, north)),
+      ),
+    ]);
+  }
+
+  test.each([
+    [4, 1, 'ul. Dobra'],
+    [2, 3, 'ul. Tamka'],
+  ])(
+    'with Dobra from %i and Tamka from %i, the missing number is on %s',
+    (firstDobraNumber, firstTamkaNumber, expectedStreet) => {
+      const gazetteer = buildCorner(firstDobraNumber, firstTamkaNumber);
+      expect(gazetteer.getAddressLabel(at(15, 15))).toContain(expectedStreet);
+    },
+  );
 });
 
 test('a street line without addresses gives the street', () => {

@@ -1,0 +1,88 @@
+import type { Cell } from './data/cellCache';
+import type { NearbyPoint, StreetEvidence } from './streetEvidence';
+
+const MAX_VACANCY_DISTANCE_METERS = 50;
+const PAIRED_HOUSE_COUNT = 6;
+const GAP_HOUSE_COUNT = 8;
+/** Numbers rise by two along one side of a street. */
+const NUMBER_STEP = 2;
+
+export interface NumberedHouse extends NearbyPoint {
+  number: number;
+  /** "12a" and "12/14" have one. */
+  hasSuffix: boolean;
+}
+
+/** Nearest first, with one point for an address that several sources have. */
+export function listNumberedHouses(
+  cell: Cell,
+  street: StreetEvidence,
+): NumberedHouse[] {
+  const seenTexts = new Set<string>();
+  const houses: NumberedHouse[] = [];
+  const addresses = [...street.addresses].sort(
+    (first, second) => first.distance - second.distance,
+  );
+  for (const { index, x, y, distance } of addresses) {
+    const text = cell.texts[cell.houseNumberIds[index]!]!.toLowerCase();
+    if (!seenTexts.has(text)) {
+      seenTexts.add(text);
+      const number = parseInt(text, 10) || 0;
+      houses.push({
+        index,
+        x,
+        y,
+        distance,
+        number,
+        hasSuffix: text !== String(number),
+      });
+    }
+  }
+  return houses;
+}
+
+function isVacant(number: number, houses: readonly NumberedHouse[]): boolean {
+  return number > 0 && !houses.some(house => house.number === number);
+}
+
+/** How far away a missing number would stand: 14, between 12 and 16 or after 10 and 12. */
+export function getVacancyDistance(houses: readonly NumberedHouse[]): number {
+  const nearest = houses.slice(0, PAIRED_HOUSE_COUNT);
+  let vacancyDistance = MAX_VACANCY_DISTANCE_METERS;
+  for (const house of nearest) {
+    for (const step of [-NUMBER_STEP, NUMBER_STEP]) {
+      if (!isVacant(house.number + step, houses)) {
+        continue;
+      }
+      for (const other of nearest) {
+        const difference = other.number - house.number;
+        if (difference !== 0 && difference % NUMBER_STEP === 0) {
+          const x = house.x + ((other.x - house.x) * step) / difference;
+          const y = house.y + ((other.y - house.y) * step) / difference;
+          vacancyDistance = Math.min(vacancyDistance, Math.sqrt(x * x + y * y));
+        }
+      }
+    }
+  }
+  return vacancyDistance;
+}
+
+/** High when close houses imply addresses that the data lacks, as 12a implies 12 and 12b. */
+export function getGapDensity(houses: readonly NumberedHouse[]): number {
+  let density = 0;
+  for (const { number, hasSuffix, distance } of houses.slice(
+    0,
+    GAP_HOUSE_COUNT,
+  )) {
+    const lacksPlainNumber =
+      hasSuffix &&
+      !houses.some(house => house.number === number && !house.hasSuffix);
+    const gapCount =
+      Number(isVacant(number - NUMBER_STEP, houses)) +
+      Number(isVacant(number + NUMBER_STEP, houses)) +
+      Number(hasSuffix) +
+      2 * Number(lacksPlainNumber);
+    density += gapCount / (distance + 10) ** 2;
+  }
+  return density;
+}
