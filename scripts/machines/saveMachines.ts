@@ -1,3 +1,4 @@
+import { getDistanceMeters } from '@kapsel/domain/geo';
 import { DUPLICATE_RADIUS_METERS } from '@kapsel/domain/machines';
 import { splitIntoWords } from '@kapsel/domain/geocoding';
 import type { Firestore, Query } from 'firebase-admin/firestore';
@@ -11,6 +12,8 @@ import { isImportId, type MachinePoint } from './getImportId';
 import type { ImportedMachine } from './parseMachine';
 
 const BATCH_SIZE = 500;
+/** Store locators and OpenStreetMap often place one supermarket over 100 m apart. */
+const SAME_CHAIN_RADIUS_METERS = 150;
 
 type KnownPoint = MachinePoint & { id: string };
 
@@ -29,13 +32,17 @@ async function loadPoints(query: Query<MachinePoint>): Promise<KnownPoint[]> {
 function isSameHost(point: KnownPoint, machine: ImportedMachine): boolean {
   const [pointChain] = splitIntoWords(point.name);
   const [machineChain] = splitIntoWords(machine.name);
-  return !isImportId(point.id) || pointChain === machineChain;
+  return (
+    pointChain === machineChain ||
+    (!isImportId(point.id) &&
+      getDistanceMeters(point, machine) <= DUPLICATE_RADIUS_METERS)
+  );
 }
 
 /** Tells whether `points` has a machine under another id, and close to it. */
 function createNearbyMatcher(points: KnownPoint[]) {
   const index = createPointIndex(points);
-  const radiusKm = DUPLICATE_RADIUS_METERS / 1000;
+  const radiusKm = SAME_CHAIN_RADIUS_METERS / 1000;
   return (machine: ImportedMachine) =>
     points.length > 0 &&
     around(index, machine.lng, machine.lat, Infinity, radiusKm).some(
