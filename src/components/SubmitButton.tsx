@@ -9,6 +9,7 @@ interface SubmitButtonProps {
   /** The failure of the last attempt. */
   error: unknown;
   isLoading: boolean;
+  variant?: 'primary' | 'danger';
   onPress(): void;
 }
 

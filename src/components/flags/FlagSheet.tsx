@@ -12,11 +12,11 @@ import { useValidationMessage } from '../../libs/i18n';
 import { useFlagContentMutation } from '../../store/flags.api';
 import { AppText } from '../AppText';
 import { FieldError } from '../FieldError';
+import { FormSheet } from '../FormSheet';
 import { FormTextField } from '../FormTextField';
 import { OptionList } from '../OptionList';
 import { SubmitButton } from '../SubmitButton';
 import { useToast } from '../ToastContext';
-import { FormSheet } from './FormSheet';
 
 interface FlagSheetProps {
   isOpen: boolean;

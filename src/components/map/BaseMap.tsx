@@ -59,8 +59,7 @@ export function BaseMap({
         // A static map lies inside a button, under a pin.
         mapProps.isInteractive && (
           <View style={[styles.status, { bottom: attributionInset }]}>
-            {' '}
-            <TileInstallationStatus state={state} onRetry={retry} />{' '}
+            <TileInstallationStatus state={state} onRetry={retry} />
           </View>
         )
       )}

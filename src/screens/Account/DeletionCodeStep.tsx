@@ -8,13 +8,13 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { CodeInput } from '../../components/signInCode/CodeInput';
 import { ResendCodeButton } from '../../components/signInCode/ResendCodeButton';
+import { StepHeading } from '../../components/StepHeading';
 import { useToast } from '../../components/ToastContext';
 import { useIsOnline } from '../../libs/hooks/useIsOnline';
 import { useProfile } from '../../libs/hooks/useProfile';
 import { useErrorMessage } from '../../libs/i18n';
 import { deleteAccount } from '../../store/account.thunks';
 import { useAppDispatch } from '../../store/hooks';
-import { StepHeading } from '../SignIn/StepHeading';
 
 interface DeletionCodeStepProps {
   challengeId: string;

@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Header } from '../../components/Header';
 import { IconList } from '../../components/IconList';
+import { DataExportRow } from '../../components/profile/DataExportRow';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
+import { StepHeading } from '../../components/StepHeading';
 import { SubmitButton } from '../../components/SubmitButton';
 import { useProfile } from '../../libs/hooks/useProfile';
 import { useLanguage } from '../../libs/i18n';
 import { useRequestSignInCodeMutation } from '../../store/auth.api';
-import { DataExportRow } from '../Settings/DataExportRow';
-import { StepHeading } from '../SignIn/StepHeading';
 
 interface DeletionSummaryStepProps {
   onCodeSent(challengeId: string): void;

@@ -11,14 +11,14 @@ import { Card } from '../../components/Card';
 import { DateTimeDialog } from '../../components/DateTimeDialog';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { ListRow } from '../../components/ListRow';
+import { NoMailAppSheet } from '../../components/mail/NoMailAppSheet';
+import { useMailComposer } from '../../components/mail/useMailComposer';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { TextField } from '../../components/TextField';
 import { useFormat } from '../../libs/i18n';
 import { formatDate, formatTime } from '../../libs/utils/formatTime.utils';
 import { InspectorateCard } from './InspectorateCard';
-import { NoMailAppSheet } from './NoMailAppSheet';
-import { useMailComposer } from './useMailComposer';
 
 interface ComplaintFormProps {
   header: ReactNode;

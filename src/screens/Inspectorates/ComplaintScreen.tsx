@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { AsyncContent } from '../../components/AsyncContent';
 import { Header } from '../../components/Header';
+import { NoInspectorates } from '../../components/inspectorates/NoInspectorates';
 import { useMachine } from '../../components/machines/useMachine';
 import { Screen } from '../../components/Screen';
 import { useSubscription } from '../../libs/hooks/useSubscription';
 import type { RootScreenProps } from '../../navigation/routes.types';
 import { subscribeToInspectorates } from '../../services/inspectorates.service';
 import { ComplaintForm } from './ComplaintForm';
-import { NoInspectorates } from './NoInspectorates';
 
 export function ComplaintScreen({
   navigation,

@@ -4,7 +4,10 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { AsyncContent } from '../../components/AsyncContent';
 import { Header } from '../../components/Header';
+import { NoInspectorates } from '../../components/inspectorates/NoInspectorates';
 import { useAddressLabel } from '../../components/location/useAddressLabel';
+import { NoMailAppSheet } from '../../components/mail/NoMailAppSheet';
+import { useMailComposer } from '../../components/mail/useMailComposer';
 import { Screen } from '../../components/Screen';
 import { useSubscription } from '../../libs/hooks/useSubscription';
 import { useUserLocation } from '../../libs/hooks/useUserLocation';
@@ -12,9 +15,6 @@ import { spacing } from '../../libs/theme';
 import type { RootScreenProps } from '../../navigation/routes.types';
 import { subscribeToInspectorates } from '../../services/inspectorates.service';
 import { InspectorateCard } from './InspectorateCard';
-import { NoInspectorates } from './NoInspectorates';
-import { NoMailAppSheet } from './NoMailAppSheet';
-import { useMailComposer } from './useMailComposer';
 
 function useOwnVoivodeship() {
   const { position, city } = useUserLocation();

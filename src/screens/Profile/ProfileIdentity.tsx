@@ -19,7 +19,12 @@ export function ProfileIdentity({ profile, onEdit }: ProfileIdentityProps) {
   return (
     <View style={styles.identity}>
       <Avatar name={profile.displayName} size={80} />
-      <AppText role="heading" variant="title" align="center">
+      <AppText
+        role="heading"
+        variant="title"
+        align="center"
+        style={styles.name}
+      >
         {profile.displayName}
       </AppText>
       <StatusChip
@@ -39,6 +44,7 @@ export function ProfileIdentity({ profile, onEdit }: ProfileIdentityProps) {
 
 const styles = StyleSheet.create({
   identity: { alignItems: 'center', gap: spacing.sm, paddingTop: spacing.sm },
+  name: { alignSelf: 'stretch' },
   // Lines the icon up with the header's action.
   editButton: { position: 'absolute', top: 0, right: -10 },
 });

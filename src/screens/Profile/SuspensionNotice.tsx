@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { NoMailAppSheet } from '../../components/mail/NoMailAppSheet';
+import { useMailComposer } from '../../components/mail/useMailComposer';
 import { Notice } from '../../components/Notice';
 import { useAppSettings } from '../../libs/settings';
-import { NoMailAppSheet } from '../Inspectorates/NoMailAppSheet';
-import { useMailComposer } from '../Inspectorates/useMailComposer';
 
 export function SuspensionNotice() {
   const { t } = useTranslation('profile');

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
+import { NoMailAppSheet } from '../../components/mail/NoMailAppSheet';
+import { useMailComposer } from '../../components/mail/useMailComposer';
 import { useAppSettings } from '../../libs/settings';
-import { NoMailAppSheet } from '../Inspectorates/NoMailAppSheet';
-import { useMailComposer } from '../Inspectorates/useMailComposer';
 
 export function ContactRow() {
   const { t } = useTranslation('profile');

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Header } from '../../components/Header';
 import { ListRow } from '../../components/ListRow';
+import { DataExportRow } from '../../components/profile/DataExportRow';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { spacing } from '../../libs/theme';
 import type { RootScreenProps } from '../../navigation/routes.types';
 import { ContactRow } from './ContactRow';
-import { DataExportRow } from './DataExportRow';
 import { PreferenceRows } from './PreferenceRows';
 
 export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {

@@ -5,11 +5,11 @@ import { Header } from '../../components/Header';
 import { ProfileFields } from '../../components/profile/ProfileFields';
 import { useProfileForm } from '../../components/profile/useProfileForm';
 import { Screen } from '../../components/Screen';
+import { StepHeading } from '../../components/StepHeading';
 import { useErrorMessage, useLanguage } from '../../libs/i18n';
 import { useAppDispatch } from '../../store/hooks';
 import { useCreateProfileMutation } from '../../store/profile.api';
 import { signOut } from '../../store/session.thunks';
-import { StepHeading } from './StepHeading';
 
 /** The profile listener replaces this screen as soon as the profile exists. */
 export function CreateProfileScreen() {

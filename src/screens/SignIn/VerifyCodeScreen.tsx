@@ -7,11 +7,11 @@ import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { CodeInput } from '../../components/signInCode/CodeInput';
 import { ResendCodeButton } from '../../components/signInCode/ResendCodeButton';
+import { StepHeading } from '../../components/StepHeading';
 import { useDocumentId } from '../../libs/hooks/useDocumentId';
 import { useErrorMessage } from '../../libs/i18n';
 import type { RootScreenProps } from '../../navigation/routes.types';
 import { useSignInWithCodeMutation } from '../../store/auth.api';
-import { StepHeading } from './StepHeading';
 
 export function VerifyCodeScreen({
   navigation,

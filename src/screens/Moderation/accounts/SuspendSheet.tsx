@@ -8,7 +8,7 @@ import {
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
-import { FormSheet } from '../../../components/flags/FormSheet';
+import { FormSheet } from '../../../components/FormSheet';
 import { FormTextField } from '../../../components/FormTextField';
 import { SubmitButton } from '../../../components/SubmitButton';
 import { useToast } from '../../../components/ToastContext';
@@ -53,6 +53,7 @@ export function SuspendSheet({ account, onClose }: SuspendSheetProps) {
         multiline
       />
       <SubmitButton
+        variant="danger"
         label={t('account.confirmSuspend')}
         error={error}
         isLoading={isLoading}

@@ -52,7 +52,7 @@ export function RegistryScreen({
               chip={
                 !product.verified && (
                   <StatusChip
-                    tone="warning"
+                    tone="info"
                     icon="people"
                     label={t('scanner:result.community')}
                   />

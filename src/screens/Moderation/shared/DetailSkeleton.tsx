@@ -1,18 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Skeleton } from '../../../components/Skeleton';
+import { SkeletonGroup } from '../../../components/SkeletonGroup';
 import { radius, spacing } from '../../../libs/theme';
 
 export function DetailSkeleton() {
-  const { t } = useTranslation();
-
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('loading')}
-      style={styles.blocks}
-    >
+    <SkeletonGroup style={styles.blocks}>
       <View style={styles.heading}>
         <Skeleton width={56} height={56} borderRadius={radius.md} />
         <View style={styles.lines}>
@@ -22,7 +15,7 @@ export function DetailSkeleton() {
       </View>
       <Skeleton height={60} borderRadius={radius.md} />
       <Skeleton height={140} borderRadius={radius.md} />
-    </View>
+    </SkeletonGroup>
   );
 }
 

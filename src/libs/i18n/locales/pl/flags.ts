@@ -13,7 +13,7 @@ export const flags = {
   },
   reason: 'Powód',
   reasons: {
-    fake: 'Fałszywe lub mylące ogłoszenie',
+    fake: 'Fikcyjna paczka lub mylący opis',
     no_deposit: 'Opakowania bez kaucji',
     payment_request: 'Żądanie zapłaty',
     offensive: 'Treść obraźliwa lub groźna',

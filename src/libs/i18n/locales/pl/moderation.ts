@@ -2,7 +2,7 @@ export const moderation = {
   header: 'Moderacja',
   refresh: 'Odśwież',
   showMore: 'Pokaż więcej',
-  saved: 'Zapisano zmiany',
+  saved: 'Zmiany zapisane',
   deletedAccount: 'Usunięte konto',
   offline: 'Decyzje i zmiany wymagają połączenia.',
   ownContent: 'Ta sprawa dotyczy Ciebie, więc rozstrzygnie ją ktoś inny.',
@@ -154,7 +154,7 @@ export const moderation = {
     noHistory: 'Nie było decyzji dotyczących tego konta ani jego treści.',
     moderatorHint: 'Konto moderatora można zawiesić dopiero po odebraniu roli.',
     suspend: 'Zawieś konto',
-    suspendTitle: 'Zawiesić konto {{name}}?',
+    suspendTitle: 'Zawiesić konto „{{name}}”?',
     suspendMessage:
       'Ta osoba nie będzie mogła wystawiać, rezerwować, zgłaszać ani pisać. Jej wystawione paczki i rezerwacje zostaną anulowane, a druga strona dostanie powiadomienie.',
     reason: 'Powód, dla innych moderatorów',

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyState } from '../EmptyState';
 
 export function NoInspectorates({ onBack }: { onBack(): void }) {
   const { t } = useTranslation(['inspectorates', 'common']);

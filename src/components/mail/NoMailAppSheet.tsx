@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Sheet } from '../../components/Sheet';
-import { useToast } from '../../components/ToastContext';
-import { useDevice } from '../../device/DeviceContext';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
 import type { UnsentMail } from './useMailComposer';
+import { Sheet } from '../Sheet';
+import { useToast } from '../ToastContext';
+import { useDevice } from '../../device/DeviceContext';
 
 interface NoMailAppSheetProps {
   mail: UnsentMail;

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { useToast } from '../../components/ToastContext';
+import { Icon } from '../Icon';
+import { ListRow } from '../ListRow';
+import { useToast } from '../ToastContext';
 import { useDevice } from '../../device/DeviceContext';
 import { useErrorMessage } from '../../libs/i18n';
 import { useAppSettings } from '../../libs/settings';

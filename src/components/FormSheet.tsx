@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../ConfirmSheet';
-import { Sheet } from '../Sheet';
+import { DiscardSheet } from './DiscardSheet';
+import { Sheet } from './Sheet';
 
 interface FormSheetProps {
   title: string;
@@ -17,7 +16,6 @@ export function FormSheet({
   onClose,
   children,
 }: FormSheetProps) {
-  const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
@@ -27,15 +25,10 @@ export function FormSheet({
       onClose={hasUnsavedInput ? () => setIsConfirming(true) : onClose}
     >
       {children}
-      <ConfirmSheet
+      <DiscardSheet
         isOpen={isConfirming}
-        title={t('discardChanges.title')}
-        message={t('discardChanges.message')}
-        confirmLabel={t('actions.discard')}
-        cancelLabel={t('actions.keepEditing')}
-        isDestructive
-        onConfirm={onClose}
-        onClose={() => setIsConfirming(false)}
+        onDiscard={onClose}
+        onKeepEditing={() => setIsConfirming(false)}
       />
     </Sheet>
   );

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { spacing } from '../../libs/theme';
+import { AppText } from './AppText';
+import { spacing } from '../libs/theme';
 
 interface StepHeadingProps {
   title: string;
