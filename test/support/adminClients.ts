@@ -2,13 +2,16 @@ import type { Profile } from '@kapsel/domain/users';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+import { Agent } from 'node:http';
 import { buildProfile } from '../factories/buildProfile';
 import { getTestPorts } from './testServices';
 
 export function createAdminClients(projectId: string) {
   // Throws outside `npm test`, where the SDK would look for a real project.
   getTestPorts();
-  const app = initializeApp({ projectId }, projectId);
+  // The emulator closes idle sockets, which a busy test process notices too late.
+  const httpAgent = new Agent({ keepAlive: false });
+  const app = initializeApp({ projectId, httpAgent }, projectId);
   const auth = getAuth(app);
   const firestore = getFirestore(app);
 

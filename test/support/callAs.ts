@@ -16,7 +16,11 @@ async function postJson(
 ) {
   const response = await fetch(`http://${LOOPBACK_HOST}:${port}/${path}`, {
     method: 'POST',
-    headers: { 'Content-Type': 'application/json', ...headers },
+    headers: {
+      'Content-Type': 'application/json',
+      Connection: 'close',
+      ...headers,
+    },
     body: JSON.stringify(body),
   });
   if (response.status === 404) {

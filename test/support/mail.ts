@@ -7,6 +7,7 @@ import { waitUntil } from './waitUntil';
 export async function getMails(address: string): Promise<CaughtMail[]> {
   const response = await fetch(
     `http://${LOOPBACK_HOST}:${getTestPorts().mailApi}`,
+    { headers: { Connection: 'close' } },
   );
   const mails = (await response.json()) as CaughtMail[];
   return mails.filter(({ recipients }) => recipients.includes(address));
