@@ -28,7 +28,7 @@ function runAfter(delayMs = 2 * MINUTE_MS) {
 }
 
 test.each([
-  ['pl', 'Kapsel: Paczka zarezerwowana', /paczki za 9,00\szł/],
+  ['pl', 'Kapsel: Paczka zarezerwowana', /paczkę za 9,00\szł/],
   ['en', 'Kapsel: Package reserved', /your PLN\s9\.00 package/],
 ])(
   'an unread reservation is mailed in language %s',
