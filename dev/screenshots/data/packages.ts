@@ -137,5 +137,6 @@ export async function createPackages(now: number): Promise<void> {
   });
   await callAt(now, getId('longText'), blockUserCallable, {
     packageId: getId('blocked'),
+    reservationId: null,
   });
 }

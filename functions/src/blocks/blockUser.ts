@@ -19,12 +19,15 @@ const DAILY_QUOTA = 50;
 
 function getOtherPartyId(
   { listing, record }: PackageState,
+  reservationId: string | null,
   callerId: string,
   callerHistory: ReservationHistory,
 ): string | null {
   const lastCollectorId = record.lastReservation?.collectorId ?? null;
   if (listing.giverId === callerId) {
-    return lastCollectorId;
+    return record.lastReservation?.id === reservationId
+      ? lastCollectorId
+      : null;
   }
   if (
     lastCollectorId === callerId ||
@@ -47,7 +50,10 @@ async function createBlock(
     ? (await transaction.get(getProfileRef(firestore, userId))).data()
     : undefined;
   if (!profile || profile.status === 'deleting') {
-    throw new DomainError('not_found', 'The package has no other party.');
+    throw new DomainError(
+      'not_found',
+      'packageId and reservationId identify no other party.',
+    );
   }
   return { id: profile.id, displayName: profile.displayName, createdAt: now };
 }
@@ -71,7 +77,7 @@ function endReservationBetween(
 export const blockUserCallable = defineCallable(
   blockUserContract,
   { access: 'member', dailyQuota: DAILY_QUOTA },
-  ({ packageId }, context) =>
+  ({ packageId, reservationId }, context) =>
     runPackageTransaction(context, async packages => {
       const { firestore, caller, now } = context;
       const { transaction } = packages;
@@ -80,7 +86,12 @@ export const blockUserCallable = defineCallable(
         readHistory(firestore, transaction, caller.id),
         readActiveCaller(context, transaction),
       ]);
-      const otherId = getOtherPartyId(namedPackage, caller.id, callerHistory);
+      const otherId = getOtherPartyId(
+        namedPackage,
+        reservationId,
+        caller.id,
+        callerHistory,
+      );
       const block = await createBlock(context, transaction, otherId);
       const otherHistory = await readHistory(firestore, transaction, block.id);
 

@@ -1,4 +1,4 @@
-import type { Flag, FlagCase } from '@kapsel/domain/flags';
+import type { Flag, StoredFlagCase } from '@kapsel/domain/flags';
 import type { Firestore } from 'firebase-admin/firestore';
 import { type Expiring, getCollection } from '../runtime/collections';
 
@@ -9,5 +9,8 @@ export function getFlagsRef(firestore: Firestore) {
 }
 
 export function getFlagCasesRef(firestore: Firestore) {
-  return getCollection<FlagCase & Partial<Expiring>>(firestore, 'flagCases');
+  return getCollection<StoredFlagCase & Partial<Expiring>>(
+    firestore,
+    'flagCases',
+  );
 }

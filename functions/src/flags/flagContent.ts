@@ -23,10 +23,8 @@ async function flagTarget(
     return flagMachineReport(context, transaction, target.id, form);
   }
   const state = await loadPackage(target.id);
-  if (target.type === 'pickup') {
-    return flagPickup(context, transaction, state, form);
-  }
-  const result = await flagPackage(context, transaction, state, form);
+  const addTargetFlag = target.type === 'pickup' ? flagPickup : flagPackage;
+  const result = await addTargetFlag(context, transaction, state, form);
   savePackage(result.state);
   return result.isCreated;
 }

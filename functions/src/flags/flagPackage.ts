@@ -1,7 +1,7 @@
 import { DomainError } from '@kapsel/domain/common';
 import type { FlagForm } from '@kapsel/domain/flags';
 import {
-  assertGiver,
+  disputePickup,
   getCollectorId,
   type PackageState,
   setPackageHidden,
@@ -9,6 +9,12 @@ import {
 import type { Transaction } from 'firebase-admin/firestore';
 import type { CallContext } from '../runtime/defineCallable';
 import { addFlag } from './addFlag';
+
+interface FlagResult {
+  /** Must be saved in the same transaction. */
+  state: PackageState;
+  isCreated: boolean;
+}
 
 function getFlagSubject(type: 'package' | 'pickup', state: PackageState) {
   const { id, areaLabel, counts, estValue, createdAt, giverId } = state.listing;
@@ -19,16 +25,13 @@ function getFlagSubject(type: 'package' | 'pickup', state: PackageState) {
   };
 }
 
-/**
- * Adds the caller's flag, once. The returned `state` is hidden when the flag
- * reaches the threshold, and must be saved in the same transaction.
- */
+/** Adds the caller's flag, once, and hides the package at the threshold. */
 export async function flagPackage(
   context: CallContext,
   transaction: Transaction,
   state: PackageState,
   form: FlagForm,
-): Promise<{ state: PackageState; isCreated: boolean }> {
+): Promise<FlagResult> {
   const { giverId } = state.listing;
   if (giverId === context.caller.id) {
     throw new DomainError('own_content', 'The caller is the giver.');
@@ -51,19 +54,12 @@ export async function flagPickup(
   transaction: Transaction,
   state: PackageState,
   form: FlagForm,
-): Promise<boolean> {
-  assertGiver(state, context.caller.id);
-  const { listing, details } = state;
-  if (listing.pickedUpAt === null || details?.isHandoverConfirmed) {
-    throw new DomainError(
-      'invalid_input',
-      `Package ${listing.id} has no unconfirmed pickup.`,
-    );
-  }
+): Promise<FlagResult> {
+  const disputedState = disputePickup(state, context.caller.id, context.now);
   const flagCase = await addFlag(context, transaction, {
     ...form,
     ...getFlagSubject('pickup', state),
     authorId: getCollectorId(state),
   });
-  return flagCase !== null;
+  return { state: disputedState, isCreated: flagCase !== null };
 }

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@kapsel/domain/common';
 import {
   addMachineContract,
   DUPLICATE_RADIUS_METERS,
@@ -11,17 +12,19 @@ import { findNearbyMachines } from './findNearbyMachines';
 import { getMachineFields } from './getMachineFields';
 import { getMachineAuthorsRef, getMachinesRef } from './machineCollections';
 
+const CORRECTION_WINDOW_MS = HOUR_MS;
+
+/** A retry after a timeout may carry a corrected form. */
+function isCorrectable({ status, createdAt }: Machine, now: number): boolean {
+  return status === 'unverified' && now - createdAt < CORRECTION_WINDOW_MS;
+}
+
 export const addMachineCallable = defineCallable(
   addMachineContract,
   { access: 'member', dailyQuota: 30 },
   async ({ machineId, form, isDistinct }, context) => {
     const { firestore, caller, now } = context;
-    const newMachine: Machine = {
-      ...getMachineFields(form, await context.loadGazetteer()),
-      ...UNVERIFIED_STATUS,
-      id: machineId,
-      createdAt: now,
-    };
+    const fields = getMachineFields(form, await context.loadGazetteer());
 
     if (!isDistinct) {
       const nearbyMachines = await findNearbyMachines(
@@ -36,18 +39,26 @@ export const addMachineCallable = defineCallable(
     }
 
     const machineRef = getMachinesRef(firestore).doc(machineId);
+    const authorRef = getMachineAuthorsRef(firestore).doc(machineId);
     const machine = await firestore.runTransaction(async transaction => {
       const profileRef = getProfileRef(firestore, caller.id);
       assertActiveProfile((await transaction.get(profileRef)).data());
       const existingMachine = (await transaction.get(machineRef)).data();
       if (existingMachine) {
-        return existingMachine;
+        const authorId = (await transaction.get(authorRef)).data()?.addedBy;
+        if (authorId !== caller.id || !isCorrectable(existingMachine, now)) {
+          return existingMachine;
+        }
       }
-      transaction.create(machineRef, newMachine);
-      transaction.set(getMachineAuthorsRef(firestore).doc(machineId), {
-        addedBy: caller.id,
-      });
-      return newMachine;
+      const savedMachine: Machine = {
+        ...fields,
+        ...UNVERIFIED_STATUS,
+        id: machineId,
+        createdAt: existingMachine?.createdAt ?? now,
+      };
+      transaction.set(machineRef, savedMachine);
+      transaction.set(authorRef, { addedBy: caller.id });
+      return savedMachine;
     });
     return { outcome: 'created' as const, machine };
   },

@@ -10,7 +10,7 @@ import type { CallContext } from '../runtime/defineCallable';
 
 const IN_POLAND = { in: tz(SERVICE_TIME_ZONE) };
 
-/** The pickups of the calling business in `period`, oldest first. */
+/** The undisputed pickups of the calling business in `period`, oldest first. */
 export async function loadPickups(
   { firestore, caller, now }: CallContext,
   period: ReportPeriod,
@@ -27,17 +27,19 @@ export async function loadPickups(
     .orderBy('pickedUpAt')
     .get();
 
-  return snapshot.docs.map(document => {
-    const listing = document.data();
-    return {
-      packageId: listing.id,
-      date: formatISO(document.get('pickedUpAt'), {
-        ...IN_POLAND,
-        representation: 'date',
-      }),
-      areaLabel: listing.areaLabel,
-      counts: listing.counts,
-      isCompleted: getPackageStatus(listing, now) === 'completed',
-    };
-  });
+  return snapshot.docs
+    .filter(document => !document.data().isPickupDisputed)
+    .map(document => {
+      const listing = document.data();
+      return {
+        packageId: listing.id,
+        date: formatISO(document.get('pickedUpAt'), {
+          ...IN_POLAND,
+          representation: 'date',
+        }),
+        areaLabel: listing.areaLabel,
+        counts: listing.counts,
+        isCompleted: getPackageStatus(listing, now) === 'completed',
+      };
+    });
 }

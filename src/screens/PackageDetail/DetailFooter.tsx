@@ -28,7 +28,8 @@ export function DetailFooter({ view, now }: DetailFooterProps) {
         packageId={listing.id}
         status={status}
         awaitsConfirmation={
-          status === 'picked_up' && details?.isHandoverConfirmed === false
+          listing.isPickupDisputed ||
+          (status === 'picked_up' && details?.isHandoverConfirmed === false)
         }
       />
     );

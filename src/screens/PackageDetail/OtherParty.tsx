@@ -21,7 +21,10 @@ export function OtherParty({
   }
   return (
     <PartyRow
+      // A new reservation closes a confirmation that was about the former collector.
+      key={details.lastReservationId}
       packageId={details.packageId}
+      reservationId={details.lastReservationId}
       name={name}
       reliability={party && hasCollector ? party.reliability : null}
     />

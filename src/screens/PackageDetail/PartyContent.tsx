@@ -32,10 +32,10 @@ function AddressPlaceholder({
   const { t } = useTranslation(['packages', 'common']);
   const getErrorMessage = useErrorMessage();
 
-  if (
-    view.role === 'collector' &&
-    getPackageStatus(view.listing, now) === 'completed'
-  ) {
+  const hasAccessEnded =
+    view.listing.giverId === null ||
+    getPackageStatus(view.listing, now) === 'completed';
+  if (view.role === 'collector' && hasAccessEnded) {
     return <AppText tone="muted">{view.listing.areaLabel}</AppText>;
   }
   if (!detailsError) {

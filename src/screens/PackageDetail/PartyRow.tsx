@@ -11,6 +11,7 @@ import { useBlockAction } from './usePackageActions';
 
 interface PartyRowProps {
   packageId: string;
+  reservationId: string | null;
   name: string;
   /** Null for a collector whose reservation ended without a pickup. */
   reliability: Reliability | null;
@@ -38,10 +39,15 @@ function ReliabilityLines({ reliability }: { reliability: Reliability }) {
   );
 }
 
-export function PartyRow({ packageId, name, reliability }: PartyRowProps) {
+export function PartyRow({
+  packageId,
+  reservationId,
+  name,
+  reliability,
+}: PartyRowProps) {
   const { t } = useTranslation('packages');
   const { colors } = useTheme();
-  const blockAction = useBlockAction(packageId, name);
+  const blockAction = useBlockAction(packageId, reservationId, name);
 
   return (
     <View style={styles.row}>

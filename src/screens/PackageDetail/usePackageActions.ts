@@ -96,13 +96,17 @@ export function useGiverActions(packageId: string) {
   } satisfies Record<string, PackageAction>;
 }
 
-export function useBlockAction(packageId: string, name: string): PackageAction {
+export function useBlockAction(
+  packageId: string,
+  reservationId: string | null,
+  name: string,
+): PackageAction {
   const { t } = useTranslation('packages');
   const [blockUser] = useBlockUserMutation();
 
   return {
     label: t('actions.block', { name }),
-    call: () => blockUser({ packageId }),
+    call: () => blockUser({ packageId, reservationId }),
     successMessage: t('toasts.blocked'),
     confirmation: 'block',
   };

@@ -68,7 +68,6 @@ const PACKAGE_EXAMPLES: Record<string, Example> = {
   correctPackageCounts: ['giver', { packageId: 'pickedUp', counts: COUNTS }],
   reportPackageMissing: ['collector', { packageId: 'reserved' }],
   confirmPackagePresent: ['giver', { packageId: 'flagged' }],
-  blockUser: ['giver', { packageId: 'reserved' }],
   unblockUser: ['giver', { blockId: 'suspended' }],
   logReturn: [
     'collector',
@@ -153,6 +152,10 @@ export function listExamples(values: GeneratedValues): Record<string, Example> {
     ...PACKAGE_EXAMPLES,
     ...COMMUNITY_EXAMPLES,
     ...Object.fromEntries(moderatorExamples),
+    blockUser: [
+      'giver',
+      { packageId: 'reserved', reservationId: values.reservationId },
+    ],
     sendMessage: [
       'collector',
       {

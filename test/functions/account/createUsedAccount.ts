@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import type { Profile } from '@kapsel/domain/users';
 import { saveAlertSubscriptionCallable } from '../../../functions/src/alerts/saveAlertSubscription';
 import { sendNearbyAlerts } from '../../../functions/src/alerts/sendNearbyAlerts';
-import { blockUserCallable } from '../../../functions/src/blocks/blockUser';
 import { flagContentCallable } from '../../../functions/src/flags/flagContent';
 import { addMachineCallable } from '../../../functions/src/machines/addMachine';
 import { reportMachineStatusCallable } from '../../../functions/src/machines/reportMachineStatus';
@@ -112,8 +111,8 @@ async function recordMutualBlock(server: TestServer, user: Profile) {
   });
   const packageId = await packages.post(blockedUser, NEIGHBOR_FORM);
   await packages.reserve(user, packageId);
-  await server.call(blockUserCallable, blockedUser, { packageId });
-  await server.call(blockUserCallable, user, { packageId });
+  await packages.block(blockedUser, packageId);
+  await packages.block(user, packageId);
   return blockedUser;
 }
 

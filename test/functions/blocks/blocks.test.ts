@@ -1,6 +1,5 @@
 import { HOUR_MS } from '@kapsel/domain/common';
 import { getBlocksRef } from '../../../functions/src/blocks/blockRefs';
-import { blockUserCallable } from '../../../functions/src/blocks/blockUser';
 import { deleteBlocksOfUser } from '../../../functions/src/blocks/deleteBlocksOfUser';
 import { unblockUserCallable } from '../../../functions/src/blocks/unblockUser';
 import { setUpServer } from '../../support/functions/setUpServer';
@@ -16,8 +15,7 @@ beforeEach(async () => {
   ({ packageId, ...users } = await packages.createReservedPackage());
 });
 
-const block = (caller, id = packageId) =>
-  server.call(blockUserCallable, caller, { packageId: id });
+const block = (caller, id = packageId) => packages.block(caller, id);
 const unblock = (caller, blocked) =>
   server.call(unblockUserCallable, caller, { blockId: blocked.id });
 const readBlockedNames = async user =>
@@ -96,6 +94,17 @@ it('lets an earlier collector block the giver after a new reservation', async ()
   await packages.reserve(users.stranger, packageId);
 
   expect((await block(users.collector)).id).toBe(users.giver.id);
+});
+
+it("does not apply a giver's retry to the next collector", async () => {
+  const { details } = await packages.readStored(packageId);
+  await packages.block(users.giver, packageId, details.reservationId);
+  await packages.reserve(users.stranger, packageId);
+
+  const retry = packages.block(users.giver, packageId, details.reservationId);
+
+  expect(await getOutcome(retry)).toBe('not_found');
+  expect(await packages.readReservations(users.stranger)).toHaveLength(1);
 });
 
 it('refuses a user who is not a party', async () => {

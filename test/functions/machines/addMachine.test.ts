@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@kapsel/domain/common';
 import { addMachineCallable } from '../../../functions/src/machines/addMachine';
 import { buildMachineForm } from '../../factories/buildMachine';
 import { setUpServer } from '../../support/functions/setUpServer';
@@ -61,6 +62,46 @@ test('an existing id is neither its own duplicate nor overwritten', async () => 
   expect(reply).toMatchObject({
     outcome: 'created',
     machine: { name: 'Original' },
+  });
+});
+
+describe("the author's retry with a corrected name", () => {
+  let author;
+
+  const submitName = name =>
+    server.call(addMachineCallable, author, {
+      machineId: 'first',
+      form: buildMachineForm({ name }),
+      isDistinct: false,
+    });
+  const getMachineRef = () => server.firestore.doc('machines/first');
+  const readName = async () => (await getMachineRef().get()).get('name');
+
+  beforeEach(async () => {
+    author = await server.createUser();
+    await submitName('Original');
+  });
+
+  test('is saved', async () => {
+    await submitName('Corrected');
+
+    expect(await readName()).toBe('Corrected');
+  });
+
+  test('is ignored after a status report', async () => {
+    await getMachineRef().update({ status: 'working' });
+
+    await submitName('Corrected');
+
+    expect(await readName()).toBe('Original');
+  });
+
+  test('is ignored after an hour', async () => {
+    server.clock.advance(HOUR_MS);
+
+    await submitName('Corrected');
+
+    expect(await readName()).toBe('Original');
   });
 });
 

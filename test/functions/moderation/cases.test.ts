@@ -2,6 +2,7 @@ import { HOUR_MS, MINUTE_MS } from '@kapsel/domain/common';
 import {
   getCaseContract,
   getQueueCountsContract,
+  listActionsContract,
   listCasesContract,
   removeMachineContract,
 } from '@kapsel/domain/moderation';
@@ -123,8 +124,8 @@ test('two moderators at once get one outcome', async () => {
   const colleague = await actions.createModerator('Igor');
 
   const [hideOutcome, approveOutcome] = await Promise.all([
-    getOutcome(actions.decide(moderator, target, 'hide')),
-    getOutcome(actions.decide(colleague, target, 'approve')),
+    getOutcome(actions.decide(moderator, target, 'hide', 0)),
+    getOutcome(actions.decide(colleague, target, 'approve', 0)),
   ]);
 
   expect([hideOutcome, approveOutcome].sort()).toEqual([
@@ -140,9 +141,108 @@ test('a retried decision succeeds without undoing a later one', async () => {
   await actions.decide(moderator, target, 'hide');
   await actions.decide(await actions.createModerator(), target, 'restore', 1);
 
-  await actions.decide(moderator, target, 'hide');
+  await actions.decide(moderator, target, 'hide', 0);
 
   expect(await actions.isHidden(packageId)).toBe(false);
+});
+
+test('a decision does not resolve flags added after the case was read', async () => {
+  const { packageId, target } = await actions.createFlaggedPackage(1);
+  const revision = await actions.readRevision(target);
+  await actions.flagAsNewUsers(target, 2);
+
+  const call = actions.decide(moderator, target, 'approve', revision);
+
+  expect(await getOutcome(call)).toBe('already_resolved');
+  expect(await actions.isHidden(packageId)).toBe(true);
+});
+
+test('a case does not identify the collector who reported the package missing', async () => {
+  const { collector, packageId } = await actions.createReservedPackage();
+  await actions.reportMissing(collector, packageId);
+
+  const { flags } = await actions.moderate(moderator, getCaseContract, {
+    target: { type: 'package', id: packageId },
+  });
+
+  expect(flags).toMatchObject([{ reason: 'missing', flagger: null }]);
+});
+
+describe("a moderator's own flag", () => {
+  async function flagReportAsModerator() {
+    const reporter = await server.createUser();
+    const { id: machineId } = await actions.createMachine();
+    const target = await actions.reportStatus(reporter, machineId, 'full');
+    await actions.flag(moderator, target);
+    return { reporter, target };
+  }
+
+  test("discloses neither a package's note nor its giver", async () => {
+    const { target } = await actions.createFlaggedPackage(0);
+    await actions.flag(moderator, target);
+
+    const details = await actions.moderate(moderator, getCaseContract, {
+      target,
+    });
+
+    expect(details).toMatchObject({ author: null, notes: [] });
+  });
+
+  test('does not disclose a note that nobody else flagged', async () => {
+    const { giver, packageId, target } = await actions.createFlaggedPackage(1);
+    await actions.edit(giver, packageId, { note: 'Gate code 1234' });
+    await actions.flag(moderator, target);
+
+    const { notes } = await actions.moderate(moderator, getCaseContract, {
+      target,
+    });
+
+    expect(notes).toHaveLength(1);
+    expect(notes).not.toContain('Gate code 1234');
+  });
+
+  test("discloses a report's author in neither the case nor the queue", async () => {
+    const { reporter, target } = await flagReportAsModerator();
+
+    const replies = [
+      await actions.moderate(moderator, getCaseContract, { target }),
+      await actions.moderate(moderator, listCasesContract, {
+        filter: 'queued',
+        cursor: null,
+      }),
+    ];
+
+    expect(JSON.stringify(replies)).not.toContain(reporter.id);
+  });
+
+  test("does not disclose a report's author after a colleague approves it", async () => {
+    const { reporter, target } = await flagReportAsModerator();
+    await actions.decide(await actions.createModerator(), target, 'approve');
+
+    const replies = [
+      await actions.moderate(moderator, getCaseContract, { target }),
+      await actions.moderate(moderator, listActionsContract, { cursor: null }),
+    ];
+
+    expect(JSON.stringify(replies)).not.toContain(reporter.id);
+  });
+
+  test('cannot be decided by them', async () => {
+    const { target } = await flagReportAsModerator();
+
+    expect(await getOutcome(actions.decide(moderator, target, 'hide'))).toBe(
+      'own_content',
+    );
+  });
+
+  test("can be decided by them together with another user's", async () => {
+    const { target } = await flagReportAsModerator();
+    await actions.flagAsNewUsers(target, 1);
+
+    expect(await getOutcome(actions.decide(moderator, target, 'hide'))).toBe(
+      'ok',
+    );
+  });
 });
 
 describe("a moderator's own content", () => {

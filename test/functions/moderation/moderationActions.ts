@@ -4,7 +4,12 @@ import type {
   RequestOf,
   ResponseOf,
 } from '@kapsel/domain/common';
-import type { CaseDecision, FlagForm, FlagTarget } from '@kapsel/domain/flags';
+import {
+  type CaseDecision,
+  type FlagForm,
+  type FlagTarget,
+  getCaseId,
+} from '@kapsel/domain/flags';
 import type { ReportStatus } from '@kapsel/domain/machines';
 import { decideCaseContract } from '@kapsel/domain/moderation';
 import { flagContentCallable } from '../../../functions/src/flags/flagContent';
@@ -32,16 +37,19 @@ export function createModerationActions(server: TestServer) {
         operation: name,
         input,
       }) as Promise<ResponseOf<Contract>>,
-    decide: (
+    readRevision: async (target: FlagTarget): Promise<number> =>
+      (await actions.readDocument(`flagCases/${getCaseId(target)}`))?.revision,
+    /** `revision` defaults to the stored one. */
+    decide: async (
       caller: User,
       target: FlagTarget,
       decision: CaseDecision,
-      revision = 0,
+      revision?: number,
     ) =>
       actions.moderate(caller, decideCaseContract, {
         target,
         decision,
-        revision,
+        revision: revision ?? (await actions.readRevision(target)),
       }),
     flag: (caller: User, target: FlagTarget, form: Partial<FlagForm> = {}) =>
       server.call(flagContentCallable, caller, {

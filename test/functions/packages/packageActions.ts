@@ -1,4 +1,5 @@
 import type { PackageForm } from '@kapsel/domain/packages';
+import { blockUserCallable } from '../../../functions/src/blocks/blockUser';
 import { cancelPackageCallable } from '../../../functions/src/packages/cancelPackage';
 import { cancelReservationCallable } from '../../../functions/src/packages/cancelReservation';
 import { confirmHandoverCallable } from '../../../functions/src/packages/confirmHandover';
@@ -73,6 +74,14 @@ export function createPackageActions(server: TestServer) {
     reportMissing: createTransitionCall(reportPackageMissingCallable),
     confirmPresent: createTransitionCall(confirmPackagePresentCallable),
 
+    /** `reservationId` defaults to the package's latest reservation. */
+    async block(caller: User, packageId: string, reservationId?: string) {
+      const { details } = await actions.readStored(packageId);
+      return server.call(blockUserCallable, caller, {
+        packageId,
+        reservationId: reservationId ?? details?.lastReservationId ?? null,
+      });
+    },
     async createOpenPackage(photoBase64: string | null = null) {
       const [giver, collector, stranger] = await Promise.all([
         server.createUser({ displayName: 'Ola' }),

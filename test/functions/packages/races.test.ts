@@ -1,6 +1,5 @@
 import { HOUR_MS } from '@kapsel/domain/common';
 import { setPackageHidden } from '@kapsel/domain/packages';
-import { blockUserCallable } from '../../../functions/src/blocks/blockUser';
 import { detachUserFromPackages } from '../../../functions/src/packages/detachUserFromPackages';
 import { updatePackage } from '../../../functions/src/packages/store/packageTransaction';
 import { runSweep } from '../../../functions/src/sweep/runSweep';
@@ -136,10 +135,11 @@ describe('reserve racing', () => {
     const { giver, collector, packageId } =
       await packages.createReservedPackage();
     const secondId = await packages.post(giver);
+    const { details } = await packages.readStored(packageId);
 
     await race(
       packages.reserve(collector, secondId),
-      server.call(blockUserCallable, giver, { packageId }),
+      packages.block(giver, packageId, details.reservationId),
     );
 
     expect(await packages.readReservations(collector)).toEqual([]);

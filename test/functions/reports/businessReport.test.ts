@@ -4,6 +4,7 @@ import { exportBusinessReportCallable } from '../../../functions/src/reports/exp
 import { getBusinessReportCallable } from '../../../functions/src/reports/getBusinessReport';
 import { buildPackageListing } from '../../factories/buildPackage';
 import { setUpServer } from '../../support/functions/setUpServer';
+import { createModerationActions } from '../moderation/moderationActions';
 
 const server = setUpServer();
 const BATCH_SIZE = 500;
@@ -139,4 +140,34 @@ describe('exportBusinessReport', () => {
     expect(rows).toHaveLength(10_001);
     expect(rows.at(-1)['Estimated value (PLN)']).toBe('95000.00');
   }, 180_000);
+});
+
+describe('a pickup that the giver disputes', () => {
+  const actions = createModerationActions(server);
+
+  async function createDisputedPickup() {
+    server.clock.set(PICKED_UP_AT);
+    const business = await createBusiness();
+    const collector = await server.createUser();
+    const packageId = await actions.post(business);
+    await actions.reserve(collector, packageId);
+    await actions.markPickedUp(collector, packageId);
+    await actions.flag(business, { type: 'pickup', id: packageId });
+    server.clock.advance(73 * HOUR_MS);
+    return { business, packageId };
+  }
+
+  test('is not in the report', async () => {
+    const { business, packageId } = await createDisputedPickup();
+
+    expect(await exportCsv(business, 'en')).not.toContain(packageId);
+  });
+
+  test('is in the report once the giver confirms the handover', async () => {
+    const { business, packageId } = await createDisputedPickup();
+
+    await actions.confirmHandover(business, packageId);
+
+    expect(await exportCsv(business, 'en')).toContain(packageId);
+  });
 });

@@ -36,6 +36,9 @@ const ACTION_KINDS: Record<
   },
 };
 
+/** Every moderator reads the log, including one whose flag was unfounded. */
+const ANONYMOUS_KINDS: ActionKind[] = ['package_approved', 'report_approved'];
+
 export const decideCaseCallable = defineCallable(
   decideCaseContract,
   { access: 'moderator' },
@@ -63,14 +66,13 @@ export const decideCaseCallable = defineCallable(
       if (flagCase?.revision !== revision) {
         return assertOwnDecision(context, transaction, entryId, kind);
       }
-      if (isOwnCase(flagCase, state?.listing, caller.id)) {
+      const { docs: flagDocuments } = await transaction.get(
+        getFlagsRef(firestore).where('caseId', '==', caseId),
+      );
+      const flags = flagDocuments.map(document => document.data());
+      if (isOwnCase({ flagCase, listing: state?.listing, flags }, caller.id)) {
         throw new DomainError('own_content', `${caseId} is the caller's.`);
       }
-      const openFlags = await transaction.get(
-        getFlagsRef(firestore)
-          .where('caseId', '==', caseId)
-          .where('resolved', '==', false),
-      );
 
       const { content, authorId } = flagCase;
       const hidden = decision === 'hide';
@@ -79,9 +81,11 @@ export const decideCaseCallable = defineCallable(
       } else if (content.type === 'package' && state) {
         packages.savePackage(setPackageHidden(state, hidden, now));
       }
-      openFlags.forEach(({ ref }) =>
-        transaction.update(ref, { resolved: true, ...expiry }),
-      );
+      flagDocuments
+        .filter(document => !document.data().resolved)
+        .forEach(({ ref }) =>
+          transaction.update(ref, { resolved: true, ...expiry }),
+        );
       transaction.set(caseRef, {
         ...applyDecision(flagCase, decision, now),
         ...expiry,
@@ -90,7 +94,7 @@ export const decideCaseCallable = defineCallable(
         id: entryId,
         kind,
         targetId: target.id,
-        subjectId: authorId,
+        subjectId: ANONYMOUS_KINDS.includes(kind) ? null : authorId,
         label:
           content.type === 'machine_report'
             ? content.machineName

@@ -1,5 +1,5 @@
 import { DomainError } from '@kapsel/domain/common';
-import { getCaseId } from '@kapsel/domain/flags';
+import { type Flag, getCaseId } from '@kapsel/domain/flags';
 import { getCaseContract } from '@kapsel/domain/moderation';
 import { getPackageStatus } from '@kapsel/domain/packages';
 import type { Firestore } from 'firebase-admin/firestore';
@@ -20,6 +20,11 @@ async function loadLatestFlags(firestore: Firestore, caseId: string) {
   return snapshot.docs.map(flag => flag.data());
 }
 
+/** A `missing` flag is the collector's, and no third party learns who reserved. */
+function getDisclosedFlaggerId({ reason, userId }: Flag): string | null {
+  return reason === 'missing' ? null : userId;
+}
+
 export const getCaseCallable = defineCallable(
   getCaseContract,
   { access: 'moderator' },
@@ -35,19 +40,30 @@ export const getCaseCallable = defineCallable(
       target.type === 'machine_report'
         ? undefined
         : (await getListingsRef(firestore).doc(target.id).get()).data();
-    const isOwnContent = isOwnCase(flagCase, listing, caller.id);
-    const flags = isOwnContent ? [] : await loadLatestFlags(firestore, caseId);
+    const flags = await loadLatestFlags(firestore, caseId);
+    const summary = {
+      flagCase,
+      packageStatus: listing ? getPackageStatus(listing, now) : null,
+      isOwnContent: isOwnCase({ flagCase, listing, flags }, caller.id),
+    };
+    if (summary.isOwnContent) {
+      return { ...summary, author: null, flags: [], notes: [] };
+    }
     const getAccount = await loadAccounts(firestore, [
       flagCase.authorId,
-      ...flags.map(flag => flag.userId),
+      ...flags.map(getDisclosedFlaggerId),
     ]);
+    const notes = flags
+      .filter(flag => flag.userId !== caller.id)
+      .flatMap(flag => flag.note || []);
     return {
-      flagCase,
+      ...summary,
       author: getAccount(flagCase.authorId),
-      packageStatus: listing ? getPackageStatus(listing, now) : null,
-      isOwnContent,
-      flags: flags.map(flag => ({ ...flag, flagger: getAccount(flag.userId) })),
-      notes: [...new Set(flags.flatMap(flag => flag.note || []))],
+      flags: flags.map(flag => ({
+        ...flag,
+        flagger: getAccount(getDisclosedFlaggerId(flag)),
+      })),
+      notes: [...new Set(notes)],
     };
   },
 );

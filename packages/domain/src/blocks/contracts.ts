@@ -9,7 +9,11 @@ import { blockSchema } from './block';
 /** A collector blocks the package's giver; the giver blocks its latest collector. */
 export const blockUserContract = {
   name: 'blockUser',
-  request: z.object({ packageId: documentIdSchema }),
+  request: z.object({
+    packageId: documentIdSchema,
+    /** Identifies the collector whom the giver saw. A collector's call ignores it. */
+    reservationId: documentIdSchema.nullable(),
+  }),
   response: blockSchema,
 } satisfies CallableContract;
 

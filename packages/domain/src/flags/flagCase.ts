@@ -29,22 +29,26 @@ export const flaggedContentSchema = z.discriminatedUnion('type', [
 
 export type FlaggedContent = z.infer<typeof flaggedContentSchema>;
 
-/** `flagCases/{id}`, server-only: the flags of one target, and what became of it. */
+/** The flags of one target and what became of it, as moderators receive it. */
 export const flagCaseSchema = z.object({
   id: z.string(),
   content: flaggedContentSchema,
-  /** The giver, the doubted collector or the reporter. Null once deleted. */
-  authorId: documentIdSchema.nullable(),
   /** One entry for each unresolved flag. */
   openReasons: z.array(flagReasonSchema),
   /** The time of the oldest unresolved flag, or null when there is none. */
   queuedAt: timestampSchema.nullable(),
   hiddenAt: timestampSchema.nullable(),
-  /** The number of decisions so far. */
+  /** Grows with every flag and every decision. */
   revision: z.number(),
 });
 
 export type FlagCase = z.infer<typeof flagCaseSchema>;
+
+/** `flagCases/{id}`: server-only. */
+export interface StoredFlagCase extends FlagCase {
+  /** The giver, the doubted collector or the reporter. Null once deleted. */
+  authorId: string | null;
+}
 
 export const caseDecisionSchema = z.enum(['approve', 'hide', 'restore']);
 
@@ -65,7 +69,7 @@ export function addFlagToCase(
   flagCase: FlagCase | undefined,
   { content, authorId, reason }: CaseFlag,
   now: number,
-): FlagCase {
+): StoredFlagCase {
   const openReasons = [...(flagCase?.openReasons ?? []), reason];
   const reachesThreshold =
     content.type === 'package' && openReasons.length >= HIDING_FLAG_COUNT;
@@ -76,16 +80,16 @@ export function addFlagToCase(
     openReasons,
     queuedAt: flagCase?.queuedAt ?? now,
     hiddenAt: flagCase?.hiddenAt ?? (reachesThreshold ? now : null),
-    revision: flagCase?.revision ?? 0,
+    revision: flagCase ? flagCase.revision + 1 : 0,
   };
 }
 
 /** Every decision resolves the open flags; only `hide` leaves the target hidden. */
 export function applyDecision(
-  flagCase: FlagCase,
+  flagCase: StoredFlagCase,
   decision: CaseDecision,
   now: number,
-): FlagCase {
+): StoredFlagCase {
   return {
     ...flagCase,
     openReasons: [],

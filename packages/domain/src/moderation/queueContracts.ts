@@ -33,6 +33,7 @@ const reviewedFlagSchema = z.object({
   reason: flagReasonSchema,
   comment: z.string(),
   resolved: z.boolean(),
+  /** Null for a deleted account, and for the reason `missing`. */
   flagger: accountSchema.nullable(),
   createdAt: timestampSchema,
 });
@@ -44,7 +45,7 @@ const caseDetailsSchema = z.object({
   author: accountSchema.nullable(),
   /** Null for a machine report. */
   packageStatus: packageStatusSchema.nullable(),
-  /** When true, `flags` and `notes` are empty and every decision is refused. */
+  /** When true, `author`, `flags` and `notes` are withheld and every decision is refused. */
   isOwnContent: z.boolean(),
   /** Newest first. */
   flags: z.array(reviewedFlagSchema),

@@ -35,6 +35,8 @@ export const packageDetailsSchema = packageAccessSchema.extend({
   isHandoverConfirmed: z.boolean(),
   /** Unique to each reservation; it also identifies the message thread. */
   reservationId: documentIdSchema.nullable(),
+  /** The reservation of `collector` or of `formerCollectorName`. */
+  lastReservationId: documentIdSchema.nullable(),
 });
 
 export type PackageDetails = z.infer<typeof packageDetailsSchema>;

@@ -39,6 +39,8 @@ export const packageListingSchema = geohashCellsSchema.extend({
   /** 0 when unreserved, so that one range condition finds available packages. */
   reservedUntil: timestampSchema,
   pickedUpAt: timestampSchema.nullable(),
+  /** True from the giver's flag on the pickup until they confirm the handover. */
+  isPickupDisputed: z.boolean(),
   completedAt: timestampSchema.nullable(),
   /** Set when a collector found nothing, until the giver confirms the package. */
   missingReportedAt: timestampSchema.nullable(),

@@ -46,10 +46,12 @@ export function CaseContent({ details }: { details: CaseDetails }) {
         />
       ))}
       <View>
-        <AccountRow
-          account={author}
-          caption={t(`case.author.${content.type}`)}
-        />
+        {!details.isOwnContent && (
+          <AccountRow
+            account={author}
+            caption={t(`case.author.${content.type}`)}
+          />
+        )}
         {content.type === 'machine_report' && (
           <ListRow
             leading={<IconBadge icon="storefront-outline" tone="neutral" />}

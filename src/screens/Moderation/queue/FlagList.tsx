@@ -17,6 +17,9 @@ function FlagCard({ flag, now }: { flag: ReviewedFlag; now: number }) {
   const format = useFormat();
   const navigation = useNavigation<ModerationNavigation>();
   const { reason, comment, resolved, flagger, createdAt } = flag;
+  const unnamedFlagger = t(
+    reason === 'missing' ? 'case.author.pickup' : 'deletedAccount',
+  );
 
   return (
     <Card
@@ -39,7 +42,7 @@ function FlagCard({ flag, now }: { flag: ReviewedFlag; now: number }) {
         {comment ? <AppText variant="subhead">{comment}</AppText> : null}
         <AppText variant="footnote" tone="muted">
           {joinTextParts(
-            flagger?.displayName ?? t('deletedAccount'),
+            flagger?.displayName ?? unnamedFlagger,
             format.dayTime(createdAt, now),
             resolved && t('case.resolved'),
           )}

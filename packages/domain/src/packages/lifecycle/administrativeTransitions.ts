@@ -44,6 +44,7 @@ export function anonymizeCollector(
         collector: null,
         formerCollectorName: null,
         reservationId: null,
+        lastReservationId: null,
         reservedUntil: 0,
       },
       record: { lastReservation: null, returnLogId: null },

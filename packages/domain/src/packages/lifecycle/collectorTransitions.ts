@@ -95,6 +95,7 @@ export function reservePackage(
       listing: { status: 'reserved', reservedAt: now, reservedUntil },
       details: {
         reservationId,
+        lastReservationId: reservationId,
         reservedUntil,
         collectorId,
         collector,

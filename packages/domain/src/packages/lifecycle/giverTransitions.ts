@@ -67,12 +67,34 @@ export function confirmHandover(
   }
   const confirmedState = applyChanges(
     setOutcome(state, 'confirmed_by_giver'),
-    { details: { isHandoverConfirmed: true } },
+    {
+      listing: { isPickupDisputed: false },
+      details: { isHandoverConfirmed: true },
+    },
     now,
   );
   return hasStatus(state, 'reserved')
     ? recordPickup(confirmedState, now)
     : confirmedState;
+}
+
+/** Applies to a pickup that only the collector has stated. */
+export function disputePickup(
+  state: PackageState,
+  giverId: string,
+  now: number,
+): PackageState {
+  assertGiver(state, giverId);
+  const { listing, details } = state;
+  if (listing.pickedUpAt === null || details?.isHandoverConfirmed) {
+    throw new DomainError(
+      'invalid_input',
+      `Package ${listing.id} has no unconfirmed pickup.`,
+    );
+  }
+  return listing.isPickupDisputed
+    ? state
+    : applyChanges(state, { listing: { isPickupDisputed: true } }, now);
 }
 
 export function correctCounts(

@@ -76,6 +76,7 @@ export function createPackageState(
       reservedAt: null,
       reservedUntil: 0,
       pickedUpAt: null,
+      isPickupDisputed: false,
       completedAt: null,
       missingReportedAt: null,
       createdAt: now,
@@ -91,6 +92,7 @@ export function createPackageState(
       formerCollectorName: null,
       isHandoverConfirmed: false,
       reservationId: null,
+      lastReservationId: null,
       reservedUntil: 0,
     },
     record: {

@@ -42,6 +42,7 @@ export const errors = {
   product_already_verified:
     'This product is already in the registry. Scan it again to see it.',
   own_content: "You can't do this with your own content.",
-  already_resolved: 'This has already been decided. Move on to the next item.',
+  already_resolved:
+    'This has changed or has already been decided. Take another look.',
   retryAfter: 'You can try again in {{duration}}.',
 } satisfies Record<ErrorCode | 'retryAfter', string>;

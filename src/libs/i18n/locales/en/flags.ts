@@ -7,7 +7,8 @@ export const flags = {
   intro: {
     package:
       "A moderator will take a look. The giver won't see who flagged it.",
-    pickup: "A moderator will look into the collector's account.",
+    pickup:
+      "A moderator will look into the collector's account. A questioned pickup is left out of business reports.",
     machine_report:
       'If the status has simply changed since then, report the new one instead.',
   },

@@ -50,7 +50,7 @@ export const legal = {
       },
       visibility: {
         heading: 'What others see',
-        body: "Signed-in users see a package's contents, pickup terms, area, a point up to 150 m from the real one, and a random id of the giver's account. Only the person who reserves it sees your name, address, note and photo, until the reservation ends or the package is completed. Both of you see the other's number of handovers and recent no-shows.\nStatus reports and return points appear without their author. Moderators see flags, the note of a flagged package and accounts' names and figures, but not exact locations or photos. They can look an account up by its e-mail address.",
+        body: "Signed-in users see a package's contents, pickup terms, area, a point up to 150 m from the real one, and a random id of the giver's account. Only the person who reserves it sees your name, address, note and photo, until the reservation ends or the package is completed. You see that person's name, and it stays with the package in your history. Both of you see the other's number of handovers and recent no-shows.\nOther users don't see who added a status report or a return point. Moderators see flags and who sent them, except who found a package missing. They also see the note and giver of a flagged package, the author of a flagged report, a suggested product or a removed return point, the collector in a questioned pickup, and accounts' names and figures. They don't see packages' exact locations or photos. They can look an account up by its e-mail address.",
       },
       location: {
         heading: 'Location and camera',
@@ -62,7 +62,7 @@ export const legal = {
       },
       retention: {
         heading: 'How long we keep it',
-        body: "Your profile, packages and returns: until you delete your account.\nPhotos: 30 days after the package closes.\nMessages, notifications and status reports: 30 days.\nFlags and moderators' decisions: 180 days after the decision.\nSign-in codes: 10 minutes.\nHashes of e-mail and IP addresses, which limit sign-in attempts: 1 hour.\nExpired data is usually erased within a day. When you delete your account, we erase your personal data. The counts and approximate area of packages, and your contributions to the map and product registry, stay, with no link to you.",
+        body: "Your profile, packages and returns: until you delete your account.\nPhotos: 30 days after the package closes.\nMessages, notifications and status reports: 30 days.\nFlags and moderators' decisions: 180 days after the decision.\nSign-in codes: 10 minutes.\nHashes of e-mail and IP addresses, which limit sign-in attempts: 1 hour.\nDatabase backups, which can still hold deleted data: 7 days.\nExpired data is usually erased within a day. When you delete your account, we erase your personal data. The counts and approximate area of packages, and your contributions to the map and product registry, stay, with no link to you.",
       },
       recipients: {
         heading: 'Who processes it for us',

@@ -5,7 +5,8 @@ export const moderation = {
   saved: 'Changes saved',
   deletedAccount: 'Deleted account',
   offline: 'Decisions and edits need a connection.',
-  ownContent: 'This concerns you, so another moderator will decide.',
+  ownContent:
+    'This concerns you or only you flagged it, so another moderator will decide.',
   tabs: {
     flags: 'Flags',
     suggestions: 'Suggestions',

@@ -44,6 +44,7 @@ export const errors = {
   product_already_verified:
     'Ten produkt jest już w rejestrze. Zeskanuj go ponownie, aby go zobaczyć.',
   own_content: 'Nie możesz tego zrobić z własną treścią.',
-  already_resolved: 'Ta sprawa jest już rozstrzygnięta. Przejdź do następnej.',
+  already_resolved:
+    'Ta sprawa się zmieniła lub jest już rozstrzygnięta. Sprawdź ją ponownie.',
   retryAfter: 'Spróbuj ponownie za {{duration}}.',
 } satisfies Record<ErrorCode | 'retryAfter', string>;

@@ -7,7 +7,8 @@ export const flags = {
   intro: {
     package:
       'Sprawdzi to moderator. Osoba oddająca nie dowie się, od kogo jest zgłoszenie.',
-    pickup: 'Moderator przyjrzy się kontu osoby odbierającej.',
+    pickup:
+      'Moderator przyjrzy się kontu osoby odbierającej. Zakwestionowany odbiór nie trafia do raportów firmowych.',
     machine_report:
       'Jeśli stan po prostu zmienił się od tamtej pory, zgłoś aktualny.',
   },

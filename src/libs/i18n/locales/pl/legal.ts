@@ -50,7 +50,7 @@ export const legal = {
       },
       visibility: {
         heading: 'Co widzą inni',
-        body: 'Zalogowane osoby widzą zawartość paczki, warunki odbioru, okolicę, punkt oddalony o najwyżej 150 m od prawdziwego i losowy identyfikator konta wystawiającego. Twoją nazwę, adres, notatkę i zdjęcie widzi tylko osoba rezerwująca, do końca rezerwacji lub zakończenia paczki. Obie strony widzą nawzajem liczbę przekazanych i ostatnio nieodebranych paczek.\nStany automatów i punkty zwrotu pokazujemy bez autora. Moderatorzy widzą zgłoszenia, notatkę zgłoszonej paczki oraz nazwy i statystyki kont, ale nie dokładne adresy ani zdjęcia. Mogą wyszukać konto po adresie e-mail.',
+        body: 'Zalogowane osoby widzą zawartość paczki, warunki odbioru, okolicę, punkt oddalony o najwyżej 150 m od prawdziwego i losowy identyfikator konta wystawiającego. Twoją nazwę, adres, notatkę i zdjęcie widzi tylko osoba rezerwująca, do końca rezerwacji lub zakończenia paczki. Ty widzisz nazwę tej osoby, także później w historii paczki. Obie strony widzą nawzajem liczbę przekazanych i ostatnio nieodebranych paczek.\nInni użytkownicy nie widzą, kto dodał stan automatu lub punkt zwrotu. Moderatorzy widzą zgłoszenia i ich autorów, z wyjątkiem osoby, która nie zastała paczki. Widzą też notatkę i autora zgłoszonej paczki, autora zgłoszonego stanu automatu, zaproponowanego produktu lub usuniętego punktu zwrotu, osobę, której odbiór zakwestionowano, oraz nazwy i statystyki kont. Nie widzą dokładnych adresów ani zdjęć paczek. Mogą wyszukać konto po adresie e-mail.',
       },
       location: {
         heading: 'Lokalizacja i aparat',
@@ -62,7 +62,7 @@ export const legal = {
       },
       retention: {
         heading: 'Jak długo przechowujemy dane',
-        body: 'Profil, paczki i zwroty: do usunięcia konta.\nZdjęcia: 30 dni od zamknięcia paczki.\nWiadomości, powiadomienia i stany automatów: 30 dni.\nZgłoszenia i decyzje moderatorów: 180 dni od decyzji.\nKody logowania: 10 minut.\nSkróty adresów e-mail i IP, które ograniczają próby logowania: 1 godzinę.\nWygasłe dane znikają zwykle w ciągu doby. Gdy usuniesz konto, kasujemy Twoje dane osobowe. Zawartość i przybliżona okolica paczek oraz Twój wkład w mapę i rejestr produktów zostają, bez powiązania z Tobą.',
+        body: 'Profil, paczki i zwroty: do usunięcia konta.\nZdjęcia: 30 dni od zamknięcia paczki.\nWiadomości, powiadomienia i stany automatów: 30 dni.\nZgłoszenia i decyzje moderatorów: 180 dni od decyzji.\nKody logowania: 10 minut.\nSkróty adresów e-mail i IP, które ograniczają próby logowania: 1 godzinę.\nKopie zapasowe bazy, w których mogą być jeszcze usunięte dane: 7 dni.\nWygasłe dane znikają zwykle w ciągu doby. Gdy usuniesz konto, kasujemy Twoje dane osobowe. Zawartość i przybliżona okolica paczek oraz Twój wkład w mapę i rejestr produktów zostają, bez powiązania z Tobą.',
       },
       recipients: {
         heading: 'Kto przetwarza dane dla nas',

@@ -5,7 +5,8 @@ export const moderation = {
   saved: 'Zmiany zapisane',
   deletedAccount: 'Usunięte konto',
   offline: 'Decyzje i zmiany wymagają połączenia.',
-  ownContent: 'Ta sprawa dotyczy Ciebie, więc rozstrzygnie ją ktoś inny.',
+  ownContent:
+    'Ta sprawa dotyczy Ciebie lub ma tylko Twoje zgłoszenie, więc rozstrzygnie ją ktoś inny.',
   tabs: {
     flags: 'Zgłoszenia',
     suggestions: 'Propozycje',
