@@ -41,8 +41,8 @@ export function getDetailsRequest(
   now: number,
 ): DetailsRequest | null {
   const status = getPackageStatus(listing, now);
-  const hasAccess =
-    role === 'giver' || status === 'reserved' || status === 'picked_up';
+  const isHeld = status === 'reserved' || status === 'picked_up';
+  const hasAccess = role === 'giver' || (isHeld && listing.giverId !== null);
   const loadedVersion = list.detailsById[listing.id]?.listingUpdatedAt ?? -1;
   return hasAccess && loadedVersion < listing.updatedAt
     ? { role, packageId: listing.id, listingUpdatedAt: listing.updatedAt }

@@ -1,5 +1,9 @@
 import type { Failure } from '@kapsel/domain/common';
-import type { PackageReply } from '@kapsel/domain/packages';
+import {
+  MAX_AVAILABILITY_MS,
+  type PackageReply,
+  RESERVATION_DURATION_MS,
+} from '@kapsel/domain/packages';
 import {
   createSlice,
   isAnyOf,
@@ -19,6 +23,8 @@ import { rootReducer } from './rootReducer';
 export const PAGE_SIZE = 30;
 /** The security rules refuse a larger query. */
 const MAX_QUERY_LIMIT = 1000;
+/** A package posted or reserved this recently may still be in progress. */
+const ACTIVE_WINDOW_MS = MAX_AVAILABILITY_MS + RESERVATION_DURATION_MS;
 
 interface ListQuery {
   limit: number;
@@ -72,8 +78,21 @@ function applyReply(list: PackageList, { listing, details }: PackageReply) {
 }
 
 function isHeldByCollector(entry: PackageEntry | undefined): boolean {
-  const status = entry?.listing.status;
-  return status === 'reserved' || status === 'picked_up';
+  const { status, giverId } = entry?.listing ?? {};
+  return giverId !== null && (status === 'reserved' || status === 'picked_up');
+}
+
+/** Whether the page after `entries` may contain a package in progress. */
+function endsInActiveWindow(entries: PackageEntry[], now: number): boolean {
+  const listing = entries.at(-1)?.listing;
+  return (
+    listing !== undefined &&
+    now - (listing.reservedAt ?? listing.createdAt) < ACTIVE_WINDOW_MS
+  );
+}
+
+function addPage(query: ListQuery) {
+  query.limit = Math.min(query.limit + PAGE_SIZE, MAX_QUERY_LIMIT);
 }
 
 /** Drops the private data of each reservation that has ended by `now`. */
@@ -134,6 +153,9 @@ const slice = createSlice({
       lists[role].isLoaded = true;
       query.hasMore =
         entries.length === query.limit && query.limit < MAX_QUERY_LIMIT;
+      if (query.hasMore && endsInActiveWindow(entries, now)) {
+        addPage(query);
+      }
       dropEndedDetails(lists.collector, now);
     },
     listFailed(state, { payload }: RoleAction<{ failure: Failure }>) {
@@ -146,7 +168,7 @@ const slice = createSlice({
     nextPageRequested(state, { payload: role }: PayloadAction<PackageRole>) {
       const query = state.queries[role];
       if (query.hasMore && state.lists[role].entries.length >= query.limit) {
-        query.limit = Math.min(query.limit + PAGE_SIZE, MAX_QUERY_LIMIT);
+        addPage(query);
       }
     },
     accessDeadlinePassed(state, { payload: now }: PayloadAction<number>) {

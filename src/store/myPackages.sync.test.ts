@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@kapsel/domain/common';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@kapsel/domain/common';
 import { act, renderHook } from '@testing-library/react-native';
 import {
   buildPackageDetails,
@@ -85,6 +85,37 @@ test('private data that expired while the app was closed is not restored', async
   expect(JSON.stringify([...device.storage.items])).not.toContain(NOTE);
 });
 
+describe("the deletion of the giver's account after the pickup", () => {
+  async function startWithDeletedGiver() {
+    const sync = await startWithReservation();
+    const listing = {
+      ...sync.listing,
+      status: 'picked_up',
+      pickedUpAt: Date.now(),
+      giverId: null,
+      updatedAt: sync.listing.updatedAt + 1,
+    };
+    await emitSnapshot(subscribeToReservations, [
+      { listing, returnLogId: null },
+    ]);
+    return sync;
+  }
+
+  test('removes the private data from memory and storage', async () => {
+    const { getRetainedText } = await startWithDeletedGiver();
+
+    expect(getRetainedText()).not.toContain(NOTE);
+  });
+
+  test('causes no further read of the details', async () => {
+    await startWithDeletedGiver();
+
+    await advanceTime(MINUTE_MS);
+
+    expect(getPackageDetails).toHaveBeenCalledTimes(1);
+  });
+});
+
 test('details are read once for each version of a listing', async () => {
   const { listing } = await startWithReservation();
 
@@ -144,12 +175,33 @@ describe('a callable reply', () => {
   });
 });
 
+function emitFullPage(ageMs: number) {
+  const createdAt = Date.now() - ageMs;
+  return emitSnapshot(
+    subscribeToPostedListings,
+    Array.from({ length: PAGE_SIZE }, () => buildPackageListing({ createdAt })),
+  );
+}
+
+test.each([
+  [2, 2 * PAGE_SIZE],
+  [8, PAGE_SIZE],
+])(
+  'a full page that ends %i days ago sets the limit to %i',
+  async (ageDays, expectedLimit) => {
+    await startSync('giver');
+
+    await emitFullPage(ageDays * DAY_MS);
+
+    expect(jest.mocked(subscribeToPostedListings).mock.lastCall?.[2]).toBe(
+      expectedLimit,
+    );
+  },
+);
+
 test('repeated requests for the next page widen the query once', async () => {
   const { result } = await startSync('giver');
-  await emitSnapshot(
-    subscribeToPostedListings,
-    Array.from({ length: PAGE_SIZE }, () => buildPackageListing()),
-  );
+  await emitFullPage(8 * DAY_MS);
 
   act(() => result.current.loadMore());
   act(() => result.current.loadMore());

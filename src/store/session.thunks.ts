@@ -45,6 +45,7 @@ function endSession(): AppThunk {
       createDeviceStorage(device.storage).remove(profileEntry),
       clearAccountStorage(device.storage),
       device.localNotifications.cancelAll(),
+      device.sharing.deleteSharedFiles(),
     ]).catch(device.crashReporter.reportError);
   };
 }

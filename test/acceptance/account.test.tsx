@@ -1,14 +1,18 @@
+import { markPickedUpContract } from '@kapsel/domain/packages';
 import { waitFor } from '@testing-library/react-native';
 import { adminAuth, adminFirestore } from '../support/admin';
 import { waitForSignInCode } from '../support/mail';
+import { callAs } from '../support/callAs';
 import { renderApp } from '../support/renderApp';
 import { waitUntil } from '../support/waitUntil';
 import {
   ADDRESS,
   createOpenPackage,
+  createReservedPackage,
   getStoredListing,
   getStoredText,
   NOTE,
+  openPackage,
   pressButton,
   pressTab,
   typeText,
@@ -48,6 +52,16 @@ test("signing out clears the account's caches", async () => {
       ),
     ).toEqual([]);
   });
+});
+
+test('signing out deletes the exported files', async () => {
+  const phone = await openProfile();
+
+  await pressButton(phone, 'Sign out');
+  await pressButton(phone, 'Yes, sign out');
+
+  await phone.findByLabelText('E-mail address');
+  expect(phone.device.sharing.deleteSharedFiles).toHaveBeenCalled();
 });
 
 test('the export is shared as a JSON file', async () => {
@@ -96,6 +110,20 @@ test('deleting the account signs out, cancels the package and removes the user',
   await expect(adminAuth.getUser(giver.id)).rejects.toMatchObject({
     code: 'auth/user-not-found',
   });
+});
+
+test("a collector sees only the area of a deleted giver's package", async () => {
+  const { packageId, listing, giver, collector } =
+    await createReservedPackage();
+  await callAs(collector, markPickedUpContract, { packageId });
+  const collectorPhone = await openPackage(packageId, { user: collector });
+  await collectorPhone.findByText(ADDRESS);
+  const giverPhone = await openProfile({ user: giver });
+
+  await submitDeletionCode(giverPhone, await requestDeletionCode(giverPhone));
+
+  await waitFor(() => expect(collectorPhone.queryByText(ADDRESS)).toBeNull());
+  expect(collectorPhone.getByText(listing.areaLabel)).toBeTruthy();
 });
 
 test('a wrong code keeps the account', async () => {

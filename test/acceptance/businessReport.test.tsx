@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { markPickedUpContract } from '@kapsel/domain/packages';
 import { logReturnContract } from '@kapsel/domain/returns';
+import { fireEvent } from '@testing-library/react-native';
 import { parse } from 'csv-parse/sync';
-import { createUser } from '../support/admin';
+import { getQuarter } from 'date-fns/getQuarter';
+import { buildPackageListing } from '../factories/buildPackage';
+import { adminFirestore, createUser } from '../support/admin';
 import { callAs } from '../support/callAs';
 import { renderApp } from '../support/renderApp';
 import { waitUntil } from '../support/waitUntil';
@@ -68,4 +71,66 @@ test('a period without pickups says so', async () => {
   const phone = await openReport(await createBusiness());
 
   expect(await phone.findByText('No completed pickups')).toBeOnTheScreen();
+});
+
+describe('the period picker', () => {
+  const lastYear = new Date().getFullYear() - 1;
+
+  /** Last year's pickups: 5.00 PLN in February and 3.50 PLN in November. */
+  async function openReportWithPastPickups() {
+    const business = await createBusiness();
+    for (const [monthIndex, can050] of [
+      [1, 10],
+      [10, 7],
+    ]) {
+      const listing = buildPackageListing({
+        id: randomUUID(),
+        giverId: business.id,
+        status: 'completed',
+        listed: false,
+        counts: { plastic050: 0, can050, glass100: 0 },
+        pickedUpAt: Date.UTC(lastYear, monthIndex, 15),
+      });
+      await adminFirestore.doc(`packages/${listing.id}`).set(listing);
+    }
+    return openReport(business);
+  }
+
+  async function selectDate(phone, fieldName, date) {
+    await pressButton(phone, fieldName);
+    fireEvent(await phone.findByTestId('date-time-picker'), 'confirm', date);
+  }
+
+  test('shows a year with a bar for each month', async () => {
+    const phone = await openReportWithPastPickups();
+
+    await pressTab(phone, 'Year');
+    await pressButton(phone, 'Previous period');
+
+    await phone.findByText('8.50 PLN');
+    const bars = phone.getAllByRole('img', { name: / to .*PLN$/ });
+    expect(bars).toHaveLength(12);
+    expect(bars[1]).toHaveAccessibleName(/5\.00.PLN$/);
+  });
+
+  test('shows a quarter', async () => {
+    const phone = await openReportWithPastPickups();
+
+    await pressTab(phone, 'Quarter');
+    for (let step = 0; step < getQuarter(Date.now()); step += 1) {
+      await pressButton(phone, 'Previous period');
+    }
+
+    expect(await phone.findByText('3.50 PLN')).toBeOnTheScreen();
+  });
+
+  test('shows a custom range', async () => {
+    const phone = await openReportWithPastPickups();
+
+    await pressTab(phone, 'Range');
+    await selectDate(phone, /^From/, new Date(lastYear, 1, 1));
+    await selectDate(phone, /^To/, new Date(lastYear, 5, 30));
+
+    expect(await phone.findByText('5.00 PLN')).toBeOnTheScreen();
+  });
 });

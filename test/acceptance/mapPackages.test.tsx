@@ -3,6 +3,7 @@ import { userEvent, waitFor, within } from '@testing-library/react-native';
 import { buildListingAt, moveNorth } from '../factories/buildMapPins';
 import { adminFirestore } from '../support/admin';
 import { setUpMapArea, waitUntilMapIsCentered } from './mapArea';
+import { pressButton } from './packageSteps';
 
 const CENTER = { lat: 53.3, lng: 15.7 };
 const PIN = { name: /^Package, 9.00.PLN/ };
@@ -154,6 +155,46 @@ test('a filter applies to the map and to the list', async () => {
   await userEvent.press(phone.getByRole('button', { name: 'List' }));
   expect(await phone.findByText('25.00 PLN')).toBeOnTheScreen();
   expect(phone.queryByText('9.00 PLN')).not.toBeOnTheScreen();
+});
+
+test("a blocked giver's package leaves the map and the list", async () => {
+  await area.store('packages', [
+    buildListing(100, { giverId: 'blocked' }),
+    buildListing(300, { estValue: 25 }),
+  ]);
+  const phone = await area.openApp();
+  await phone.findByRole('button', PIN);
+
+  await adminFirestore
+    .doc(`users/${phone.user.id}/blocks/blocked`)
+    .set({ id: 'blocked', displayName: 'Ola', createdAt: Date.now() });
+
+  await waitFor(() => expect(phone.queryByRole('button', PIN)).toBeNull());
+  await pressButton(phone, 'List');
+  await phone.findByText('25.00 PLN');
+  await waitFor(() => expect(phone.queryByText('9.00 PLN')).toBeNull());
+});
+
+test('the list follows the selected sort order', async () => {
+  await area.store('packages', [
+    buildListing(100, { estValue: 2 }),
+    buildListing(300, { estValue: 3 }),
+    buildListing(500, { estValue: 1 }),
+  ]);
+  const phone = await area.openApp();
+  await waitUntilMapIsCentered(phone, CENTER);
+  await pressButton(phone, 'List');
+  await phone.findByText('1.00 PLN');
+
+  await pressButton(phone, 'Filters');
+  await userEvent.press(await phone.findByText('Most valuable'));
+  await pressButton(phone, 'Done');
+
+  expect(
+    phone
+      .getAllByText(/^\d\.00.PLN$/)
+      .map(text => parseInt(text.props.children, 10)),
+  ).toEqual([3, 2, 1]);
 });
 
 test('the list widens its search and sorts by distance while the map is zoomed out', async () => {

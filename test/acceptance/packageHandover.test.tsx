@@ -195,8 +195,9 @@ describe('blocking', () => {
   });
 
   test('is undone in Settings', async () => {
-    const { packageId, giver, collector } = await createReservedPackage();
-    await callAs(giver, blockUserContract, { packageId });
+    const { packageId, reservationId, giver, collector } =
+      await createReservedPackage();
+    await callAs(giver, blockUserContract, { packageId, reservationId });
     const phone = await renderApp({ user: giver });
     await pressTab(phone, 'Profile');
     await pressButton(phone, 'Settings');

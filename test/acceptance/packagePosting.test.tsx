@@ -43,6 +43,23 @@ test('acceptance check 1: a posted package is on the map as open, worth 9.00 PLN
   expect(phone.getByText('Open')).toBeOnTheScreen();
 });
 
+test('a first post takes at most 5 taps besides the counts and the note', async () => {
+  const phone = await renderApp({
+    position: createPosition(),
+    permissions: { location: 'requestable' },
+  });
+  const press = jest.fn(pressButton);
+
+  await press(phone, 'Post');
+  await phone.findByRole('button', { name: /^Change location/ });
+  await fillPostForm(phone);
+  await press(phone, 'Post');
+
+  await phone.findByText(POSTED_MESSAGE);
+  const systemPromptCount = phone.device.permissions.request.mock.calls.length;
+  expect(press.mock.calls.length + systemPromptCount).toBeLessThanOrEqual(5);
+});
+
 test('a retry after the timeout keeps the input and creates one package', async () => {
   const phone = await startPost();
   phone.setCallableMode('stalled');

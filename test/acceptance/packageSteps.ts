@@ -62,10 +62,11 @@ export async function createReservedPackage(options: PackageOptions = {}) {
     createOpenPackage(options),
     createCollector(),
   ]);
-  await callAs(collector, reservePackageContract, {
+  const { details } = await callAs(collector, reservePackageContract, {
     packageId: postedPackage.packageId,
   });
-  return { ...postedPackage, collector };
+  const reservationId = details?.reservationId ?? null;
+  return { ...postedPackage, collector, reservationId };
 }
 
 /** Runs the handler in process, because the Functions emulator has no settable clock. */

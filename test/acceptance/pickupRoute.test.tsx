@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@kapsel/domain/common';
 import { reportMachineStatusContract } from '@kapsel/domain/machines';
 import { buildMachine } from '../factories/buildMachine';
+import { moveNorth } from '../factories/buildMapPins';
 import { adminFirestore, createUser } from '../support/admin';
 import { callAs } from '../support/callAs';
 import { renderApp } from '../support/renderApp';
@@ -12,16 +13,38 @@ import {
   pressTab,
 } from './packageSteps';
 
-async function createWorkingMachine(name, { lat, lng }, latOffset) {
+async function createWorkingMachine(
+  name,
+  { lat, lng },
+  latOffset,
+  fields = {},
+) {
   const machine = buildMachine({
     name,
     lat: lat + latOffset,
     lng,
     status: 'working',
     statusUpdatedAt: Date.now() - 45 * MINUTE_MS,
+    ...fields,
   });
   await adminFirestore.doc(`machines/${machine.id}`).set(machine);
   return machine;
+}
+
+function createFiveMachines(position, fields = {}) {
+  return Promise.all(
+    [1, 2, 3, 4, 5].map(index =>
+      createWorkingMachine(`Market ${index}`, position, index * 0.001, fields),
+    ),
+  );
+}
+
+async function openRouteScreen(user, position) {
+  const phone = await renderApp({ user, position });
+  await pressTab(phone, 'My packages');
+  await pressTab(phone, 'Reserved by me');
+  await pressButton(phone, /Route: 1 package and a machine/);
+  return phone;
 }
 
 async function openRoute() {
@@ -32,10 +55,7 @@ async function openRoute() {
     0.002,
   );
   await createWorkingMachine('Far Market', position, 0.008);
-  const phone = await renderApp({ user: collector, position });
-  await pressTab(phone, 'My packages');
-  await pressTab(phone, 'Reserved by me');
-  await pressButton(phone, /Route: 1 package and a machine/);
+  const phone = await openRouteScreen(collector, position);
   await phone.findByRole('button', { name: 'Directions to Near Market' });
   return { phone, nearMachine, coordinates };
 }
@@ -61,5 +81,30 @@ test('the route offers the next machine when its machine is reported full', asyn
     await phone.findByText(
       'Your route now ends at the next point, Far Market.',
     ),
+  ).toBeOnTheScreen();
+});
+
+test('the route ends near its last stop although machines are near the user', async () => {
+  const { collector, position } = await createReservedPackage();
+  const userPosition = { ...position, ...moveNorth(position, -2800) };
+  await createFiveMachines(userPosition);
+  await createWorkingMachine('Corner Market', position, 0.0005);
+
+  const phone = await openRouteScreen(collector, userPosition);
+
+  expect(
+    await phone.findByRole('button', { name: 'Directions to Corner Market' }),
+  ).toBeOnTheScreen();
+});
+
+test('the route searches further when every nearby machine is full', async () => {
+  const { collector, position } = await createReservedPackage();
+  await createFiveMachines(position, { status: 'full' });
+  await createWorkingMachine('Distant Market', position, 0.035);
+
+  const phone = await openRouteScreen(collector, position);
+
+  expect(
+    await phone.findByRole('button', { name: 'Directions to Distant Market' }),
   ).toBeOnTheScreen();
 });

@@ -66,6 +66,7 @@ export function createFakeDevice(options: FakeDeviceOptions = {}) {
     sharing: {
       shareFile: jest.fn().mockResolvedValue(undefined),
       shareText: jest.fn().mockResolvedValue(undefined),
+      deleteSharedFiles: jest.fn().mockResolvedValue(undefined),
     },
     splashScreen: { hide: jest.fn().mockResolvedValue(undefined) },
     storage: createFakeStorage(),

@@ -94,6 +94,8 @@ export function createPreviewDevice(phone: PhoneController): Device {
         recordActivity({ kind: 'file', title: name, content }),
       shareText: async content =>
         recordActivity({ kind: 'text', title: 'Shared text', content }),
+      // The preview writes no file.
+      deleteSharedFiles: async () => {},
     },
     splashScreen: {
       hide: async () => document.getElementById('splash')?.remove(),

@@ -1,5 +1,5 @@
 import type { ReportStatus } from '@kapsel/domain/machines';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/DeviceContext';
 import { useNow } from '../../libs/hooks/useNow';
@@ -21,6 +21,10 @@ export function useReportStatus(machineId: string, onAccepted?: () => void) {
   const [sendReport, { data, error, isLoading, originalArgs }] =
     useReportMachineStatusMutation();
 
+  // A new cooldown shows that the attempt was recorded, even if its reply was lost.
+  const nextReportAt = cooldown.data?.nextReportAt ?? 0;
+  useEffect(() => setAttemptId(createDocumentId()), [nextReportAt]);
+
   async function reportStatus(status: ReportStatus) {
     // Repeating a status after a timeout repeats its id, and so has one effect.
     const reportId = `${attemptId}-${status}`;
@@ -36,7 +40,6 @@ export function useReportStatus(machineId: string, onAccepted?: () => void) {
     }
   }
 
-  const nextReportAt = cooldown.data?.nextReportAt ?? 0;
   const resolvedStatus = data?.machine.status;
   return {
     reportStatus,

@@ -1,8 +1,11 @@
-import { writeFile } from '@dr.pogodin/react-native-fs';
+import { exists, unlink, writeFile } from '@dr.pogodin/react-native-fs';
 import { NativeModules } from 'react-native';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
+  exists: jest.fn(),
+  mkdir: jest.fn(),
+  unlink: jest.fn(),
   writeFile: jest.fn(),
 }));
 
@@ -19,7 +22,7 @@ test('writes the file to the cache directory in UTF-8', async () => {
   await phoneSharing.shareFile(FILE);
 
   expect(writeFile).toHaveBeenLastCalledWith(
-    '/cache/raport 2027.csv',
+    '/cache/shared/raport 2027.csv',
     'żółć',
     'utf8',
   );
@@ -29,7 +32,7 @@ test('shares the file by its URL', async () => {
   await phoneSharing.shareFile(FILE);
 
   expect(open.mock.lastCall[0]).toMatchObject({
-    urls: ['file:///cache/raport%202027.csv'],
+    urls: ['file:///cache/shared/raport%202027.csv'],
     type: 'text/csv',
   });
 });
@@ -38,4 +41,12 @@ test('resolves when the user dismisses the sheet', async () => {
   open.mockResolvedValue({ success: false });
 
   await expect(phoneSharing.shareText('Kapsel')).resolves.toBeUndefined();
+});
+
+test('deletes the directory of the shared files', async () => {
+  jest.mocked(exists).mockResolvedValue(true);
+
+  await phoneSharing.deleteSharedFiles();
+
+  expect(unlink).toHaveBeenCalledWith('/cache/shared');
 });

@@ -8,7 +8,6 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { Skeleton } from '../../components/Skeleton';
 import { useIsOnline } from '../../libs/hooks/useIsOnline';
 import { useNow } from '../../libs/hooks/useNow';
-import { useProfile } from '../../libs/hooks/useProfile';
 import { radius, spacing } from '../../libs/theme';
 import { useMyPackages } from '../../store/myPackages.hooks';
 import type { PackageRole } from '../../store/myPackages.types';
@@ -25,7 +24,6 @@ export function MyPackageList({ role }: { role: PackageRole }) {
   const { t } = useTranslation(['packages', 'common']);
   const now = useNow();
   const isOnline = useIsOnline();
-  const { accountType } = useProfile();
   const { packages, error, hasMore, retry, loadMore } = useMyPackages(role);
   const latestPackageId = packages?.[0]?.listing.id;
 
@@ -63,7 +61,7 @@ export function MyPackageList({ role }: { role: PackageRole }) {
       {role === 'collector' && packages && (
         <PickupRouteCard reservations={packages} now={now} />
       )}
-      {role === 'giver' && accountType === 'business' && latestPackageId ? (
+      {role === 'giver' && latestPackageId ? (
         <WeeklyReminderCard packageId={latestPackageId} />
       ) : null}
     </View>

@@ -6,6 +6,7 @@ import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { useToast } from '../../components/ToastContext';
 import { useDevice } from '../../device/DeviceContext';
+import { useProfile } from '../../libs/hooks/useProfile';
 import { spacing } from '../../libs/theme';
 import { formatMinuteOfDay } from '../../libs/utils/minuteOfDay.utils';
 import { useWeeklyReminder } from './useWeeklyReminder';
@@ -18,6 +19,12 @@ export function WeeklyReminderCard({ packageId }: { packageId: string }) {
   const { reminder, scheduleReminder, cancelReminder } =
     useWeeklyReminder(packageId);
   const [isOpen, setIsOpen] = useState(false);
+  const { accountType } = useProfile();
+
+  // A former business keeps the card until it turns its reminder off.
+  if (accountType !== 'business' && !reminder) {
+    return null;
+  }
 
   async function reportOutcome(change: Promise<void>, successMessage: string) {
     try {

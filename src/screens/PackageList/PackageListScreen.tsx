@@ -3,6 +3,7 @@ import { getFuzzedCoordinates, isReservable } from '@kapsel/domain/packages';
 import { PackageRow } from '../../components/packages/PackageRow';
 import { useNow } from '../../libs/hooks/useNow';
 import type { RootScreenProps } from '../../navigation/routes.types';
+import { useIsGiverBlocked } from '../../store/blocks.hooks';
 import { useAppSelector } from '../../store/hooks';
 import { selectPackageFilters } from '../../store/map/map.slice';
 import { NearbyList } from '../Map/list/NearbyList';
@@ -14,13 +15,16 @@ export function PackageListScreen({
 }: RootScreenProps<'PackageList'>) {
   const now = useNow();
   const filters = useAppSelector(selectPackageFilters);
+  const isGiverBlocked = useIsGiverBlocked();
   const { entries, search } = useNearbyPins('packages', {
     mapCenter: route.params.center,
     getCoordinates: getFuzzedCoordinates,
     fixedRadiusMeters: filters.maxDistanceMeters,
     now,
   });
-  const openEntries = entries.filter(({ pin }) => isReservable(pin, now));
+  const openEntries = entries.filter(
+    ({ pin }) => isReservable(pin, now) && !isGiverBlocked(pin),
+  );
   const matchingEntries = openEntries.filter(({ pin }) =>
     matchesPackageFilters(pin, filters, search.origin),
   );

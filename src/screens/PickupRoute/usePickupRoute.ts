@@ -42,6 +42,9 @@ export function usePickupRoute(packages: readonly MyPackage[], now: number) {
   const { entries, search } = useNearbyPins('machines', {
     mapCenter: stops[0] ?? referencePoint,
     getCoordinates: getMachineCoordinates,
+    coveredPoints: stops,
+    isUsable: machine =>
+      selectReturnMachines([machine], counts, now).length > 0,
     now,
   });
   const nearbyMachines = entries.map(({ pin }) => pin);

@@ -1,6 +1,10 @@
 import { EMPTY_COUNTS } from '@kapsel/domain/containers';
 import { coordinatesSchema } from '@kapsel/domain/geo';
 import {
+  formatCoordinates,
+  type LabeledLocation,
+} from '@kapsel/domain/geocoding';
+import {
   DEFAULT_AVAILABILITY_MS,
   type PackageDetails,
   packageFormSchema,
@@ -21,6 +25,11 @@ const locationSchema = z.object({
   addressLabel: z.string(),
 });
 
+/** After a failed lookup the label is only coordinates; from null the server derives the street. */
+function getSubmittedLabel({ coordinates, addressLabel }: LabeledLocation) {
+  return addressLabel === formatCoordinates(coordinates) ? null : addressLabel;
+}
+
 /** Parses the fields on screen to the domain's form and the photo. */
 export const packageDraftSchema = packageFormSchema
   .omit({ coordinates: true, addressLabel: true })
@@ -29,7 +38,11 @@ export const packageDraftSchema = packageFormSchema
     photo: photoSchema.nullable(),
   })
   .transform(({ location, photo, ...fields }) => ({
-    form: { ...fields, ...location },
+    form: {
+      ...fields,
+      coordinates: location.coordinates,
+      addressLabel: getSubmittedLabel(location),
+    },
     photo,
   }));
 

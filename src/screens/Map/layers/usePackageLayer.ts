@@ -11,6 +11,7 @@ import {
 import { useMemo } from 'react';
 import { useProfile } from '../../../libs/hooks/useProfile';
 import { useTheme } from '../../../libs/theme';
+import { useIsGiverBlocked } from '../../../store/blocks.hooks';
 import { useAppSelector } from '../../../store/hooks';
 import { selectPosition } from '../../../store/location.slice';
 import { selectPackageFilters } from '../../../store/map/map.slice';
@@ -20,8 +21,6 @@ import type { LayerOptions, LayerView } from './layer.types';
 import { useMarkers } from './useMarkers';
 import { usePackageMarkerBuilders } from './usePackageMarkerBuilders';
 import { useViewportPins } from './useViewportPins';
-
-/** Appended to a `#RRGGBB` colour. */
 
 export interface PackageLayerView extends LayerView<PackageListing> {
   isSelectionReservedByUser: boolean;
@@ -50,6 +49,7 @@ export function usePackageLayer({
   const position = useAppSelector(selectPosition);
   const filters = useAppSelector(selectPackageFilters);
   const { packages = [] } = useMyPackages('collector');
+  const isGiverBlocked = useIsGiverBlocked();
   const { buildListingMarker, buildReservationMarker } =
     usePackageMarkerBuilders();
   const { mode, query, pins, getAreaContent } = useViewportPins(
@@ -65,6 +65,7 @@ export function usePackageLayer({
   const openListings = pins.filter(
     listing =>
       isReservable(listing, now) &&
+      !isGiverBlocked(listing) &&
       // The reservation can arrive before the map's copy of the package changes.
       !reservedListings.some(({ id }) => id === listing.id),
   );

@@ -1,4 +1,4 @@
-import type { Coordinates } from '@kapsel/domain/geo';
+import { type Coordinates, getDistanceMeters } from '@kapsel/domain/geo';
 import {
   getSearchOrigin,
   listCellsInRadius,
@@ -12,8 +12,11 @@ import { useLayerQuery } from '../../../store/map/useLayerQuery';
 import type { GetCoordinates } from '../layers/layer.types';
 
 const FIRST_RADIUS_METERS = 2000;
-const WIDER_RADII_METERS = [5000, 15_000, 30_000];
-/** With fewer pins than this the radius grows by itself. */
+const MAX_RADIUS_METERS = 30_000;
+const WIDER_RADII_METERS = [5000, 15_000, MAX_RADIUS_METERS];
+/** Rounding keeps the query stable while the user moves. */
+const RADIUS_STEP_METERS = 1000;
+/** With fewer usable pins than this the radius grows by itself. */
 const MIN_PIN_COUNT = 5;
 /** With more pins than this a wider search would read thousands. */
 const MAX_PIN_COUNT_TO_WIDEN = 200;
@@ -23,7 +26,22 @@ interface NearbyOptions<Pin> {
   getCoordinates: GetCoordinates<Pin>;
   /** Replaces the growing radius. */
   fixedRadiusMeters?: number | null;
+  /** The search also covers the first radius around each of these. */
+  coveredPoints?: readonly Coordinates[];
+  isUsable?: (pin: Pin) => boolean;
   now: number;
+}
+
+function getCoveringRadius(
+  origin: Coordinates,
+  points: readonly Coordinates[],
+) {
+  const distances = points.map(point => getDistanceMeters(origin, point));
+  const stepCount = Math.ceil(Math.max(0, ...distances) / RADIUS_STEP_METERS);
+  return Math.min(
+    FIRST_RADIUS_METERS + stepCount * RADIUS_STEP_METERS,
+    MAX_RADIUS_METERS,
+  );
 }
 
 /** The pins around the user or the map's centre, nearest first, whatever the map's zoom. */
@@ -33,13 +51,17 @@ export function useNearbyPins<Layer extends MapLayer>(
     mapCenter,
     getCoordinates,
     fixedRadiusMeters,
+    coveredPoints = [],
+    isUsable = () => true,
     now,
   }: NearbyOptions<PinByLayer[Layer]>,
 ) {
   const position = useAppSelector(selectPosition);
   const origin = getSearchOrigin(position, mapCenter);
   const [grownRadius, setGrownRadius] = useState(FIRST_RADIUS_METERS);
-  const radiusMeters = fixedRadiusMeters ?? grownRadius;
+  const radiusMeters =
+    fixedRadiusMeters ??
+    Math.max(grownRadius, getCoveringRadius(origin, coveredPoints));
   const cells = useMemo(
     () => listCellsInRadius(origin, radiusMeters),
     [origin, radiusMeters],
@@ -61,9 +83,10 @@ export function useNearbyPins<Layer extends MapLayer>(
     query.isComplete &&
     entries.length <= MAX_PIN_COUNT_TO_WIDEN;
   const widerRadius = canWiden
-    ? WIDER_RADII_METERS.find(radius => radius > grownRadius)
+    ? WIDER_RADII_METERS.find(radius => radius > radiusMeters)
     : undefined;
-  if (widerRadius && entries.length < MIN_PIN_COUNT) {
+  const usableCount = entries.filter(({ pin }) => isUsable(pin)).length;
+  if (widerRadius && usableCount < MIN_PIN_COUNT) {
     setGrownRadius(widerRadius);
   }
 
