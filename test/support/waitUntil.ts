@@ -7,8 +7,9 @@ const POLL_INTERVAL_MS = 100;
 export async function waitUntil<Value>(
   description: string,
   getValue: () => Promise<Value | null | undefined | false>,
+  timeoutMs = TIMEOUT_MS,
 ): Promise<Value> {
-  const deadline = Date.now() + TIMEOUT_MS;
+  const deadline = Date.now() + timeoutMs;
   while (Date.now() < deadline) {
     const value = await getValue();
     if (value) {
@@ -17,6 +18,6 @@ export async function waitUntil<Value>(
     await sleep(POLL_INTERVAL_MS);
   }
   throw new Error(
-    `Timed out after ${TIMEOUT_MS} ms waiting for ${description}.`,
+    `Timed out after ${timeoutMs} ms waiting for ${description}.`,
   );
 }
