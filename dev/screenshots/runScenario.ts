@@ -12,6 +12,8 @@ import type {
 } from './scenario.types';
 import { updateSettings } from './steps';
 
+// The emulator takes many seconds for a function's first call on a busy computer.
+const STEP_TIMEOUT_MS = 60_000;
 const DEFAULT_VARIANT: Variant = { theme: 'light', frame: 'regular' };
 const VARIANTS: Variant[] = [
   DEFAULT_VARIANT,
@@ -102,6 +104,7 @@ export async function runScenario(
     },
     { deviceScaleFactor: 1, reducedMotion: 'reduce' },
   );
+  page.setDefaultTimeout(STEP_TIMEOUT_MS);
   try {
     for (const step of steps.slice(0, stepCount)) {
       if (typeof step === 'function') {

@@ -94,5 +94,5 @@ const styles = StyleSheet.create({
   // A wide trailing control moves below the texts.
   wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   wideTexts: { minWidth: '55%' },
-  value: { maxWidth: '45%', textAlign: 'right' },
+  value: { maxWidth: '52%', textAlign: 'right' },
 });

@@ -1,10 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import {
-  MAX_BAR_FONT_SCALE,
-  spacing,
-  useTheme,
-  useHasLargeText,
-} from '../libs/theme';
+import { MAX_BAR_FONT_SCALE, spacing, useTheme } from '../libs/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -23,7 +18,7 @@ export function SegmentedTabs<Value extends string | number>({
   onChange,
 }: SegmentsProps<Value>) {
   const { colors } = useTheme();
-  const hasLargeText = useHasLargeText();
+  const isCrowded = options.length > 2;
 
   return (
     <View role="tablist" style={[styles.tabs, { borderColor: colors.border }]}>
@@ -35,14 +30,14 @@ export function SegmentedTabs<Value extends string | number>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.tab, !hasLargeText && styles.equalTab]}
+            style={[styles.tab, !isCrowded && styles.equalTab]}
           >
             <AppText
               variant={isSelected ? 'subheadStrong' : 'subhead'}
               tone={isSelected ? 'default' : 'muted'}
               align="center"
               maxFontSizeMultiplier={
-                options.length > 2 ? MAX_CROWDED_FONT_SCALE : MAX_BAR_FONT_SCALE
+                isCrowded ? MAX_CROWDED_FONT_SCALE : MAX_BAR_FONT_SCALE
               }
             >
               {option.label}

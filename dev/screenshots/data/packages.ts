@@ -41,7 +41,7 @@ const HISTORY = CAFE_HISTORY.slice(0, 6).map((demo, index) => ({
   ...createPackage(
     `history${index}`,
     'business',
-    getPoint(-90, 240),
+    getPoint(-250, 380),
     demo.containers,
   ),
   ...reserveAs('neighbor', demo.postedHoursAgo - 2),
@@ -49,6 +49,7 @@ const HISTORY = CAFE_HISTORY.slice(0, 6).map((demo, index) => ({
   pickedUpHoursAgo: demo.pickedUpHoursAgo,
 }));
 
+// Open packages lie so far apart that their randomly shifted pins form no cluster.
 const PACKAGES = [
   ...HISTORY,
   createPackage('returned', 'giver', getPoint(120, -60), [24, 6, 6], {
@@ -71,21 +72,21 @@ const PACKAGES = [
   createPackage(
     'missing',
     'giver',
-    getPoint(-330, 200),
+    getPoint(-480, 100),
     [12, 0, 0],
     reserveAs('neighbor', 1),
   ),
   createPackage('hidden', 'suspended', getPoint(800, 0), [900, 900, 0]),
-  createPackage('flagged', 'neighbor', getPoint(380, 250), [44, 20, 0]),
+  createPackage('flagged', 'neighbor', getPoint(520, 330), [437, 20, 0]),
   createPackage('open', 'giver', getPoint(120, -60), [10, 0, 4], {
     hasPhoto: true,
   }),
-  createPackage('business', 'business', getPoint(-90, 240), [30, 24, 20]),
-  createPackage('reserved', 'giver', getPoint(330, -230), [18, 12, 0], {
+  createPackage('business', 'business', getPoint(-250, 380), [30, 24, 20]),
+  createPackage('reserved', 'giver', getPoint(480, -330), [18, 12, 0], {
     ...reserveAs('collector', 0.4),
     hasPhoto: true,
   }),
-  createPackage('longText', 'longText', getPoint(-220, -240), [999, 500, 499], {
+  createPackage('longText', 'longText', getPoint(-350, -330), [999, 500, 499], {
     ...reserveAs('collector', 0.3),
     note: LONG_TEXT,
     handoverMode: 'in_person',

@@ -25,7 +25,7 @@ export const MODERATION_SCENARIOS: Record<string, Scenario> = {
     steps: [
       ...openModeration,
       capture('moderationQueue'),
-      press(/32[,.]00/),
+      press(/228[,.]50/),
       capture('moderationCase'),
       press('moderation.case.hide'),
       capture('moderationCase', 'confirmation'),
@@ -39,7 +39,7 @@ export const MODERATION_SCENARIOS: Record<string, Scenario> = {
       goBack,
       selectTab('moderation.tabs.suggestions'),
       capture('suggestions'),
-      press('moderation.suggestion.reviewLabel'),
+      press('moderation.suggestion.correctLabel'),
       capture('suggestion'),
       goBack,
       openTools,

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useNow } from '../../libs/hooks/useNow';
-import { sizes, spacing } from '../../libs/theme';
+import { sizes, spacing, useHasLargeText } from '../../libs/theme';
 import type { MapLayer } from '../../store/map/map.slice';
 import { useMachineLayer } from './layers/useMachineLayer';
 import { usePackageLayer } from './layers/usePackageLayer';
@@ -29,6 +29,7 @@ export function MapContent({
   onOpenList,
 }: MapContentProps) {
   const insets = useSafeAreaInsets();
+  const hasLargeText = useHasLargeText();
   const now = useNow();
   const camera = useMapCamera();
   const selection = useMapSelection(layer);
@@ -50,6 +51,9 @@ export function MapContent({
   const isSheetOpen = selection.pinId !== null;
   const coveredHeight = isSheetOpen ? sheetHeight : cardHeight;
   const heightBelowToolbar = height - insets.top - BUTTON_ROW_HEIGHT;
+
+  // With large text the toolbar wraps into the buttons' column.
+  const buttonsHeight = BUTTON_ROW_HEIGHT * (hasLargeText ? 2 : 1);
 
   function selectPin(pinId: string, coordinates: Coordinates) {
     selection.selectPin(pinId);
@@ -85,9 +89,7 @@ export function MapContent({
         view={view}
         camera={camera}
         sheetHeight={isSheetOpen ? sheetHeight : null}
-        hasRoomForButtons={
-          heightBelowToolbar - coveredHeight >= BUTTON_ROW_HEIGHT
-        }
+        hasRoomForButtons={heightBelowToolbar - coveredHeight >= buttonsHeight}
         onCardHeightChange={setCardHeight}
         onCloseSheet={selection.clear}
       />
