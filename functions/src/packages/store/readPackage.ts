@@ -12,18 +12,18 @@ export interface StoredPackage {
   version: Timestamp;
 }
 
-/** One `getAll` gives a consistent snapshot, even outside a transaction. */
+/**
+ * The record is read first. Outside a transaction, a change that commits between
+ * the two reads then makes `version` stale, and so fails the reader's own write.
+ */
 export async function readPackage(
   firestore: Firestore,
   reader: DocumentReader,
   packageId: string,
 ): Promise<StoredPackage | null> {
   const refs = getPackageRefs(firestore, packageId);
-  const [listing, details, record] = await reader.getAll(
-    refs.listing,
-    refs.details,
-    refs.record,
-  );
+  const [record] = await reader.getAll(refs.record);
+  const [listing, details] = await reader.getAll(refs.listing, refs.details);
   if (!listing?.exists || !record?.updateTime) {
     return null;
   }
