@@ -1,6 +1,13 @@
 import { markPickedUpContract } from '@kapsel/domain/packages';
 import { waitFor } from '@testing-library/react-native';
+import { detachUserFromPackages } from '../../functions/src/packages/detachUserFromPackages';
 import { adminAuth, adminFirestore } from '../support/admin';
+import {
+  pressButton,
+  pressTab,
+  typeText,
+  waitUntilAbsent,
+} from '../support/app/steps';
 import { waitForSignInCode } from '../support/mail';
 import { callAs } from '../support/callAs';
 import { renderApp } from '../support/renderApp';
@@ -9,13 +16,11 @@ import {
   ADDRESS,
   createOpenPackage,
   createReservedPackage,
+  createServerContext,
   getStoredListing,
   getStoredText,
   NOTE,
   openPackage,
-  pressButton,
-  pressTab,
-  typeText,
 } from './packageSteps';
 
 async function openProfile(options = {}) {
@@ -116,14 +121,13 @@ test("a collector sees only the area of a deleted giver's package", async () => 
   const { packageId, listing, giver, collector } =
     await createReservedPackage();
   await callAs(collector, markPickedUpContract, { packageId });
-  const collectorPhone = await openPackage(packageId, { user: collector });
-  await collectorPhone.findByText(ADDRESS);
-  const giverPhone = await openProfile({ user: giver });
+  const phone = await openPackage(packageId, { user: collector });
+  await phone.findByText(ADDRESS);
 
-  await submitDeletionCode(giverPhone, await requestDeletionCode(giverPhone));
+  await detachUserFromPackages(createServerContext(Date.now()), giver.id);
 
-  await waitFor(() => expect(collectorPhone.queryByText(ADDRESS)).toBeNull());
-  expect(collectorPhone.getByText(listing.areaLabel)).toBeTruthy();
+  await waitUntilAbsent(() => phone.queryByText(ADDRESS));
+  expect(phone.getByText(listing.areaLabel)).toBeTruthy();
 });
 
 test('a wrong code keeps the account', async () => {

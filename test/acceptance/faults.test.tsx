@@ -1,4 +1,5 @@
 import { createUser } from '../support/admin';
+import { pressButton, pressTab, typeText } from '../support/app/steps';
 import { waitForSignInCode } from '../support/mail';
 import { renderApp } from '../support/renderApp';
 import { waitUntil } from '../support/waitUntil';
@@ -6,10 +7,7 @@ import {
   createOpenPackage,
   createReservedPackage,
   openPackage,
-  pressButton,
-  pressTab,
   RESERVE_LABEL,
-  typeText,
 } from './packageSteps';
 
 test('signing in succeeds on a retry after its reply was lost', async () => {

@@ -2,8 +2,9 @@ import { userEvent } from '@testing-library/react-native';
 import { loadInspectorates } from '../../scripts/inspectorates/loadInspectorates';
 import { buildMachine } from '../factories/buildMachine';
 import { adminFirestore } from '../support/admin';
+import { pressButton, pressTab } from '../support/app/steps';
 import { renderApp } from '../support/renderApp';
-import { createPosition, pressButton, pressTab } from './packageSteps';
+import { createPosition } from './packageSteps';
 
 const BIALYSTOK = { lat: 53.1325, lng: 23.1688, accuracyMeters: 10 };
 const BIALYSTOK_EMAIL = 'sekretariat@bialystok.wios.gov.pl';

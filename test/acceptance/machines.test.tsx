@@ -10,9 +10,9 @@ import { fireEvent, userEvent } from '@testing-library/react-native';
 import { buildMachine } from '../factories/buildMachine';
 import { buildPostRequest } from '../factories/buildPackage';
 import { adminFirestore, createUser } from '../support/admin';
+import { pressButton } from '../support/app/steps';
 import { callAs } from '../support/callAs';
 import { renderApp } from '../support/renderApp';
-import { pressButton } from './packageSteps';
 
 let machineCount = 0;
 

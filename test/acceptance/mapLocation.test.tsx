@@ -1,4 +1,5 @@
 import { userEvent, waitFor } from '@testing-library/react-native';
+import { waitUntilAbsent } from '../support/app/steps';
 import { renderApp } from '../support/renderApp';
 import { waitUntilMapIsCentered } from './mapArea';
 
@@ -18,9 +19,7 @@ test('allowing location on the first run centres the map on the user', async () 
 
   await waitUntilMapIsCentered(phone, POSITION);
   expect(phone.getByLabelText('Your location')).toBeOnTheScreen();
-  await waitFor(() =>
-    expect(phone.queryByText('Where should we look?')).not.toBeOnTheScreen(),
-  );
+  await waitUntilAbsent(() => phone.queryByText('Where should we look?'));
 });
 
 test('refusing location leads to Settings', async () => {

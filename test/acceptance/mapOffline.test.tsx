@@ -1,6 +1,7 @@
-import { userEvent, waitFor } from '@testing-library/react-native';
+import { userEvent } from '@testing-library/react-native';
 import { buildListingAt, moveNorth } from '../factories/buildMapPins';
 import { adminFirestore } from '../support/admin';
+import { waitUntilAbsent } from '../support/app/steps';
 import { setUpMapArea, waitUntilCached } from './mapArea';
 
 const CENTER = { lat: 54.05, lng: 16.6 };
@@ -58,9 +59,7 @@ test('a cached pin that no longer exists vanishes when the connection returns', 
 
   await phone.setOnline(true);
 
-  await waitFor(() =>
-    expect(phone.queryByRole('button', PIN)).not.toBeOnTheScreen(),
-  );
+  await waitUntilAbsent(() => phone.queryByRole('button', PIN));
 });
 
 test('counts stay on the zoomed-out map after an offline start', async () => {

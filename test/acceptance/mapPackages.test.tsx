@@ -2,8 +2,8 @@ import { HOUR_MS } from '@kapsel/domain/common';
 import { userEvent, waitFor, within } from '@testing-library/react-native';
 import { buildListingAt, moveNorth } from '../factories/buildMapPins';
 import { adminFirestore } from '../support/admin';
+import { pressButton, waitUntilAbsent } from '../support/app/steps';
 import { setUpMapArea, waitUntilMapIsCentered } from './mapArea';
-import { pressButton } from './packageSteps';
 
 const CENTER = { lat: 53.3, lng: 15.7 };
 const PIN = { name: /^Package, 9.00.PLN/ };
@@ -149,9 +149,7 @@ test('a filter applies to the map and to the list', async () => {
   );
   await userEvent.press(phone.getByRole('button', { name: 'Done' }));
 
-  await waitFor(() =>
-    expect(phone.queryByRole('button', PIN)).not.toBeOnTheScreen(),
-  );
+  await waitUntilAbsent(() => phone.queryByRole('button', PIN));
   await userEvent.press(phone.getByRole('button', { name: 'List' }));
   expect(await phone.findByText('25.00 PLN')).toBeOnTheScreen();
   expect(phone.queryByText('9.00 PLN')).not.toBeOnTheScreen();
@@ -169,10 +167,10 @@ test("a blocked giver's package leaves the map and the list", async () => {
     .doc(`users/${phone.user.id}/blocks/blocked`)
     .set({ id: 'blocked', displayName: 'Ola', createdAt: Date.now() });
 
-  await waitFor(() => expect(phone.queryByRole('button', PIN)).toBeNull());
+  await waitUntilAbsent(() => phone.queryByRole('button', PIN));
   await pressButton(phone, 'List');
   await phone.findByText('25.00 PLN');
-  await waitFor(() => expect(phone.queryByText('9.00 PLN')).toBeNull());
+  await waitUntilAbsent(() => phone.queryByText('9.00 PLN'));
 });
 
 test('the list follows the selected sort order', async () => {
@@ -183,13 +181,14 @@ test('the list follows the selected sort order', async () => {
   ]);
   const phone = await area.openApp();
   await waitUntilMapIsCentered(phone, CENTER);
-  await pressButton(phone, 'List');
-  await phone.findByText('1.00 PLN');
 
+  // Sorted first, because FlashList moves mounted rows without reordering the tree.
   await pressButton(phone, 'Filters');
   await userEvent.press(await phone.findByText('Most valuable'));
   await pressButton(phone, 'Done');
+  await pressButton(phone, 'List');
 
+  await phone.findByText('1.00 PLN');
   expect(
     phone
       .getAllByText(/^\d\.00.PLN$/)

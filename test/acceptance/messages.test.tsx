@@ -6,15 +6,11 @@ import {
 import { waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { adminFirestore } from '../support/admin';
+import { pressButton, typeText, waitUntilAbsent } from '../support/app/steps';
 import { callAs } from '../support/callAs';
 import { renderApp } from '../support/renderApp';
 import { waitUntil } from '../support/waitUntil';
-import {
-  createCollector,
-  createReservedPackage,
-  pressButton,
-  typeText,
-} from './packageSteps';
+import { createCollector, createReservedPackage } from './packageSteps';
 
 const TEXT = 'The intercom is broken';
 
@@ -103,7 +99,7 @@ test('a failed message keeps its text and is sent by a retry', async () => {
     'the message is stored',
     async () => (await messages.get()).size === 1,
   );
-  await waitFor(() => expect(phone.queryByText(/Not sent|Sending/)).toBeNull());
+  await waitUntilAbsent(() => phone.queryByText(/Not sent|Sending/));
   expect(phone.getAllByText(TEXT)).toHaveLength(1);
 });
 

@@ -2,9 +2,16 @@ import { randomInt } from 'node:crypto';
 import { flagContentContract } from '@kapsel/domain/flags';
 import { moderateContract } from '@kapsel/domain/moderation';
 import { suggestProductContract } from '@kapsel/domain/products';
-import { fireEvent, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, within } from '@testing-library/react-native';
 import { buildBarcode, buildProductInput } from '../factories/buildProduct';
 import { adminFirestore, createUser } from '../support/admin';
+import {
+  clickElement,
+  pressButton,
+  pressTab,
+  typeText,
+  waitUntilAbsent,
+} from '../support/app/steps';
 import { callAs } from '../support/callAs';
 import {
   createModerator,
@@ -12,14 +19,10 @@ import {
   openModeration,
 } from './moderationSteps';
 import {
-  clickElement,
   createOpenPackage,
   getStoredListing,
   NOTE,
   openPackage,
-  pressButton,
-  pressTab,
-  typeText,
 } from './packageSteps';
 import { fillSuggestionForm, openScanner, scanBarcode } from './scannerSteps';
 
@@ -67,7 +70,7 @@ test('a flagged package is hidden by a moderator, found again and restored', asy
   await pressButton(phone, 'Hide');
   await phone.findByText('Hide this from everyone?');
   clickElement(phone.getAllByRole('button', { name: 'Hide' }).at(-1));
-  await waitFor(() => expect(phone.queryByText(NOTE)).not.toBeOnTheScreen());
+  await waitUntilAbsent(() => phone.queryByText(NOTE));
   expect(await getStoredListing(flagged.packageId)).toMatchObject({
     hidden: true,
   });
@@ -144,7 +147,7 @@ test("acceptance check 7: a suggestion appears in the moderator's queue and is a
   clickElement(await phone.findByRole('tab', { name: /^Suggestions \(\d+\)/ }));
   await pressButton(phone, `Approve: ${name}`);
 
-  await waitFor(() => expect(phone.queryByText(name)).not.toBeOnTheScreen());
+  await waitUntilAbsent(() => phone.queryByText(name));
   const product = await adminFirestore.doc(`depositProducts/${barcode}`).get();
   expect(product.data()).toMatchObject({ name, verified: true });
 });

@@ -1,7 +1,7 @@
 import type { Profile } from '@kapsel/domain/users';
 import { adminFirestore, createUser } from '../support/admin';
+import { pressButton, pressTab } from '../support/app/steps';
 import { renderApp, type RenderAppOptions } from '../support/renderApp';
-import { pressButton, pressTab } from './packageSteps';
 
 export function createModerator(): Promise<Profile> {
   return createUser({

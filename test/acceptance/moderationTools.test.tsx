@@ -1,19 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { reportMachineStatusContract } from '@kapsel/domain/machines';
-import { fireEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent } from '@testing-library/react-native';
 import { buildMachine } from '../factories/buildMachine';
 import { buildBarcode } from '../factories/buildProduct';
 import { adminFirestore, createUser } from '../support/admin';
-import { callAs } from '../support/callAs';
-import { renderApp } from '../support/renderApp';
-import { createModerator, openTool } from './moderationSteps';
 import {
   clickElement,
-  createPosition,
   pressButton,
   pressTab,
   typeText,
-} from './packageSteps';
+  waitUntilAbsent,
+} from '../support/app/steps';
+import { callAs } from '../support/callAs';
+import { renderApp } from '../support/renderApp';
+import { createModerator, openTool } from './moderationSteps';
+import { createPosition } from './packageSteps';
 import { createVerifiedProduct } from './scannerSteps';
 
 async function readDocument(path) {
@@ -79,9 +80,7 @@ test('a duplicate machine is removed', async () => {
   await pressAndConfirm(phone, 'Remove from the map');
 
   expect(await phone.findByText('Market Tamka')).toBeOnTheScreen();
-  await waitFor(() =>
-    expect(phone.queryByText('Butelkomat')).not.toBeOnTheScreen(),
-  );
+  await waitUntilAbsent(() => phone.queryByText('Butelkomat'));
 });
 
 test('a machine is corrected from its detail, which then shows the change', async () => {

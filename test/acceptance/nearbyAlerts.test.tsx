@@ -2,14 +2,13 @@ import { saveAlertSubscriptionContract } from '@kapsel/domain/alerts';
 import { fireEvent, waitFor } from '@testing-library/react-native';
 import { buildAlertSettings } from '../factories/buildAlertSettings';
 import { adminFirestore } from '../support/admin';
+import { pressButton, pressTab } from '../support/app/steps';
 import { callAs } from '../support/callAs';
 import { renderApp } from '../support/renderApp';
 import {
   createCollector,
   createOpenPackage,
   createPosition,
-  pressButton,
-  pressTab,
   RESERVE_LABEL,
 } from './packageSteps';
 

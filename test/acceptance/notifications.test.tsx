@@ -10,6 +10,7 @@ import { InboxList } from '../../src/screens/Notifications/InboxList';
 import { buildNotification } from '../factories/buildNotification';
 import { createFakeDevice } from '../fakes/createFakeDevice';
 import { adminFirestore, createUser } from '../support/admin';
+import { pressButton, pressTab } from '../support/app/steps';
 import { callAs } from '../support/callAs';
 import { renderApp } from '../support/renderApp';
 import { waitUntil } from '../support/waitUntil';
@@ -18,8 +19,6 @@ import {
   createOpenPackage,
   createReservedPackage,
   getStoredListing,
-  pressButton,
-  pressTab,
   QUOTED_NOTE,
 } from './packageSteps';
 
@@ -135,7 +134,9 @@ test('"Mark all read" clears the unread marks', async () => {
   const phone = await renderApp({ user });
   await openInbox(phone);
   await waitFor(() =>
-    expect(phone.getAllByRole('button', { name: /^Unread: / })).toHaveLength(2),
+    expect(phone.queryAllByRole('button', { name: /^Unread: / }).length).toBe(
+      2,
+    ),
   );
 
   await pressButton(phone, 'Mark all read');

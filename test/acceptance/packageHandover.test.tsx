@@ -5,8 +5,13 @@ import {
   reportPackageMissingContract,
   reservePackageContract,
 } from '@kapsel/domain/packages';
-import { waitFor } from '@testing-library/react-native';
 import { flags } from '../../src/libs/i18n/locales/en/flags';
+import {
+  pressButton,
+  pressTab,
+  typeText,
+  waitUntilAbsent,
+} from '../support/app/steps';
 import { callAs } from '../support/callAs';
 import { renderApp } from '../support/renderApp';
 import {
@@ -15,12 +20,9 @@ import {
   createReservedPackage,
   getStoredListing,
   openPackage,
-  pressButton,
-  pressTab,
   QUOTED_NOTE,
   RESERVE_LABEL,
   reserveAt,
-  typeText,
 } from './packageSteps';
 
 const MISSING_WARNING = /A collector couldn't find this package/;
@@ -139,9 +141,7 @@ describe('a missing package', () => {
       "It's still there",
     );
 
-    await waitFor(() =>
-      expect(visitorPhone.queryByText(MISSING_WARNING)).toBeNull(),
-    );
+    await waitUntilAbsent(() => visitorPhone.queryByText(MISSING_WARNING));
   });
 
   test('is cancelled with one tap', async () => {

@@ -1,9 +1,15 @@
 import { DAY_MS, HOUR_MS } from '@kapsel/domain/common';
 import { cancelPackageContract } from '@kapsel/domain/packages';
-import { fireEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent } from '@testing-library/react-native';
 import { CALL_TIMEOUT_MS } from '../../src/services/callable.service';
 import { buildPhotoBase64 } from '../factories/buildPhoto';
 import { createUser } from '../support/admin';
+import {
+  pressButton,
+  pressTab,
+  typeText,
+  waitUntilAbsent,
+} from '../support/app/steps';
 import { callAs } from '../support/callAs';
 import { renderApp } from '../support/renderApp';
 import {
@@ -16,9 +22,6 @@ import {
   NOTE,
   openPackage,
   openPostForm,
-  pressButton,
-  pressTab,
-  typeText,
 } from './packageSteps';
 
 const POSTED_MESSAGE = 'Your package is on the map';
@@ -121,7 +124,7 @@ test('closing a filled form asks before it discards the input', async () => {
 
   await pressButton(phone, 'Close');
   await pressButton(phone, 'Discard');
-  await waitFor(() => expect(phone.queryByLabelText(NOTE_LABEL)).toBeNull());
+  await waitUntilAbsent(() => phone.queryByLabelText(NOTE_LABEL));
 });
 
 test('closing a form that only GPS has filled asks nothing', async () => {
@@ -130,7 +133,7 @@ test('closing a form that only GPS has filled asks nothing', async () => {
 
   await pressButton(phone, 'Close');
 
-  await waitFor(() => expect(phone.queryByLabelText(NOTE_LABEL)).toBeNull());
+  await waitUntilAbsent(() => phone.queryByLabelText(NOTE_LABEL));
 });
 
 test('a new post remembers the latest location and note', async () => {

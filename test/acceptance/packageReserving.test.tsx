@@ -8,12 +8,12 @@ import {
 } from '@kapsel/domain/packages';
 import { waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
+import { clickElement, pressButton, pressTab } from '../support/app/steps';
 import { callAs } from '../support/callAs';
 import { renderApp } from '../support/renderApp';
 import { waitUntil } from '../support/waitUntil';
 import {
   ADDRESS,
-  clickElement,
   createCollector,
   createOpenPackage,
   createReservedPackage,
@@ -21,8 +21,6 @@ import {
   getStoredText,
   NOTE,
   openPackage,
-  pressButton,
-  pressTab,
   QUOTED_NOTE,
   RESERVE_LABEL,
   reserveAt,

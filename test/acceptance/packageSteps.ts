@@ -4,15 +4,14 @@ import {
   reservePackageContract,
 } from '@kapsel/domain/packages';
 import type { Profile } from '@kapsel/domain/users';
-import { act, fireEvent } from '@testing-library/react-native';
 import { randomInt } from 'node:crypto';
-import type { ReactTestInstance } from 'react-test-renderer';
 import { reservePackageCallable } from '../../functions/src/packages/reservePackage';
 import { formatDeepLink } from '../../src/libs/utils/deepLink.utils';
 import { buildPostRequest } from '../factories/buildPackage';
 import { createFakeMailer } from '../fakes/fakeMailer';
 import { createFakePushGateway } from '../fakes/fakePushGateway';
 import { adminAuth, adminFirestore, createUser } from '../support/admin';
+import { pressButton, typeText } from '../support/app/steps';
 import { callAs } from '../support/callAs';
 import {
   type Phone,
@@ -69,42 +68,30 @@ export async function createReservedPackage(options: PackageOptions = {}) {
   return { ...postedPackage, collector, reservationId };
 }
 
+/** For running server code in process. */
+export function createServerContext(time: number) {
+  return {
+    now: time,
+    auth: adminAuth,
+    firestore: adminFirestore,
+    mailer: createFakeMailer(),
+    pushGateway: createFakePushGateway(),
+    loadGazetteer: jest.fn(),
+    getSignInCodeKey: jest.fn(),
+  };
+}
+
 /** Runs the handler in process, because the Functions emulator has no settable clock. */
 export function reserveAt(time: number, collector: Profile, packageId: string) {
   return reservePackageCallable.execute(
     { data: { packageId }, userId: collector.id, ipAddress: '192.0.2.1' },
-    {
-      now: time,
-      auth: adminAuth,
-      firestore: adminFirestore,
-      mailer: createFakeMailer(),
-      pushGateway: createFakePushGateway(),
-      loadGazetteer: jest.fn(),
-      getSignInCodeKey: jest.fn(),
-    },
+    createServerContext(time),
   );
 }
 
 export function openPackage(packageId: string, options: RenderAppOptions = {}) {
   const initialUrl = formatDeepLink({ target: 'package', packageId });
   return renderApp({ initialUrl, ...options });
-}
-
-/** An accessibility click, because `fireEvent` ignores every phone but the latest. */
-export function clickElement(element: ReactTestInstance) {
-  act(() => element.props.onClick({}));
-}
-
-export async function pressButton(phone: Phone, name: string | RegExp) {
-  clickElement(await phone.findByRole('button', { name, disabled: false }));
-}
-
-export async function pressTab(phone: Phone, name: string) {
-  clickElement(await phone.findByRole('tab', { name }));
-}
-
-export async function typeText(phone: Phone, label: string, text: string) {
-  fireEvent.changeText(await phone.findByLabelText(label), text);
 }
 
 /** Opens the form from the tab bar and waits for its location. */

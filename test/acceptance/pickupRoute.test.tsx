@@ -4,14 +4,10 @@ import { reportMachineStatusContract } from '@kapsel/domain/machines';
 import { buildMachine } from '../factories/buildMachine';
 import { moveNorth } from '../factories/buildMapPins';
 import { adminFirestore, createUser } from '../support/admin';
+import { pressButton, pressTab } from '../support/app/steps';
 import { callAs } from '../support/callAs';
 import { renderApp } from '../support/renderApp';
-import {
-  ADDRESS,
-  createReservedPackage,
-  pressButton,
-  pressTab,
-} from './packageSteps';
+import { ADDRESS, createReservedPackage } from './packageSteps';
 
 async function createWorkingMachine(
   name,

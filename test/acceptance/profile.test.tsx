@@ -1,8 +1,9 @@
 import { userEvent, waitFor } from '@testing-library/react-native';
 import { adminFirestore, createUser } from '../support/admin';
+import { pressButton, pressTab, typeText } from '../support/app/steps';
 import { renderApp } from '../support/renderApp';
 import { waitUntil } from '../support/waitUntil';
-import { getStoredText, pressButton, pressTab, typeText } from './packageSteps';
+import { getStoredText } from './packageSteps';
 
 async function openProfile(fields = {}) {
   const phone = await renderApp({ user: await createUser(fields) });

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { logReturnContract } from '@kapsel/domain/returns';
 import { createUser } from '../support/admin';
+import { pressButton, pressTab } from '../support/app/steps';
 import { callAs } from '../support/callAs';
 import { renderApp } from '../support/renderApp';
-import { pressButton, pressTab } from './packageSteps';
 
 async function openHistoryOfTwoReturns() {
   const user = await createUser({ language: 'en' });

@@ -5,9 +5,9 @@ import { getProductCache } from '../../src/services/products/productCache';
 import { syncProducts } from '../../src/services/products/syncProducts';
 import { buildBarcode, buildProduct } from '../factories/buildProduct';
 import { adminFirestore } from '../support/admin';
+import { pressButton, pressTab, typeText } from '../support/app/steps';
 import { renderApp } from '../support/renderApp';
 import { waitUntil } from '../support/waitUntil';
-import { pressButton, pressTab, typeText } from './packageSteps';
 import {
   createVerifiedProduct,
   fillSuggestionForm,

@@ -3,12 +3,12 @@ import { fireEvent } from '@testing-library/react-native';
 import { saveVerifiedProducts } from '../../functions/src/products/saveVerifiedProducts';
 import { buildProductInput } from '../factories/buildProduct';
 import { adminFirestore } from '../support/admin';
+import { pressButton, pressTab, typeText } from '../support/app/steps';
 import {
   type Phone,
   renderApp,
   type RenderAppOptions,
 } from '../support/renderApp';
-import { pressButton, pressTab, typeText } from './packageSteps';
 
 /** A verified 1.00 PLN glass bottle, unless `overrides` say otherwise. */
 export async function createVerifiedProduct(

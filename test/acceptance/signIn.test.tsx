@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { userEvent } from '@testing-library/react-native';
 import { adminAuth, adminFirestore, createUser } from '../support/admin';
+import { pressButton, typeText } from '../support/app/steps';
 import { waitForSignInCode } from '../support/mail';
 import { renderApp } from '../support/renderApp';
-import { pressButton, typeText } from './packageSteps';
 
 function createEmail() {
   return `${randomUUID()}@example.com`;
