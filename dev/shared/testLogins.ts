@@ -10,5 +10,3 @@ export const TEST_LOGINS = [
   },
   { id: 'marta', name: 'Marta', role: 'Moderator', email: 'marta@example.com' },
 ] as const;
-
-export type TestLoginId = (typeof TEST_LOGINS)[number]['id'];

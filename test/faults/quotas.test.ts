@@ -1,5 +1,9 @@
 import { DAY_MS } from '@kapsel/domain/common';
-import { MODERATOR_OPERATIONS } from '../../functions/src/moderation/moderate';
+import {
+  moderateCallable,
+  MODERATOR_DAILY_QUOTA,
+  MODERATOR_OPERATIONS,
+} from '../../functions/src/moderation/moderate';
 import { getOutcome } from '../functions/packages/getOutcome';
 import { START_TIME } from './support/examples';
 import { CALLABLE_NAMES, setUpFixture } from './support/setUpFixture';
@@ -36,14 +40,14 @@ const BOUNDED_WITHOUT_QUOTA = [
   'confirmHandover',
   'markPickedUp',
   'reportPackageMissing',
-  // Only an operator grants the role.
+  // They share the quota of `moderate`.
   ...MODERATOR_OPERATIONS.map(({ contract }) => contract.name),
 ];
 
-function setUseCount(name, useCount) {
+function setUseCount(name, useCount, userId = fixture.getCallerId(name)) {
   const windowEnd = (Math.floor(START_TIME / DAY_MS) + 1) * DAY_MS;
   return fixture.server.firestore
-    .doc(`users/${fixture.getCallerId(name)}/quotas/${name}_${windowEnd}`)
+    .doc(`users/${userId}/quotas/${name}_${windowEnd}`)
     .set({ useCount });
 }
 
@@ -62,6 +66,18 @@ describe.each(Object.entries(BUSY_DAY_CALL_COUNTS))('%s', (name, callCount) => {
     expect(await getOutcome(fixture.callExample(name))).toBe('rate_limited');
     expect((await fixture.readChanges()).writtenDocuments).toEqual([]);
   });
+});
+
+test("a moderator's operations are refused past their shared quota", async () => {
+  const moderator = await fixture.server.createUser({ isModerator: true });
+  await setUseCount('moderate', MODERATOR_DAILY_QUOTA, moderator.id);
+
+  const call = fixture.server.call(moderateCallable, moderator, {
+    operation: 'getQueueCounts',
+    input: {},
+  });
+
+  expect(await getOutcome(call)).toBe('rate_limited');
 });
 
 test('a quota ends with its day', async () => {

@@ -2,8 +2,8 @@ import {
   listAlertCells,
   saveAlertSubscriptionContract,
 } from '@kapsel/domain/alerts';
-import { DomainError } from '@kapsel/domain/common';
 import { getPublicPoint } from '@kapsel/domain/packages';
+import { assertInPoland } from '../geocoding/assertInPoland';
 import { assertActiveProfile } from '../runtime/authorizeCaller';
 import { getProfileRef } from '../runtime/collections';
 import { defineCallable } from '../runtime/defineCallable';
@@ -26,8 +26,8 @@ export const saveAlertSubscriptionCallable = defineCallable(
       );
       // Fuzzing can move a stored center across the border.
       const isUnchanged = center === stored?.center;
-      if (!isUnchanged && !gazetteer.isInPoland(settings.center)) {
-        throw new DomainError('outside_poland', 'center is outside Poland.');
+      if (!isUnchanged) {
+        assertInPoland(gazetteer, settings.center);
       }
       const subscription = {
         ...settings,

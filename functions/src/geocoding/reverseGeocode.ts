@@ -1,8 +1,5 @@
-import { DomainError } from '@kapsel/domain/common';
-import {
-  formatCoordinates,
-  reverseGeocodeContract,
-} from '@kapsel/domain/geocoding';
+import { reverseGeocodeContract } from '@kapsel/domain/geocoding';
+import { assertInPoland } from './assertInPoland';
 import { defineCallable } from '../runtime/defineCallable';
 
 export const reverseGeocodeCallable = defineCallable(
@@ -10,12 +7,7 @@ export const reverseGeocodeCallable = defineCallable(
   { access: 'signedIn' },
   async ({ coordinates }, context) => {
     const gazetteer = await context.loadGazetteer();
-    if (!gazetteer.isInPoland(coordinates)) {
-      throw new DomainError(
-        'outside_poland',
-        `coordinates ${formatCoordinates(coordinates)} are outside Poland.`,
-      );
-    }
+    assertInPoland(gazetteer, coordinates);
     return {
       addressLabel: gazetteer.getAddressLabel(coordinates),
       areaLabel: gazetteer.getAreaLabel(coordinates),

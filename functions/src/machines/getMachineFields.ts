@@ -1,7 +1,6 @@
-import { DomainError } from '@kapsel/domain/common';
 import { getGeohashCells } from '@kapsel/domain/geo';
-import { formatCoordinates } from '@kapsel/domain/geocoding';
 import type { MachineForm } from '@kapsel/domain/machines';
+import { assertInPoland } from '../geocoding/assertInPoland';
 import type { Gazetteer } from '../geocoding/gazetteer.types';
 
 /** The fields of a machine that follow from its form, and not from reports. */
@@ -9,12 +8,7 @@ export function getMachineFields(
   { coordinates, address, ...fields }: MachineForm,
   gazetteer: Gazetteer,
 ) {
-  if (!gazetteer.isInPoland(coordinates)) {
-    throw new DomainError(
-      'outside_poland',
-      `coordinates ${formatCoordinates(coordinates)} are outside Poland.`,
-    );
-  }
+  assertInPoland(gazetteer, coordinates);
   return {
     ...fields,
     ...coordinates,

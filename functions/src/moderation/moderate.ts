@@ -33,6 +33,9 @@ import {
   rejectSuggestionCallable,
 } from './queue/suggestions';
 
+/** Shared by all operations, reads included. */
+export const MODERATOR_DAILY_QUOTA = 5000;
+
 export const MODERATOR_OPERATIONS: readonly Callable[] = [
   getQueueCountsCallable,
   listCasesCallable,
@@ -58,7 +61,7 @@ export const MODERATOR_OPERATIONS: readonly Callable[] = [
 /** Checks the role before it looks at `operation`, so no operation can omit the check. */
 export const moderateCallable = defineCallable(
   moderateContract,
-  { access: 'moderator' },
+  { access: 'moderator', dailyQuota: MODERATOR_DAILY_QUOTA },
   async ({ operation, input }, context) => {
     const callable = MODERATOR_OPERATIONS.find(
       ({ contract }) => contract.name === operation,

@@ -1,5 +1,4 @@
 import { isDeepStrictEqual } from 'node:util';
-import { DomainError } from '@kapsel/domain/common';
 import type { Coordinates } from '@kapsel/domain/geo';
 import {
   getPublicPoint,
@@ -7,6 +6,7 @@ import {
   type PackageForm,
 } from '@kapsel/domain/packages';
 import type { Transaction } from 'firebase-admin/firestore';
+import { assertInPoland } from '../geocoding/assertInPoland';
 import type { Gazetteer } from '../geocoding/gazetteer.types';
 import type { CallContext } from '../runtime/defineCallable';
 import { encodePhoto } from './encodePhoto';
@@ -27,9 +27,7 @@ export async function prepareSubmission(
   photoBase64: string | null | undefined,
 ): Promise<PackageSubmission> {
   const gazetteer = await context.loadGazetteer();
-  if (!gazetteer.isInPoland(form.coordinates)) {
-    throw new DomainError('outside_poland', 'coordinates are outside Poland.');
-  }
+  assertInPoland(gazetteer, form.coordinates);
   const jpeg = photoBase64 ? await encodePhoto(photoBase64) : undefined;
   return { form, jpeg, gazetteer };
 }

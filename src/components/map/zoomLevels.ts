@@ -1,7 +1,6 @@
 export { MAX_ZOOM, MIN_ZOOM } from '../../device/map/tileLayers';
 
 /** All of Poland fits the width of a phone. */
-export const COUNTRY_ZOOM = 5.5;
 /** The closest view with town names outside the cities that have streets. */
 export const TOWN_ZOOM = 11;
 /** About 9 km across a phone. */

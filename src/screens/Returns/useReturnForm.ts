@@ -75,5 +75,3 @@ export function useReturnForm(machineId?: string, initialPackageId?: string) {
     isLoading,
   };
 }
-
-export type ReturnForm = ReturnType<typeof useReturnForm>;

@@ -27,7 +27,6 @@ export const ERROR_CODES = [
   'reservation_daily_limit',
   'reservation_ended',
   'package_already_returned',
-  'duplicate_machine',
   'report_too_soon',
   'product_already_verified',
   'own_content',

@@ -5,8 +5,6 @@ import { notificationKindSchema } from '../notifications';
 
 export const accountTypeSchema = z.enum(['private', 'business']);
 
-export type AccountType = z.infer<typeof accountTypeSchema>;
-
 /** The only profile fields that the security rules let the owner write. */
 export const profileSettingsSchema = z.object({
   language: languageSchema,

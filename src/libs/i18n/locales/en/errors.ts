@@ -36,8 +36,6 @@ export const errors = {
     'This reservation has ended. If the package is still open, it can be reserved again.',
   package_already_returned:
     'A return is already logged for this package. Deselect it and try again.',
-  duplicate_machine:
-    "There's already a return point here. Open it on the map to report its status.",
   report_too_soon: 'You can report the same machine once every 10 minutes.',
   product_already_verified:
     'This product is already in the registry. Scan it again to see it.',

@@ -38,8 +38,6 @@ export const errors = {
     'Ta rezerwacja już się zakończyła. Jeśli paczka jest dostępna, można ją zarezerwować ponownie.',
   package_already_returned:
     'Zwrot tej paczki jest już zapisany. Odznacz ją i spróbuj ponownie.',
-  duplicate_machine:
-    'W tym miejscu jest już punkt zwrotu. Otwórz go na mapie, aby zgłosić jego stan.',
   report_too_soon: 'Stan tego samego punktu możesz zgłaszać co 10 minut.',
   product_already_verified:
     'Ten produkt jest już w rejestrze. Zeskanuj go ponownie, aby go zobaczyć.',
