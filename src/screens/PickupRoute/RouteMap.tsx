@@ -1,4 +1,5 @@
 import type { Coordinates } from '@kapsel/domain/geo';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -26,6 +27,7 @@ export function RouteMap({ route, now }: RouteMapProps) {
   const { colors } = useTheme();
   const { referencePoint } = useUserLocation();
   const userMarker = useUserMarker();
+  const isFocused = useIsFocused();
   const mapRef = useRef<MapHandle>(null);
   const [isMapReady, setIsMapReady] = useState(false);
 
@@ -56,11 +58,12 @@ export function RouteMap({ route, now }: RouteMapProps) {
   // A new position alone must not undo the user's pan or zoom.
   const markerIds = markers.map(marker => marker.id).join();
   const fitRoute = useEffectEvent(() => mapRef.current?.fitCoordinates(points));
+  // A map behind another screen has no size to fit the route into.
   useEffect(() => {
-    if (isMapReady && markerIds !== '') {
+    if (isMapReady && isFocused && markerIds !== '') {
       fitRoute();
     }
-  }, [isMapReady, markerIds]);
+  }, [isMapReady, isFocused, markerIds]);
 
   return (
     <BaseMap
