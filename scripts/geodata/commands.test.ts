@@ -48,6 +48,7 @@ describe('geodata:build with a source directory', () => {
     ['an OSM address node', 52.2392, 21.0265, 'ul. Dobra 31, Warszawa'],
     ['an OSM building', 52.2392, 21.0291, 'ul. Dobra 45, Warszawa'],
     ['an OSM street', 52.239, 21.0278, 'ul. Dobra, Warszawa'],
+    ['an OSM estate address', 52.26, 21.01, 'os. Przyjaźń 7, Warszawa'],
     ['a CSV address', 52.25, 21.0, 'ul. Freta 16, Warszawa'],
   ])('reads %s', (_source, lat, lng, expectedLabel) => {
     expect(getLabel(lat, lng)).toBe(expectedLabel);

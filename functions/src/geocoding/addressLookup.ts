@@ -3,7 +3,7 @@ import type { Cell } from './data/cellCache';
 import { getSquareId } from './data/cellGrid';
 import type { Address } from './gazetteer.types';
 import { getPlotCost } from './plotCost';
-import { getStreetCost } from './streetCost';
+import { getStreetCost, HOUSE_RADIUS_METERS } from './streetCost';
 import { collectStreetEvidence, type StreetEvidence } from './streetEvidence';
 
 export const LOOKUP_RADIUS_METERS = 150;
@@ -11,8 +11,9 @@ const QUICK_LOOKUP_RADIUS_METERS = 45;
 /** A quick lookup stands when every other street costs this many times more. */
 const DECISIVE_COST_RATIO = 2.5;
 const CONTENDER_COST_RATIO = 4;
-/** Nearer than this to a known house, the point is on its plot, not on a missing one. */
-const PLOT_RADIUS_METERS = 8;
+/** The standard deviation of a phone's position. */
+const LOCATION_ERROR_METERS = 9;
+const KNOWN_HOUSE_WEIGHT = 0.7;
 const MAX_HOUSE_NUMBER_DISTANCE_METERS = 30;
 const MAX_SPARSE_ADDRESS_DISTANCE_METERS = 40;
 const MAX_SPARSE_LINE_DISTANCE_METERS = 25;
@@ -56,28 +57,43 @@ function isWithin(point: { distance: number } | null, meters: number): boolean {
   return point !== null && point.distance <= meters;
 }
 
-/** Lets the house numbering decide between `best` and the candidates that cost about as much. */
+function isStrayAddress({ addresses, samples }: StreetEvidence): boolean {
+  return samples.length === 0 && addresses.length === 1;
+}
+
+function getKnownHouseScore({ nearestAddress }: StreetEvidence): number {
+  const deviation =
+    (nearestAddress?.distance ?? Infinity) / LOCATION_ERROR_METERS;
+  return KNOWN_HOUSE_WEIGHT * Math.exp(-(deviation ** 2) / 2);
+}
+
+/** Chooses between `best` and the candidates that cost about as much. */
 function resolveCorner(
   cell: Cell,
   best: Candidate,
   candidates: readonly Candidate[],
 ): StreetEvidence {
-  // A stray address without a centre line makes no corner.
-  const contenders = candidates.filter(
-    ({ street, cost }) =>
-      street === best.street ||
-      (street.nearestSample && cost < CONTENDER_COST_RATIO * best.cost),
-  );
+  const contenders = candidates
+    .filter(({ cost }) => cost < CONTENDER_COST_RATIO * best.cost)
+    .map(({ street }) => street)
+    .filter(street => street === best.street || !isStrayAddress(street));
   if (
     contenders.length < 2 ||
-    isWithin(best.street.nearestAddress, PLOT_RADIUS_METERS)
+    isWithin(best.street.nearestAddress, HOUSE_RADIUS_METERS)
   ) {
     return best.street;
   }
-  const costs = contenders.map(({ street }) =>
-    getPlotCost(cell, street, LOOKUP_RADIUS_METERS),
+  const streets = candidates.map(({ street }) => street);
+  const plotLikelihoods = contenders.map(
+    street => 1 / getPlotCost(cell, street, streets, LOOKUP_RADIUS_METERS),
   );
-  return contenders[costs.indexOf(Math.min(...costs))]!.street;
+  const total = plotLikelihoods.reduce((sum, likelihood) => sum + likelihood);
+  // The point is either a plot that the data lacks or a known house, located imprecisely.
+  const scores = contenders.map(
+    (street, index) =>
+      plotLikelihoods[index]! / total + getKnownHouseScore(street),
+  );
+  return contenders[scores.indexOf(Math.max(...scores))]!;
 }
 
 function findStreet(cell: Cell, center: Coordinates): StreetEvidence | null {

@@ -6,7 +6,7 @@ const LINE_DISTANCE_EXPONENT = 1.7;
 /** Houses stand far back from some streets, and housing estates have no line. */
 const MAX_LINE_DISTANCE_METERS = 50;
 /** Nearer than this to an address point, the point is probably that house. */
-const HOUSE_RADIUS_METERS = 4;
+export const HOUSE_RADIUS_METERS = 4;
 
 export function getDistanceToSegment(
   start: NearbyPoint,

@@ -19,9 +19,8 @@ export interface StreetEvidence {
   streetId: number;
   addresses: NearbyPoint[];
   nearestAddress: NearbyPoint | null;
+  samples: NearbyPoint[];
   nearestSample: NearbyPoint | null;
-  /** With `nearestSample`, it gives the direction of the street. */
-  secondSample: NearbyPoint | null;
 }
 
 export function collectStreetEvidence(
@@ -31,19 +30,21 @@ export function collectStreetEvidence(
 ): StreetEvidence[] {
   const { west, south, east, north } = getBoundsAround(center, radiusMeters);
   const metersPerDegreeLng = getMetersPerDegreeLng(center.lat);
+  const { lngs, lats, streetIds, houseNumberIds } = cell;
   const streets: StreetEvidence[] = [];
 
   for (const index of cell.index.range(west, south, east, north)) {
-    const x = (cell.lngs[index]! - center.lng) * metersPerDegreeLng;
-    const y = (cell.lats[index]! - center.lat) * METERS_PER_DEGREE_LAT;
+    const x = (lngs[index]! - center.lng) * metersPerDegreeLng;
+    const y = (lats[index]! - center.lat) * METERS_PER_DEGREE_LAT;
     const distance = Math.sqrt(x * x + y * y);
     if (distance > radiusMeters) {
       continue;
     }
-    const street = getOrAddStreet(streets, cell.streetIds[index]!);
+    const street = getOrAddStreet(streets, streetIds[index]!);
     const point = { index, x, y, distance };
-    if (cell.houseNumberIds[index] === 0) {
-      addSample(street, point);
+    if (houseNumberIds[index] === 0) {
+      street.nearestSample = getNearer(street.nearestSample, point);
+      street.samples.push(point);
     } else {
       street.nearestAddress = getNearer(street.nearestAddress, point);
       street.addresses.push(point);
@@ -65,24 +66,21 @@ function getOrAddStreet(
     streetId,
     addresses: [],
     nearestAddress: null,
+    samples: [],
     nearestSample: null,
-    secondSample: null,
   };
   streets.push(street);
   return street;
 }
 
-function addSample(street: StreetEvidence, sample: NearbyPoint): void {
-  const { nearestSample, secondSample } = street;
-  if (nearestSample && nearestSample.distance <= sample.distance) {
-    street.secondSample = getNearer(secondSample, sample);
-  } else {
-    street.secondSample = nearestSample;
-    street.nearestSample = sample;
-  }
+export function getDistanceBetween(
+  first: NearbyPoint,
+  second: NearbyPoint,
+): number {
+  return Math.sqrt((first.x - second.x) ** 2 + (first.y - second.y) ** 2);
 }
 
-function getNearer(
+export function getNearer(
   current: NearbyPoint | null,
   point: NearbyPoint,
 ): NearbyPoint {

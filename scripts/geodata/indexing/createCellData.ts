@@ -1,12 +1,18 @@
 import type { CellData } from '../../../functions/src/geocoding/data/gazetteerData.types';
 import type { SourcePoint } from '../pointStore';
 import { TextPool } from '../textPool';
-import { serializePointIndex } from './createPointIndex';
+import { createPointIndex, serializePointIndex } from './createPointIndex';
 import { findDenseSquares } from './findDenseSquares';
 
 const MAX_TEXT_COUNT = 2 ** 16;
 
-export function createCellData(points: readonly SourcePoint[]): CellData {
+/** In the order of a k-d tree, so that a lookup reads adjacent memory. */
+function sortSpatially(points: readonly SourcePoint[]): SourcePoint[] {
+  return Array.from(createPointIndex(points).ids, index => points[index]!);
+}
+
+export function createCellData(cellPoints: readonly SourcePoint[]): CellData {
+  const points = sortSpatially(cellPoints);
   const pool = new TextPool();
   const data = {
     index: serializePointIndex(points),

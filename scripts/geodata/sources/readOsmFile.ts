@@ -31,6 +31,9 @@ const STREET_HIGHWAYS = new Set([
   'service',
 ]);
 
+/** `addr:place` names a village, or an estate or square that stands in for a street. */
+const STREET_LIKE_PLACE = /^(?:osiedle|plac)\s/i;
+
 type Tags = Partial<Record<(typeof TAG_NAMES)[number], string>>;
 
 type OsmElement =
@@ -44,15 +47,17 @@ function addAddress(
   addPoint: AddPoint,
 ): void {
   const houseNumber = tags['addr:housenumber'];
-  const street = tags['addr:street'] ?? '';
+  const place = tags['addr:place'] ?? '';
+  const isPlaceStreet = STREET_LIKE_PLACE.test(place);
+  const street = tags['addr:street'] ?? (isPlaceStreet ? place : '');
   // Without a street or a place, a house number identifies nothing.
-  if (houseNumber && (street || tags['addr:place'])) {
+  if (houseNumber && (street || place)) {
     addPoint({
       lat: coordinates.lat,
       lng: coordinates.lng,
       street: formatStreetName(street),
       houseNumber,
-      locality: tags['addr:city'] ?? tags['addr:place'] ?? '',
+      locality: tags['addr:city'] ?? (isPlaceStreet ? '' : place),
     });
   }
 }

@@ -1,0 +1,75 @@
+import {
+  createAddress,
+  createStreetLine,
+  movePoint,
+  POWISLE,
+  setUpGazetteerBuilder,
+} from './testGazetteer';
+
+const buildGazetteer = setUpGazetteerBuilder();
+const at = (east, north = 0) => movePoint(POWISLE, { east, north });
+
+/** Enough distant houses and streets to make the square dense. */
+const DISTANT_POINTS = [
+  ...Array.from({ length: 100 }, (_, index) =>
+    createAddress(at(index - 50, -400), 'ul. Daleka', `${index + 1}`),
+  ),
+  ...[-400, -450, -500, -550, -600].flatMap(north =>
+    createStreetLine('Daleka', at(-300, north), at(300, north)),
+  ),
+];
+
+/** Dobra runs east and Tamka north. Their rows mirror each other and leave the corner plot empty. */
+function buildCorner(dobraNumbers, tamkaNumbers, extraPoints = []) {
+  return buildGazetteer([
+    ...createStreetLine('Dobra', at(0), at(200)),
+    ...createStreetLine('Tamka', at(0), at(0, 200)),
+    ...dobraNumbers
+      .split(' ')
+      .map((houseNumber, index) =>
+        createAddress(at(35 + 20 * index, 15), 'ul. Dobra', houseNumber),
+      ),
+    ...tamkaNumbers
+      .split(' ')
+      .map((houseNumber, index) =>
+        createAddress(at(15, 35 + 20 * index), 'ul. Tamka', houseNumber),
+      ),
+    ...extraPoints,
+    ...DISTANT_POINTS,
+  ]);
+}
+
+test.each([
+  ['4 6 8 10', '1 3 5 7', 'ul. Dobra'],
+  ['2 4 6 8', '3 5 7 9', 'ul. Tamka'],
+])(
+  'between Dobra %s and Tamka %s, the missing number is on %s',
+  (dobraNumbers, tamkaNumbers, expectedStreet) => {
+    const gazetteer = buildCorner(dobraNumbers, tamkaNumbers);
+    expect(gazetteer.getAddressLabel(at(15, 15))).toContain(expectedStreet);
+  },
+);
+
+test.each([
+  ['2B 2 4 6', '2A 2 4 6', 'ul. Dobra'],
+  ['2A 2 4 6', '2B 2 4 6', 'ul. Tamka'],
+])(
+  'between Dobra %s and Tamka %s, the missing letter is on %s',
+  (dobraNumbers, tamkaNumbers, expectedStreet) => {
+    const gazetteer = buildCorner(dobraNumbers, tamkaNumbers);
+    expect(gazetteer.getAddressLabel(at(15, 15))).toContain(expectedStreet);
+  },
+);
+
+test('a point a few metres from a known house takes its address, not a missing number', () => {
+  const gazetteer = buildCorner('4 6 8 10', '1 3 5 7');
+  expect(gazetteer.getAddressLabel(at(15, 29))).toBe('ul. Tamka 1, Warszawa');
+});
+
+test('a point among the blocks of an estate belongs to it, although it has no centre line', () => {
+  const gazetteer = buildCorner('2 4 6 8', '1 3 5 7', [
+    createAddress(at(80, 70), 'os. Zielone', '3'),
+    createAddress(at(120, 70), 'os. Zielone', '5'),
+  ]);
+  expect(gazetteer.getAddressLabel(at(80, 45))).toContain('os. Zielone');
+});
