@@ -8,6 +8,7 @@ import {
   sizes,
   spacing,
   useTheme,
+  MAX_BAR_FONT_SCALE,
 } from '../libs/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -37,6 +38,7 @@ export function Toast({ message, tone }: ToastContent) {
         <AppText
           variant="subheadStrong"
           color={colors.onPrimary}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.message}
         >
           {message}
