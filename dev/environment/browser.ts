@@ -12,7 +12,8 @@ import {
 import { findChromium } from './prerequisites';
 
 const LAUNCH_TIMEOUT_MS = 180_000;
-const ACTION_TIMEOUT_MS = 20_000;
+// The Firestore emulator delays some replies to a browser by up to 15 s.
+const ACTION_TIMEOUT_MS = 60_000;
 
 export function launchBrowser(): Promise<Browser> {
   return chromium.launch({

@@ -13,15 +13,14 @@ import { setUpPreview } from './support/setUpPreview';
 
 // `npm run screenshots` checks the other states, themes, languages and sizes.
 const MAIN_STATES = /-content-light-pl-390$/;
-const TIMEOUT_MS = 240_000;
 
 const preview = setUpPreview();
 
-beforeAll(() => createScenarioData(Date.now()), TIMEOUT_MS);
+beforeAll(() => createScenarioData(Date.now()));
 afterAll(async () => {
   await removeScenarioData(Date.now());
   await getContextAt(Date.now()).firestore.terminate();
-}, TIMEOUT_MS);
+});
 
 const mainScenarios = Object.entries(SCENARIOS).filter(
   ([, { steps }]) => listCaptureNames(steps, 'pl', MAIN_STATES).length > 0,
@@ -44,5 +43,4 @@ test.each(mainScenarios)(
 
     expect(violations).toEqual([]);
   },
-  TIMEOUT_MS,
 );

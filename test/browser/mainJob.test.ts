@@ -7,7 +7,6 @@ const preview = setUpPreview();
 // Łódź, where no other test posts.
 const POSITION = '51.7687,19.4570';
 const NOTE = 'two bags by the gate';
-const TEST_TIMEOUT_MS = 180_000;
 
 function pressButton(phone: Page, name: string | RegExp) {
   return phone.getByRole('button', { name, exact: true }).click();
@@ -19,44 +18,36 @@ async function openPhoneAs(displayName: string) {
   return { user, phone };
 }
 
-test(
-  'a giver posts a package, and a collector finds, reserves and picks it up',
-  async () => {
-    const giver = await openPhoneAs('Ola');
-    await pressButton(giver.phone, 'Post');
-    await giver.phone
-      .getByRole('button', { name: /^Change location/ })
-      .waitFor();
-    await giver.phone
-      .getByRole('textbox', { name: 'Plastic bottles' })
-      .fill('10');
-    await giver.phone
-      .getByRole('textbox', { name: 'Reusable glass' })
-      .fill('4');
-    await giver.phone
-      .getByRole('textbox', { name: 'Where are you leaving it?' })
-      .fill(NOTE);
-    await pressButton(giver.phone, 'Post');
-    await pressButton(giver.phone, /^9\.00\sPLN Open/);
+test('a giver posts a package, and a collector finds, reserves and picks it up', async () => {
+  const giver = await openPhoneAs('Ola');
+  await pressButton(giver.phone, 'Post');
+  await giver.phone.getByRole('button', { name: /^Change location/ }).waitFor();
+  await giver.phone
+    .getByRole('textbox', { name: 'Plastic bottles' })
+    .fill('10');
+  await giver.phone.getByRole('textbox', { name: 'Reusable glass' }).fill('4');
+  await giver.phone
+    .getByRole('textbox', { name: 'Where are you leaving it?' })
+    .fill(NOTE);
+  await pressButton(giver.phone, 'Post');
+  await pressButton(giver.phone, /^9\.00\sPLN Open/);
 
-    const collector = await openPhoneAs('Kuba');
-    await pressButton(collector.phone, /^Package, 9(\.00)?\sPLN/);
-    await pressButton(collector.phone, 'Reserve for 3 hours');
-    await collector.phone.getByText(NOTE).waitFor();
-    await giver.phone.getByText('Kuba', { exact: true }).waitFor();
+  const collector = await openPhoneAs('Kuba');
+  await pressButton(collector.phone, /^Package, 9(\.00)?\sPLN/);
+  await pressButton(collector.phone, 'Reserve for 3 hours');
+  await collector.phone.getByText(NOTE).waitFor();
+  await giver.phone.getByText('Kuba', { exact: true }).waitFor();
 
-    await pressButton(collector.phone, 'Mark picked up');
-    await collector.phone
-      .getByRole('button', { name: 'Log the return' })
-      .waitFor();
+  await pressButton(collector.phone, 'Mark picked up');
+  await collector.phone
+    .getByRole('button', { name: 'Log the return' })
+    .waitFor();
 
-    const { docs } = await adminFirestore
-      .collection('packages')
-      .where('giverId', '==', giver.user.id)
-      .get();
-    expect(docs.map(document => document.data())).toMatchObject([
-      { status: 'picked_up', estValue: 9 },
-    ]);
-  },
-  TEST_TIMEOUT_MS,
-);
+  const { docs } = await adminFirestore
+    .collection('packages')
+    .where('giverId', '==', giver.user.id)
+    .get();
+  expect(docs.map(document => document.data())).toMatchObject([
+    { status: 'picked_up', estValue: 9 },
+  ]);
+});

@@ -8,9 +8,11 @@ import { getTestPorts, TEST_PROJECT_ID } from '../../support/testServices';
 
 // With an empty cache, Metro compiles the app and all its libraries.
 const START_TIMEOUT_MS = 600_000;
+const TEST_TIMEOUT_MS = 300_000;
 
 /** Serves the preview against the test emulators. Call it once at the top of a file. */
 export function setUpPreview() {
+  jest.setTimeout(TEST_TIMEOUT_MS);
   const cleanups: Cleanup[] = [];
   let browser: Browser;
   let origin: string;

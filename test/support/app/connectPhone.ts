@@ -1,30 +1,16 @@
 import { deleteApp } from 'firebase/app';
-import {
-  disableNetwork,
-  doc,
-  enableNetwork,
-  type Firestore,
-  getDocFromServer,
-  terminate,
-} from 'firebase/firestore';
+import { disableNetwork, enableNetwork, terminate } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import { LOOPBACK_HOST } from '../../../dev/environment/ports';
 import { createEmulatorBackend } from '../../../dev/shared/createEmulatorBackend';
 import { createSecurePersistence } from '../../../src/services/authPersistence.service';
 import type { FakeDevice } from '../../fakes/createFakeDevice';
 import { getTestPorts, TEST_PROJECT_ID } from '../testServices';
+import { recoverListenStream } from './recoverListenStream';
 import { startProxy } from './startProxy';
 
 // Auth stores its session under the app's name, which a restart must keep.
 const appNamesByDevice = new WeakMap<FakeDevice, string>();
-
-/**
- * The emulator keeps the listeners of a closed connection and runs them on every
- * write. Any reply, a refusal too, shows that it has processed their removal.
- */
-async function waitForListenerRemoval(firestore: Firestore): Promise<void> {
-  await Promise.allSettled([getDocFromServer(doc(firestore, 'machines/none'))]);
-}
 
 /** Creates the Firebase clients of one run of the app on `device`. */
 export async function connectPhone(device: FakeDevice, isOnline: boolean) {
@@ -42,8 +28,20 @@ export async function connectPhone(device: FakeDevice, isOnline: boolean) {
     appName,
   });
 
+  let isConnected = isOnline;
+  const stopRecovery = recoverListenStream(async () => {
+    if (isConnected) {
+      // Both are queued at once, so that no other network change comes between.
+      await Promise.all([
+        disableNetwork(backend.firestore),
+        enableNetwork(backend.firestore),
+      ]);
+    }
+  });
+
   /** Cuts or restores Firestore, Auth and the callables, and tells the app. */
   async function setOnline(value: boolean): Promise<void> {
+    isConnected = value;
     authProxy.setMode(value ? 'online' : 'offline');
     functionsProxy.setMode(value ? 'online' : 'offline');
     await (value ? enableNetwork : disableNetwork)(backend.firestore);
@@ -59,7 +57,7 @@ export async function connectPhone(device: FakeDevice, isOnline: boolean) {
     getCalledFunctionNames: () =>
       functionsProxy.requestPaths.map(path => path.split('/').at(-1)),
     async disconnect(): Promise<void> {
-      await waitForListenerRemoval(backend.firestore);
+      stopRecovery();
       await terminate(backend.firestore);
       await deleteApp(backend.auth.app);
       await Promise.all([authProxy.close(), functionsProxy.close()]);

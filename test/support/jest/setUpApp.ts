@@ -1,7 +1,6 @@
 import '@shopify/flash-list/jestSetup';
 import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
-import './installXmlHttpRequest';
 
 jest.mock('@gorhom/bottom-sheet', () => ({
   ...require('@gorhom/bottom-sheet/mock'),
