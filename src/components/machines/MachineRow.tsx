@@ -5,7 +5,7 @@ import { useFormat } from '../../libs/i18n';
 import { spacing } from '../../libs/theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
-import { joinTextParts } from '../packages/packageText.utils';
+import { joinTextParts } from '../../libs/utils/text.utils';
 import { MachinePin } from './MachinePin';
 import { MachineStatusChip } from './MachineStatusChip';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../libs/i18n';
 import { PackageCard } from './PackageCard';
 import { PackageStatusChip } from './PackageStatusChip';
-import { joinTextParts } from './packageText.utils';
+import { joinTextParts } from '../../libs/utils/text.utils';
 import { useDistanceText } from './useDistanceText';
 
 interface PackageRowProps {

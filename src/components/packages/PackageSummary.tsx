@@ -7,10 +7,10 @@ import { spacing } from '../../libs/theme';
 import type { PackageRole } from '../../store/myPackages.types';
 import { AppText } from '../AppText';
 import { CountsSummary } from '../CountsSummary';
-import { IconLine } from './IconLine';
+import { IconLine } from '../IconLine';
 import { MissingWarning } from './MissingWarning';
 import { PackageHeadline } from './PackageHeadline';
-import { joinTextParts } from './packageText.utils';
+import { joinTextParts } from '../../libs/utils/text.utils';
 import { PickupTerms } from './PickupTerms';
 import { useDistanceText } from './useDistanceText';
 

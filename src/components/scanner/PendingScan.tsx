@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/DeviceContext';
 import { AppText } from '../AppText';
-import { joinTextParts } from '../packages/packageText.utils';
+import { joinTextParts } from '../../libs/utils/text.utils';
 import { SectionTitle } from '../SectionTitle';
 import { useAnnouncement } from '../useAnnouncement';
 import { ClassPicker } from './ClassPicker';

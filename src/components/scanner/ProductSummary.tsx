@@ -1,7 +1,7 @@
 import type { ProductInput } from '@kapsel/domain/products';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../libs/i18n';
-import { joinTextParts } from '../packages/packageText.utils';
+import { joinTextParts } from '../../libs/utils/text.utils';
 import { ProductHeading } from './ProductHeading';
 
 export function ProductSummary({ product }: { product: ProductInput }) {

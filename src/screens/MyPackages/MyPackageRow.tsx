@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { PackageCard } from '../../components/packages/PackageCard';
 import { PackageStatusChip } from '../../components/packages/PackageStatusChip';
-import { joinTextParts } from '../../components/packages/packageText.utils';
+import { joinTextParts } from '../../libs/utils/text.utils';
 import {
   getTimeLeftMs,
   getTimeLeftTone,

@@ -1,7 +1,7 @@
 import { getWeightGrams } from '@kapsel/domain/containers';
 import type { PackageListing } from '@kapsel/domain/packages';
 import { useTranslation } from 'react-i18next';
-import { IconLine } from '../../components/packages/IconLine';
+import { IconLine } from '../../components/IconLine';
 import { PackageSummary } from '../../components/packages/PackageSummary';
 import { useFormat } from '../../libs/i18n';
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
-import { joinTextParts } from '../../components/packages/packageText.utils';
+import { joinTextParts } from '../../libs/utils/text.utils';
 import { useFormat } from '../../libs/i18n';
 import { spacing, useTheme } from '../../libs/theme';
 import type { MyPackage } from '../../store/myPackages.types';

@@ -5,10 +5,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { MachinePin } from '../../components/machines/MachinePin';
 import { useMachineStatusLabel } from '../../components/machines/useMachineStatusLabel';
 import { Notice } from '../../components/Notice';
-import {
-  formatPickupHours,
-  joinTextParts,
-} from '../../components/packages/packageText.utils';
+import { joinTextParts } from '../../libs/utils/text.utils';
+import { formatPickupHours } from '../../components/packages/packageText.utils';
 import { Skeleton } from '../../components/Skeleton';
 import { useFormat } from '../../libs/i18n';
 import { radius, spacing } from '../../libs/theme';

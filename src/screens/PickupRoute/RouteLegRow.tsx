@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
-import { joinTextParts } from '../../components/packages/packageText.utils';
+import { joinTextParts } from '../../libs/utils/text.utils';
 import { Touchable } from '../../components/Touchable';
 import { useOpenDirections } from '../../components/useOpenDirections';
 import { useFormat } from '../../libs/i18n';

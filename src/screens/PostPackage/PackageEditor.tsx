@@ -7,7 +7,7 @@ import { DiscardGuard } from '../../components/DiscardGuard';
 import { FieldError } from '../../components/FieldError';
 import { LocationField } from '../../components/location/LocationField';
 import { OfflineBanner } from '../../components/OfflineBanner';
-import { IconLine } from '../../components/packages/IconLine';
+import { IconLine } from '../../components/IconLine';
 import { Screen } from '../../components/Screen';
 import { useToast } from '../../components/ToastContext';
 import { spacing } from '../../libs/theme';

@@ -10,7 +10,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
-import { joinTextParts } from '../../components/packages/packageText.utils';
+import { joinTextParts } from '../../libs/utils/text.utils';
 import { Screen } from '../../components/Screen';
 import { usePagedSubscription } from '../../libs/hooks/usePagedSubscription';
 import { useProfile } from '../../libs/hooks/useProfile';

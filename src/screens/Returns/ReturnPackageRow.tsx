@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ContainerThumbnail } from '../../components/ContainerThumbnail';
 import { Icon } from '../../components/Icon';
-import { joinTextParts } from '../../components/packages/packageText.utils';
+import { joinTextParts } from '../../libs/utils/text.utils';
 import { Touchable } from '../../components/Touchable';
 import { useFormat } from '../../libs/i18n';
 import { radius, spacing, useTheme } from '../../libs/theme';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { CountsSummary } from '../../components/CountsSummary';
-import { joinTextParts } from '../../components/packages/packageText.utils';
+import { joinTextParts } from '../../libs/utils/text.utils';
 import { useProfile } from '../../libs/hooks/useProfile';
 import { useFormat } from '../../libs/i18n';
 import { spacing } from '../../libs/theme';

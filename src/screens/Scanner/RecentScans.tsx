@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ListRow } from '../../components/ListRow';
-import { joinTextParts } from '../../components/packages/packageText.utils';
+import { joinTextParts } from '../../libs/utils/text.utils';
 import { ProductThumbnail } from '../../components/scanner/ProductThumbnail';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useFormat } from '../../libs/i18n';

@@ -11,7 +11,7 @@ import { Icon } from '../../../components/Icon';
 import { MachineStatusChip } from '../../../components/machines/MachineStatusChip';
 import { ReportStatusSheet } from '../../../components/machines/ReportStatusSheet';
 import { Notice } from '../../../components/Notice';
-import { joinTextParts } from '../../../components/packages/packageText.utils';
+import { joinTextParts } from '../../../libs/utils/text.utils';
 import { Touchable } from '../../../components/Touchable';
 import { useOpenDirections } from '../../../components/useOpenDirections';
 import { useIsOnline } from '../../../libs/hooks/useIsOnline';

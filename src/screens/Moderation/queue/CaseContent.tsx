@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { CountsSummary } from '../../../components/CountsSummary';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
-import { joinTextParts } from '../../../components/packages/packageText.utils';
+import { joinTextParts } from '../../../libs/utils/text.utils';
 import { useNow } from '../../../libs/hooks/useNow';
 import { useFormat } from '../../../libs/i18n';
 import { AccountRow } from '../shared/AccountRow';

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
-import { joinTextParts } from '../../../components/packages/packageText.utils';
+import { joinTextParts } from '../../../libs/utils/text.utils';
 import { useNow } from '../../../libs/hooks/useNow';
 import { useFormat } from '../../../libs/i18n';
 import { spacing } from '../../../libs/theme';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { ContainerThumbnail } from '../../../components/ContainerThumbnail';
 import { STATUS_APPEARANCE } from '../../../components/machines/machineAppearance';
-import { joinTextParts } from '../../../components/packages/packageText.utils';
+import { joinTextParts } from '../../../libs/utils/text.utils';
 import { StatusChip } from '../../../components/StatusChip';
 import { useFormat } from '../../../libs/i18n';
 import { spacing } from '../../../libs/theme';

@@ -2,7 +2,7 @@ import type { ActionKind, LoggedAction } from '@kapsel/domain/moderation';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
-import { joinTextParts } from '../../../components/packages/packageText.utils';
+import { joinTextParts } from '../../../libs/utils/text.utils';
 import { useFormat } from '../../../libs/i18n';
 import type { Tone } from '../../../libs/theme';
 import { IconBadge } from './IconBadge';

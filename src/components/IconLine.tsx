@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing, useTheme } from '../../libs/theme';
-import { AppText } from '../AppText';
-import { Icon, type IconName } from '../Icon';
+import { spacing, useTheme } from '../libs/theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
 
 interface IconLineProps {
   icon: IconName;

@@ -1,0 +1,6 @@
+/** Joins the parts that are present with middle dots. */
+export function joinTextParts(
+  ...parts: (string | null | undefined | false)[]
+): string {
+  return parts.filter(Boolean).join(' · ');
+}
