@@ -4,7 +4,7 @@ import http from 'node:http';
 import path from 'node:path';
 import { runCommand } from '../scripts/shared/runCommand';
 import { PROJECT_DIRECTORY } from './environment/paths';
-import { listen, LOOPBACK_HOST } from './environment/ports';
+import { startListening, LOOPBACK_HOST } from './environment/ports';
 import type { PreviewEnvironment } from './shared/previewEnvironment';
 
 const DIRECTORIES_BY_ROUTE = {
@@ -39,7 +39,7 @@ runCommand(async addCleanup => {
   });
   app.use(metro.middleware);
 
-  await listen(http.createServer(app), ports.preview);
+  await startListening(http.createServer(app), ports.preview);
   process.send?.('listening');
   return new Promise<number>(resolve =>
     process.on('disconnect', () => resolve(0)),

@@ -4,7 +4,7 @@ import http from 'node:http';
 import { SMTPServer } from 'smtp-server';
 import type { CaughtMail } from '../shared/caughtMail';
 import type { AddCleanup } from '../../scripts/shared/runCommand';
-import { listen } from './ports';
+import { startListening } from './ports';
 
 const MAX_MAIL_COUNT = 1000;
 
@@ -42,13 +42,13 @@ export async function startMailCatcher(
   smtpServer.on('error', error =>
     console.error(`Mail catcher: ${error.message}`),
   );
-  await listen(smtpServer.server, ports.smtp);
+  await startListening(smtpServer.server, ports.smtp);
   addCleanup(() => smtpServer.server.close());
 
   const apiServer = http.createServer((_request, response) => {
     response.setHeader('Content-Type', 'application/json');
     response.end(JSON.stringify(mails));
   });
-  await listen(apiServer, ports.mailApi);
+  await startListening(apiServer, ports.mailApi);
   addCleanup(() => apiServer.close());
 }

@@ -1,9 +1,14 @@
 import net from 'node:net';
-import { assertPortsFree, closeServer, findFreePorts, listen } from './ports';
+import {
+  assertPortsFree,
+  closeServer,
+  findFreePorts,
+  startListening,
+} from './ports';
 
 test('a busy port is reported by number and name', async () => {
   const server = net.createServer();
-  const port = await listen(server, 0);
+  const port = await startListening(server, 0);
 
   const error = await assertPortsFree({ metro: port }).catch(reason => reason);
   await closeServer(server);

@@ -4,7 +4,7 @@ import { CommandError } from '../../scripts/shared/CommandError';
 
 export const LOOPBACK_HOST = '127.0.0.1';
 
-export async function listen(
+export async function startListening(
   server: net.Server,
   port: number,
   host = LOOPBACK_HOST,
@@ -23,7 +23,10 @@ export async function findFreePorts<Name extends string>(
 ): Promise<Record<Name, number>> {
   const probes = names.map(name => ({ name, server: net.createServer() }));
   const entries = await Promise.all(
-    probes.map(async ({ name, server }) => [name, await listen(server, 0)]),
+    probes.map(async ({ name, server }) => [
+      name,
+      await startListening(server, 0),
+    ]),
   );
   await Promise.all(probes.map(({ server }) => closeServer(server)));
   return Object.fromEntries(entries);
@@ -32,7 +35,7 @@ export async function findFreePorts<Name extends string>(
 async function assertPortFree(name: string, port: number, host: string) {
   const server = net.createServer();
   try {
-    await listen(server, port, host);
+    await startListening(server, port, host);
   } catch (error) {
     const { code } = error as NodeJS.ErrnoException;
     throw new CommandError(

@@ -20,7 +20,7 @@ export function runCommand(
   const cleanups: Cleanup[] = [];
   let isExiting = false;
 
-  async function exit(exitCode: number | void): Promise<void> {
+  async function exitProcess(exitCode: number | void): Promise<void> {
     if (isExiting) {
       return;
     }
@@ -31,16 +31,16 @@ export function runCommand(
     process.exit(exitCode ?? 0);
   }
 
-  function fail(error: unknown): void {
+  function handleError(error: unknown): void {
     if (!isExiting) {
       console.error(isExpectedError(error) ? error.message : error);
     }
-    exit(1);
+    exitProcess(1);
   }
 
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-    process.on(signal, () => exit(130));
+    process.on(signal, () => exitProcess(130));
   }
-  process.on('uncaughtException', fail);
-  command(cleanup => cleanups.push(cleanup)).then(exit, fail);
+  process.on('uncaughtException', handleError);
+  command(cleanup => cleanups.push(cleanup)).then(exitProcess, handleError);
 }

@@ -6,13 +6,13 @@ export function getFirstEmission<Data>(
   timeoutMs: number,
 ): Promise<Data | null> {
   return new Promise(resolve => {
-    const timer = setTimeout(() => settle(null), timeoutMs);
+    const timer = setTimeout(() => settlePromise(null), timeoutMs);
     const unsubscribe = subscribe({
-      onData: settle,
-      onFailure: () => settle(null),
+      onData: settlePromise,
+      onFailure: () => settlePromise(null),
     });
 
-    function settle(data: Data | null) {
+    function settlePromise(data: Data | null) {
       clearTimeout(timer);
       unsubscribe();
       resolve(data);

@@ -17,7 +17,7 @@ function advanceTime(durationMs: number) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-async function reconnect(device) {
+async function reconnectDevice(device) {
   await act(async () => device.network.setOnline(false));
   await act(async () => device.network.setOnline(true));
   await advanceTime(SYNC_DELAY_MS);
@@ -42,7 +42,7 @@ test('does not repeat a recent sync after a reconnection', async () => {
   const device = renderSync();
   await advanceTime(SYNC_DELAY_MS);
 
-  await reconnect(device);
+  await reconnectDevice(device);
 
   expect(syncProducts).toHaveBeenCalledTimes(1);
 });
@@ -52,7 +52,7 @@ test('repeats a sync that lost the network, without a crash report', async () =>
   const device = renderSync();
   await advanceTime(SYNC_DELAY_MS);
 
-  await reconnect(device);
+  await reconnectDevice(device);
 
   expect(syncProducts).toHaveBeenCalledTimes(2);
   expect(device.crashReporter.reportError).not.toHaveBeenCalled();

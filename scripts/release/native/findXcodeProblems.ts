@@ -9,7 +9,7 @@ const BUNDLE_IDS_BY_SCHEME = {
   'Kapsel-Staging': 'pl.kapsel.app.staging',
 };
 
-function unquote(value = ''): string {
+function stripQuotes(value = ''): string {
   return value.replaceAll('"', '');
 }
 
@@ -25,9 +25,9 @@ function findSchemeProblems(
     const expectedNames = configurations
       .filter(
         ({ buildSettings }) =>
-          unquote(buildSettings?.PRODUCT_BUNDLE_IDENTIFIER) === bundleId,
+          stripQuotes(buildSettings?.PRODUCT_BUNDLE_IDENTIFIER) === bundleId,
       )
-      .map(({ name }) => unquote(name));
+      .map(({ name }) => stripQuotes(name));
     const schemeXml = readFileSync(
       `${projectDirectory}/xcshareddata/xcschemes/${scheme}.xcscheme`,
       'utf8',
@@ -51,8 +51,8 @@ export function findXcodeProblems(projectRoot: string): string[] {
     .filter(id => !definedIds.includes(id));
 
   const missingFiles = getObjects(objects.PBXFileReference)
-    .filter(file => unquote(file.sourceTree) === '<group>')
-    .map(file => unquote(file.path))
+    .filter(file => stripQuotes(file.sourceTree) === '<group>')
+    .map(file => stripQuotes(file.path))
     // `pod install` generates these.
     .filter(filePath => !/^Target Support Files|Pods-Kapsel/.test(filePath))
     .filter(filePath => !existsSync(path.join(iosDirectory, filePath)));

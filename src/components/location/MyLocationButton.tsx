@@ -19,7 +19,7 @@ export function MyLocationButton({ onLocate, style }: MyLocationButtonProps) {
   const [isLocating, setIsLocating] = useState(false);
   const [isSettingsSheetOpen, setIsSettingsSheetOpen] = useState(false);
 
-  async function locate() {
+  async function handlePress() {
     if (permissionStatus === 'blocked') {
       setIsSettingsSheetOpen(true);
       return;
@@ -41,7 +41,7 @@ export function MyLocationButton({ onLocate, style }: MyLocationButtonProps) {
         label={t('picker.myLocation')}
         variant="floating"
         isDisabled={isLocating}
-        onPress={locate}
+        onPress={handlePress}
         style={style}
       />
       <ConfirmSheet

@@ -25,7 +25,9 @@ export function ReserveButton({
   const { t } = useTranslation(['packages', 'common', 'errors']);
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
-  const { reserve, isReserving, failure } = useReservePackage(listing.id);
+  const { requestReservation, isReserving, failure } = useReservePackage(
+    listing.id,
+  );
 
   function getDisabledReason(): string | undefined {
     // The listener can report the user's own reservation before the call returns.
@@ -42,7 +44,7 @@ export function ReserveButton({
   }
 
   async function handlePress() {
-    if (await reserve()) {
+    if (await requestReservation()) {
       onReserved?.();
     }
   }

@@ -5,7 +5,7 @@ import { useNotificationPrompt } from './useNotificationPrompt';
 
 export interface PackageReservation {
   /** Resolves to true when the user holds the reservation. */
-  reserve(): Promise<boolean>;
+  requestReservation(): Promise<boolean>;
   isReserving: boolean;
   failure: Failure | undefined;
 }
@@ -16,7 +16,7 @@ export function useReservePackage(packageId: string): PackageReservation {
   const [reservePackage, call] = useReservePackageMutation();
   const isThisPackage = call.originalArgs?.packageId === packageId;
 
-  async function reserve() {
+  async function requestReservation() {
     const { error } = await reservePackage({ packageId });
     if (error) {
       haptics.trigger('warning');
@@ -28,7 +28,7 @@ export function useReservePackage(packageId: string): PackageReservation {
   }
 
   return {
-    reserve,
+    requestReservation,
     isReserving: isThisPackage && call.isLoading,
     failure: isThisPackage
       ? failureSchema.safeParse(call.error).data

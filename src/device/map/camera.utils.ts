@@ -9,14 +9,14 @@ export interface MapSize {
   height: number;
 }
 
-function clamp(value: number, minimum: number, maximum: number): number {
+function clampNumber(value: number, minimum: number, maximum: number): number {
   return Math.min(Math.max(value, minimum), maximum);
 }
 
 export function clampToBounds(point: Coordinates, bounds: Bounds): Coordinates {
   return {
-    lat: clamp(point.lat, bounds.south, bounds.north),
-    lng: clamp(point.lng, bounds.west, bounds.east),
+    lat: clampNumber(point.lat, bounds.south, bounds.north),
+    lng: clampNumber(point.lng, bounds.west, bounds.east),
   };
 }
 
@@ -39,7 +39,7 @@ export function convertCameraToRegion(
   size: MapSize,
 ): Region {
   const degreesPerPoint =
-    360 / (TILE_SIZE_POINTS * 2 ** clamp(zoom, MIN_ZOOM, MAX_ZOOM));
+    360 / (TILE_SIZE_POINTS * 2 ** clampNumber(zoom, MIN_ZOOM, MAX_ZOOM));
   return {
     latitude: center.lat,
     longitude: center.lng,
@@ -86,6 +86,6 @@ export function getFittingCamera(
   );
   return {
     center,
-    zoom: clamp(getZoom(degreesPerPoint), MIN_ZOOM, MAX_FIT_ZOOM),
+    zoom: clampNumber(getZoom(degreesPerPoint), MIN_ZOOM, MAX_FIT_ZOOM),
   };
 }

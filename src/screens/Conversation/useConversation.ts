@@ -30,7 +30,7 @@ export function useConversation(packageId: string, now: number) {
   const thread = isPackageLoaded ? messages.data : undefined;
   const unreadSince = useConversationReading(packageId, thread !== undefined);
 
-  function retry() {
+  function retryLoading() {
     messages.retry();
     packageResult.retry();
     if (packageResult.detailsError) {
@@ -57,6 +57,6 @@ export function useConversation(packageId: string, now: number) {
         unreadSince,
       }),
     error: messages.error ?? packageResult.error ?? packageResult.detailsError,
-    retry,
+    retry: retryLoading,
   };
 }

@@ -20,7 +20,7 @@ export function useLocationPrompt(onLocated: (point: Coordinates) => void) {
   const [isLocating, setIsLocating] = useState(false);
   const [isCityPickerOpen, setIsCityPickerOpen] = useState(false);
 
-  async function locate() {
+  async function requestLocation() {
     setIsLocating(true);
     const fix = position ?? (await locateUser());
     setIsLocating(false);
@@ -51,7 +51,11 @@ export function useLocationPrompt(onLocated: (point: Coordinates) => void) {
     const enableLocation =
       permissionStatus === 'blocked'
         ? { label: t('common:actions.openSettings'), onPress: openSettings }
-        : { label: t('location.use'), onPress: locate, isLoading: isLocating };
+        : {
+            label: t('location.use'),
+            onPress: requestLocation,
+            isLoading: isLocating,
+          };
     const isLocationPossible = permissionStatus !== 'unavailable';
     return {
       illustration: 'mapSearch',
@@ -65,7 +69,7 @@ export function useLocationPrompt(onLocated: (point: Coordinates) => void) {
   return {
     content: getContent(),
     isLocating,
-    locate,
+    requestLocation,
     dismiss: () => setVisibility('dismissed'),
     cityPicker: {
       isOpen: isCityPickerOpen,

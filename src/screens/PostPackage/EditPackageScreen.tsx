@@ -27,7 +27,7 @@ export function EditPackageScreen({
     }
   }, [saveState.isSuccess, navigation, showToast, t]);
 
-  function submit({ form, photo }: PackageSubmission) {
+  function submitPackage({ form, photo }: PackageSubmission) {
     const isPhotoUnchanged = photo?.kind === 'stored';
     const photoBase64 = isPhotoUnchanged ? undefined : getPickedBase64(photo);
     editPackage({ packageId, form, photoBase64 });
@@ -41,7 +41,7 @@ export function EditPackageScreen({
           submitLabel={t('common:actions.save')}
           initialDraft={createEditDraft(ownPackage)}
           saveState={saveState}
-          onSubmit={submit}
+          onSubmit={submitPackage}
         />
       )}
     </OwnPackageLoader>

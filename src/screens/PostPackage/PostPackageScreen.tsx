@@ -24,7 +24,7 @@ export function PostPackageScreen({ route }: RootScreenProps<'PostPackage'>) {
   // Read once: a reminder tapped while the form is open must not replace its input.
   const [{ repostPackageId, counts }] = useState(route.params ?? {});
   const latestPackage = useLatestPackage();
-  const { submit, saveState } = usePostPackage();
+  const { submitPackage, saveState } = usePostPackage();
 
   function renderEditor(draft: PackageDraft) {
     return (
@@ -34,7 +34,7 @@ export function PostPackageScreen({ route }: RootScreenProps<'PostPackage'>) {
         initialDraft={{ ...draft, counts: counts ?? draft.counts }}
         hasUnsavedDraft={counts !== undefined}
         saveState={saveState}
-        onSubmit={submit}
+        onSubmit={submitPackage}
       />
     );
   }

@@ -31,7 +31,7 @@ export function usePostPackage() {
     }
   }, [saveState.isSuccess]);
 
-  function submit({ form, photo }: PackageSubmission) {
+  function submitPackage({ form, photo }: PackageSubmission) {
     postPackage({
       packageId,
       form,
@@ -40,5 +40,5 @@ export function usePostPackage() {
     });
   }
 
-  return { submit, saveState };
+  return { submitPackage, saveState };
 }

@@ -22,7 +22,7 @@ export function useMapCache(): void {
     let savedState = store.getState().map;
     let timer: ReturnType<typeof setTimeout> | undefined;
 
-    function save() {
+    function saveCache() {
       timer = undefined;
       savedState = store.getState().map;
       dispatch(saveMapCache(storage));
@@ -30,7 +30,7 @@ export function useMapCache(): void {
 
     const unsubscribe = store.subscribe(() => {
       if (timer === undefined && store.getState().map !== savedState) {
-        timer = setTimeout(save, SAVE_DELAY_MS);
+        timer = setTimeout(saveCache, SAVE_DELAY_MS);
       }
     });
     return () => {

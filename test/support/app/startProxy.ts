@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import http from 'node:http';
 import {
   closeServer,
-  listen,
+  startListening,
   LOOPBACK_HOST,
 } from '../../../dev/environment/ports';
 
@@ -51,7 +51,7 @@ export async function startProxy(targetPort: number) {
   });
 
   return {
-    port: await listen(server, 0),
+    port: await startListening(server, 0),
     requestPaths,
     setMode(value: ProxyMode) {
       mode = value;

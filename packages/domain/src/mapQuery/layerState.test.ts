@@ -3,15 +3,15 @@ import { EMPTY_LAYER, reduceLayer } from './layerState';
 const PIN = { id: 'first', geohash6: 'u3qcn0' };
 const OTHER_CELL_PIN = { id: 'second', geohash6: 'u3qcn1' };
 
-function answer(cell, pins, status = 'complete') {
+function createPinsEvent(cell, pins, status = 'complete') {
   return { type: 'pinsReceived', cells: [cell], pins, status };
 }
 
-function restore(pins) {
+function createCacheEvent(pins) {
   return { type: 'cacheRestored', pins, counts: [] };
 }
 
-function release(cell) {
+function createReleaseEvent(cell) {
   return { type: 'cellsReleased', cells: [cell] };
 }
 
@@ -21,24 +21,31 @@ function getPinsAfter(...events) {
 
 test('a cached pin vanishes once the server answers for its cell', () => {
   const pins = getPinsAfter(
-    restore([PIN, OTHER_CELL_PIN]),
-    answer('u3qcn0', []),
+    createCacheEvent([PIN, OTHER_CELL_PIN]),
+    createPinsEvent('u3qcn0', []),
   );
 
   expect(pins).toEqual([OTHER_CELL_PIN]);
 });
 
 test('a cache that is read after the answer does not revive a pin', () => {
-  expect(getPinsAfter(answer('u3qcn0', []), restore([PIN]))).toEqual([]);
+  expect(
+    getPinsAfter(createPinsEvent('u3qcn0', []), createCacheEvent([PIN])),
+  ).toEqual([]);
 });
 
 test('an answer for a coarse cell replaces the pins inside it', () => {
-  expect(getPinsAfter(restore([PIN]), answer('u3qcn', []))).toEqual([]);
+  expect(
+    getPinsAfter(createCacheEvent([PIN]), createPinsEvent('u3qcn', [])),
+  ).toEqual([]);
 });
 
 test('a truncated answer removes no pin', () => {
   expect(
-    getPinsAfter(restore([PIN]), answer('u3qcn0', [], 'truncated')),
+    getPinsAfter(
+      createCacheEvent([PIN]),
+      createPinsEvent('u3qcn0', [], 'truncated'),
+    ),
   ).toEqual([PIN]);
 });
 
@@ -46,30 +53,37 @@ test('a pin that moved survives the late answer for its former cell', () => {
   const movedPin = { ...PIN, geohash6: 'u3qcn1' };
 
   const pins = getPinsAfter(
-    answer('u3qcn0', [PIN]),
-    answer('u3qcn1', [movedPin]),
-    answer('u3qcn0', []),
+    createPinsEvent('u3qcn0', [PIN]),
+    createPinsEvent('u3qcn1', [movedPin]),
+    createPinsEvent('u3qcn0', []),
   );
 
   expect(pins).toEqual([movedPin]);
 });
 
 test('releasing a cell drops its pins', () => {
-  expect(getPinsAfter(answer('u3qcn0', [PIN]), release('u3qcn0'))).toEqual([]);
+  expect(
+    getPinsAfter(
+      createPinsEvent('u3qcn0', [PIN]),
+      createReleaseEvent('u3qcn0'),
+    ),
+  ).toEqual([]);
 });
 
 test('releasing a cell keeps the pins that another listener covers', () => {
   const pins = getPinsAfter(
-    answer('u3qcn0', [PIN]),
-    answer('u3qcn', [PIN]),
-    release('u3qcn'),
+    createPinsEvent('u3qcn0', [PIN]),
+    createPinsEvent('u3qcn', [PIN]),
+    createReleaseEvent('u3qcn'),
   );
 
   expect(pins).toEqual([PIN]);
 });
 
 test('releasing an unanswered cell keeps its cached pins', () => {
-  expect(getPinsAfter(restore([PIN]), release('u3qcn0'))).toEqual([PIN]);
+  expect(
+    getPinsAfter(createCacheEvent([PIN]), createReleaseEvent('u3qcn0')),
+  ).toEqual([PIN]);
 });
 
 test('a cached count does not replace a newer one', () => {

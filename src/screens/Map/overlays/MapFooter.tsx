@@ -59,7 +59,7 @@ export function MapFooter({
 
   function handleLocate() {
     onCloseSheet();
-    prompt.locate();
+    prompt.requestLocation();
   }
 
   return (
