@@ -1,6 +1,8 @@
 import { DomainError } from '@kapsel/domain/common';
 import { moderateContract } from '@kapsel/domain/moderation';
+import { consumeDailyQuota } from '../runtime/consumeQuota';
 import { type Callable, defineCallable } from '../runtime/defineCallable';
+import { parseRequest } from '../runtime/parseRequest';
 import {
   getAccountCallable,
   listAccountsCallable,
@@ -61,7 +63,7 @@ export const MODERATOR_OPERATIONS: readonly Callable[] = [
 /** Checks the role before it looks at `operation`, so no operation can omit the check. */
 export const moderateCallable = defineCallable(
   moderateContract,
-  { access: 'moderator', dailyQuota: MODERATOR_DAILY_QUOTA },
+  { access: 'moderator' },
   async ({ operation, input }, context) => {
     const callable = MODERATOR_OPERATIONS.find(
       ({ contract }) => contract.name === operation,
@@ -70,6 +72,12 @@ export const moderateCallable = defineCallable(
       throw new DomainError('invalid_input', `Unknown operation ${operation}.`);
     }
     const { caller, ipAddress } = context;
+    // An invalid request must not use up the quota.
+    parseRequest(callable.contract, input);
+    await consumeDailyQuota(context, caller.id, {
+      key: moderateContract.name,
+      limit: MODERATOR_DAILY_QUOTA,
+    });
     return callable.execute(
       { data: input, userId: caller.id, ipAddress },
       context,

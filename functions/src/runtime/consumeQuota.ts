@@ -1,6 +1,7 @@
-import { DomainError } from '@kapsel/domain/common';
+import { DAY_MS, DomainError } from '@kapsel/domain/common';
 import { type CollectionReference, FieldValue } from 'firebase-admin/firestore';
-import { createExpiry } from './collections';
+import { createExpiry, getProfileRef } from './collections';
+import type { ServerContext } from './serverContext';
 
 export interface Quota {
   key: string;
@@ -32,4 +33,13 @@ export async function consumeQuota(
       windowEnd,
     );
   }
+}
+
+export function consumeDailyQuota(
+  { firestore, now }: ServerContext,
+  userId: string,
+  quota: Omit<Quota, 'windowMs'>,
+): Promise<void> {
+  const counters = getProfileRef(firestore, userId).collection('quotas');
+  return consumeQuota(counters, { ...quota, windowMs: DAY_MS }, now);
 }

@@ -1,16 +1,11 @@
-import {
-  type CallableContract,
-  DAY_MS,
-  type ResponseOf,
-} from '@kapsel/domain/common';
+import { type CallableContract, type ResponseOf } from '@kapsel/domain/common';
 import type { z } from 'zod';
 import {
   type Access,
   authorizeCaller,
   type CallerByAccess,
 } from './authorizeCaller';
-import { getProfileRef } from './collections';
-import { consumeQuota } from './consumeQuota';
+import { consumeDailyQuota } from './consumeQuota';
 import { parseRequest } from './parseRequest';
 import type { ServerContext } from './serverContext';
 
@@ -58,11 +53,10 @@ export function defineCallable<
       const request = parseRequest(contract, data);
       const caller = await authorizeCaller(context.firestore, access, userId);
       if (caller && dailyQuota) {
-        await consumeQuota(
-          getProfileRef(context.firestore, caller.id).collection('quotas'),
-          { key: contract.name, limit: dailyQuota, windowMs: DAY_MS },
-          context.now,
-        );
+        await consumeDailyQuota(context, caller.id, {
+          key: contract.name,
+          limit: dailyQuota,
+        });
       }
       const response = await handle(request as z.output<Contract['request']>, {
         ...context,

@@ -56,8 +56,8 @@ test.each([
   [-MINUTE_MS, 'przed chwilą'],
   [12.9 * MINUTE_MS, '12\u00A0min temu'],
   [7.5 * HOUR_MS, '7\u00A0h temu'],
-  [25 * HOUR_MS, '1 dzień temu'],
-  [49 * HOUR_MS, '2 dni temu'],
+  [25 * HOUR_MS, '1\u00A0dzień temu'],
+  [49 * HOUR_MS, '2\u00A0dni temu'],
 ])('an age of %d ms is "%s"', (ageMs, expectedText) => {
   expect(formatAge(NOW - ageMs, NOW, POLISH)).toBe(expectedText);
 });
