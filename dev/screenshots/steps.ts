@@ -11,12 +11,12 @@ import { getTextPattern, type Text } from './texts';
 
 const FIRESTORE_URL = /\/google\.firestore\.v1\.Firestore\//;
 
-export function capture(screen: string, state = 'content'): Capture {
+export function captureScreen(screen: string, state = 'content'): Capture {
   return { screen, state };
 }
 
 /** Presses the last match, which is the one in the topmost sheet. */
-export function press(
+export function pressControl(
   text: Text,
   role: Parameters<Page['getByRole']>[0] = 'button',
 ): Action {
@@ -27,11 +27,11 @@ export function press(
       .click();
 }
 
-export const selectTab = (text: Text) => press(text, 'tab');
-export const goBack = press('common.actions.back');
-export const close = press('common.actions.close');
+export const selectTab = (text: Text) => pressControl(text, 'tab');
+export const goBack = pressControl('common.actions.back');
+export const closeSheet = pressControl('common.actions.close');
 
-export function fill(label: Text, value: string): Action {
+export function fillField(label: Text, value: string): Action {
   return ({ page, language }) =>
     page
       .getByRole('textbox', { name: getTextPattern(label, language) })
