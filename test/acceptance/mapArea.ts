@@ -21,7 +21,7 @@ export function setUpMapArea(center: Coordinates) {
   );
 
   /** Writes public documents directly, for tests that only look at them. */
-  async function store(
+  async function storeDocuments(
     collection: 'packages' | 'machines',
     documents: { id: string }[],
   ) {
@@ -41,7 +41,7 @@ export function setUpMapArea(center: Coordinates) {
     });
   }
 
-  return { store, openApp };
+  return { storeDocuments, openApp };
 }
 
 export function waitUntilCached(phone: Phone, text: string) {

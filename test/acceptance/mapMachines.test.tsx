@@ -18,7 +18,7 @@ const MANUAL = buildMachineAt(moveNorth(CENTER, -200), {
 });
 
 async function openMachinesLayer() {
-  await area.store('machines', [WORKING, STALE, MANUAL]);
+  await area.storeDocuments('machines', [WORKING, STALE, MANUAL]);
   const phone = await area.openApp();
   await userEvent.press(await phone.findByRole('tab', { name: 'Machines' }));
   await phone.findByRole('button', { name: 'Shop A, Working' });

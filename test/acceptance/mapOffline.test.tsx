@@ -10,7 +10,7 @@ const area = setUpMapArea(CENTER);
 
 async function openAppWithCachedPin() {
   const listing = buildListingAt(moveNorth(CENTER, 200));
-  await area.store('packages', [listing]);
+  await area.storeDocuments('packages', [listing]);
   const phone = await area.openApp();
   await waitUntilCached(phone, listing.id);
   return { phone, listing };

@@ -15,7 +15,7 @@ function buildListing(distanceMeters: number, overrides = {}) {
 
 async function openSheetOfNewPackage() {
   const listing = buildListing(200);
-  await area.store('packages', [listing]);
+  await area.storeDocuments('packages', [listing]);
   const phone = await area.openApp();
   await userEvent.press(await phone.findByRole('button', PIN));
   return {
@@ -88,7 +88,7 @@ test('pins and counts follow the times of a package, not its stored status', asy
     status: 'reserved',
     reservedUntil: now - 1,
   });
-  await area.store('packages', [
+  await area.storeDocuments('packages', [
     timedOut,
     buildListing(200, { status: 'reserved', reservedUntil: now + HOUR_MS }),
     buildListing(300, { availableUntil: now - 1 }),
@@ -106,7 +106,7 @@ test('pins and counts follow the times of a package, not its stored status', asy
 });
 
 test('a tap on a count zooms in to its pins', async () => {
-  await area.store('packages', [buildListing(100), buildListing(400)]);
+  await area.storeDocuments('packages', [buildListing(100), buildListing(400)]);
   const phone = await area.openApp();
   await waitUntilMapIsCentered(phone, CENTER);
   phone.device.map.panTo(CENTER, 12);
@@ -119,7 +119,7 @@ test('a tap on a count zooms in to its pins', async () => {
 });
 
 test('a cluster of 32 pins at one coordinate lists all 32', async () => {
-  await area.store(
+  await area.storeDocuments(
     'packages',
     Array.from({ length: 32 }, () => buildListing(200)),
   );
@@ -136,7 +136,7 @@ test('a cluster of 32 pins at one coordinate lists all 32', async () => {
 });
 
 test('a filter applies to the map and to the list', async () => {
-  await area.store('packages', [
+  await area.storeDocuments('packages', [
     buildListing(100),
     buildListing(300, { estValue: 25 }),
   ]);
@@ -156,7 +156,7 @@ test('a filter applies to the map and to the list', async () => {
 });
 
 test("a blocked giver's package leaves the map and the list", async () => {
-  await area.store('packages', [
+  await area.storeDocuments('packages', [
     buildListing(100, { giverId: 'blocked' }),
     buildListing(300, { estValue: 25 }),
   ]);
@@ -174,7 +174,7 @@ test("a blocked giver's package leaves the map and the list", async () => {
 });
 
 test('the list follows the selected sort order', async () => {
-  await area.store('packages', [
+  await area.storeDocuments('packages', [
     buildListing(100, { estValue: 2 }),
     buildListing(300, { estValue: 3 }),
     buildListing(500, { estValue: 1 }),
@@ -197,7 +197,7 @@ test('the list follows the selected sort order', async () => {
 });
 
 test('the list widens its search and sorts by distance while the map is zoomed out', async () => {
-  await area.store('packages', [
+  await area.storeDocuments('packages', [
     buildListing(9000, { estValue: 1 }),
     buildListing(300, { estValue: 2 }),
     buildListing(-3000, { estValue: 3 }),

@@ -9,8 +9,8 @@ import { useNow } from '../../libs/hooks/useNow';
 import type { RootScreenProps } from '../../navigation/routes.types';
 import { useAppSelector } from '../../store/hooks';
 import { selectMachineFilters } from '../../store/map/map.slice';
-import { NearbyList } from '../Map/list/NearbyList';
-import { useNearbyPins } from '../Map/list/useNearbyPins';
+import { NearbyList } from '../../components/nearby/NearbyList';
+import { useNearbyPins } from '../../components/nearby/useNearbyPins';
 
 export function MachineListScreen({
   navigation,

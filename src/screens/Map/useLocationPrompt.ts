@@ -1,11 +1,11 @@
 import type { Coordinates } from '@kapsel/domain/geo';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Suggestion } from '../../components/nearby/suggestion.types';
 import { useUserLocation } from '../../libs/hooks/useUserLocation';
 import { useAppDispatch } from '../../store/hooks';
 import type { Preferences } from '../../store/preferences.slice';
 import { updatePreferences } from '../../store/preferences.thunks';
-import type { MapCardContent } from './overlays/MapCard';
 
 /** `automatic` shows the prompt to a user who has neither the permission nor a city. */
 type Visibility = 'automatic' | 'afterFailure' | 'dismissed';
@@ -36,7 +36,7 @@ export function useLocationPrompt(onLocated: (point: Coordinates) => void) {
     dispatch(updatePreferences({ city: selectedCity }));
   }
 
-  function getContent(): MapCardContent | null {
+  function getContent(): Suggestion | null {
     const isUndecided = permissionStatus !== 'granted' && !city;
     const isVisible =
       visibility === 'afterFailure' ||

@@ -11,7 +11,7 @@ import { useNow } from '../../libs/hooks/useNow';
 import { radius, spacing } from '../../libs/theme';
 import { useMyPackages } from '../../store/myPackages.hooks';
 import type { PackageRole } from '../../store/myPackages.types';
-import { PickupRouteCard } from '../PickupRoute/PickupRouteCard';
+import { PickupRouteCard } from '../../components/pickupRoute/PickupRouteCard';
 import { MyPackageRow } from './MyPackageRow';
 import { NoPackages } from './NoPackages';
 import { getListItems, type ListItem } from './packageSections';

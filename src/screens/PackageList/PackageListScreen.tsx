@@ -6,8 +6,8 @@ import type { RootScreenProps } from '../../navigation/routes.types';
 import { useIsGiverBlocked } from '../../store/blocks.hooks';
 import { useAppSelector } from '../../store/hooks';
 import { selectPackageFilters } from '../../store/map/map.slice';
-import { NearbyList } from '../Map/list/NearbyList';
-import { useNearbyPins } from '../Map/list/useNearbyPins';
+import { NearbyList } from '../../components/nearby/NearbyList';
+import { useNearbyPins } from '../../components/nearby/useNearbyPins';
 
 export function PackageListScreen({
   navigation,

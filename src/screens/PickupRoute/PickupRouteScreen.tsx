@@ -8,7 +8,7 @@ import { useNow } from '../../libs/hooks/useNow';
 import type { RootScreenProps } from '../../navigation/routes.types';
 import { useMyPackages } from '../../store/myPackages.hooks';
 import { RouteContent } from './RouteContent';
-import { getRoutePackages } from './usePickupRoute';
+import { getRoutePackages } from '../../components/pickupRoute/usePickupRoute';
 
 export function PickupRouteScreen({
   navigation,

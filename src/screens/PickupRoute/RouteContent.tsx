@@ -15,7 +15,7 @@ import { RouteLegRow } from './RouteLegRow';
 import { RouteMap } from './RouteMap';
 import { RouteTotals } from './RouteTotals';
 import { StopNumber } from './StopNumber';
-import { usePickupRoute } from './usePickupRoute';
+import { usePickupRoute } from '../../components/pickupRoute/usePickupRoute';
 import { useReplacedMachine } from './useReplacedMachine';
 
 interface RouteContentProps {

@@ -11,7 +11,7 @@ import type { MapHandle, MapMarker } from '../../device/map/map.types';
 import { useUserLocation } from '../../libs/hooks/useUserLocation';
 import { useTheme } from '../../libs/theme';
 import { StopNumber } from './StopNumber';
-import type { PackageRoute } from './usePickupRoute';
+import type { PackageRoute } from '../../components/pickupRoute/usePickupRoute';
 
 interface RouteMapProps {
   route: PackageRoute;

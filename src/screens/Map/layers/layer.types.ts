@@ -1,4 +1,3 @@
-import type { Coordinates } from '@kapsel/domain/geo';
 import type { QueryPlan } from '@kapsel/domain/mapQuery';
 import type {
   MapCircle,
@@ -31,5 +30,3 @@ export interface LayerView<Pin = unknown> {
   circle?: MapCircle;
   areaContent: AreaContent;
 }
-
-export type GetCoordinates<Pin> = (pin: Pin) => Coordinates;

@@ -1,3 +1,4 @@
+import type { Coordinates } from '@kapsel/domain/geo';
 import {
   isInsideBounds,
   padBounds,
@@ -8,7 +9,7 @@ import { useMemo } from 'react';
 import type { MapViewport } from '../../../device/map/map.types';
 import type { MapLayer, PinByLayer } from '../../../store/map/map.slice';
 import { useLayerQuery } from '../../../store/map/useLayerQuery';
-import type { AreaContent, GetCoordinates } from './layer.types';
+import type { AreaContent } from './layer.types';
 
 /** Loaded pins this far outside the viewport are drawn, so that a pan reveals them at once. */
 const VIEWPORT_PADDING_RATIO = 0.3;
@@ -18,7 +19,7 @@ const EMPTY_PLAN: QueryPlan = { mode: 'pins', cells: [] };
 export function useViewportPins<Layer extends MapLayer>(
   layer: Layer,
   viewport: MapViewport | null,
-  getCoordinates: GetCoordinates<PinByLayer[Layer]>,
+  getCoordinates: (pin: PinByLayer[Layer]) => Coordinates,
   now: number,
 ) {
   type Pin = PinByLayer[Layer];

@@ -6,27 +6,17 @@ import {
   View,
 } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Button, type ButtonProps } from '../../../components/Button';
+import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
-import {
-  Illustration,
-  type IllustrationName,
-} from '../../../components/Illustration';
+import { Illustration } from '../../../components/Illustration';
+import type { Suggestion } from '../../../components/nearby/suggestion.types';
 import { radius, shadow, spacing, useTheme } from '../../../libs/theme';
 
 const MAX_HEIGHT_RATIO = 0.55;
 /** The width, at the default text size, that leaves room for the illustration. */
 const MIN_ILLUSTRATED_WIDTH = 350;
 
-export interface MapCardContent {
-  illustration: IllustrationName;
-  title: string;
-  message: string;
-  primaryAction: ButtonProps;
-  secondaryAction?: ButtonProps;
-}
-
-interface MapCardProps extends MapCardContent {
+interface MapCardProps extends Suggestion {
   onDismiss(): void;
 }
 

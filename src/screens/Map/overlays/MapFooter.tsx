@@ -9,7 +9,7 @@ import { useIsOnline } from '../../../libs/hooks/useIsOnline';
 import { spacing, MAX_BAR_FONT_SCALE } from '../../../libs/theme';
 import type { MapLayer } from '../../../store/map/map.slice';
 import type { LayerView } from '../layers/layer.types';
-import { useEmptyAreaContent } from '../useEmptyAreaContent';
+import { useEmptyAreaContent } from '../../../components/nearby/useEmptyAreaContent';
 import { useLocationPrompt } from '../useLocationPrompt';
 import type { MapCameraControls } from '../useMapCamera';
 import { MapCard } from './MapCard';

@@ -12,7 +12,7 @@ import {
   useTheme,
 } from '../../../libs/theme';
 import type { MapLayer } from '../../../store/map/map.slice';
-import { useLayerFilters } from '../filters/useLayerFilters';
+import { useLayerFilters } from '../../../components/filters/useLayerFilters';
 import type { LayerView } from '../layers/layer.types';
 
 interface MapStatusProps {

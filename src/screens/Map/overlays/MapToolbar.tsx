@@ -5,7 +5,7 @@ import { IconButton } from '../../../components/IconButton';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { spacing } from '../../../libs/theme';
 import type { MapLayer } from '../../../store/map/map.slice';
-import { FilterButton } from '../filters/FilterButton';
+import { FilterButton } from '../../../components/filters/FilterButton';
 
 const LAYERS = ['packages', 'machines'] as const;
 /** The width, at the default text size, that the List button needs for its label. */

@@ -5,11 +5,10 @@ import {
   sortByDistance,
 } from '@kapsel/domain/mapQuery';
 import { useMemo, useState } from 'react';
-import { useAppSelector } from '../../../store/hooks';
-import { selectPosition } from '../../../store/location.slice';
-import type { MapLayer, PinByLayer } from '../../../store/map/map.slice';
-import { useLayerQuery } from '../../../store/map/useLayerQuery';
-import type { GetCoordinates } from '../layers/layer.types';
+import { useAppSelector } from '../../store/hooks';
+import { selectPosition } from '../../store/location.slice';
+import type { MapLayer, PinByLayer } from '../../store/map/map.slice';
+import { useLayerQuery } from '../../store/map/useLayerQuery';
 
 const FIRST_RADIUS_METERS = 2000;
 const MAX_RADIUS_METERS = 30_000;
@@ -23,7 +22,7 @@ const MAX_PIN_COUNT_TO_WIDEN = 200;
 
 interface NearbyOptions<Pin> {
   mapCenter: Coordinates;
-  getCoordinates: GetCoordinates<Pin>;
+  getCoordinates: (pin: Pin) => Coordinates;
   /** Replaces the growing radius. */
   fixedRadiusMeters?: number | null;
   /** The search also covers the first radius around each of these. */

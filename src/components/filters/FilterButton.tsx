@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { IconButton } from '../../../components/IconButton';
-import { Sheet } from '../../../components/Sheet';
-import { spacing } from '../../../libs/theme';
-import type { MapLayer } from '../../../store/map/map.slice';
+import { Button } from '../Button';
+import { IconButton } from '../IconButton';
+import { Sheet } from '../Sheet';
+import { spacing } from '../../libs/theme';
+import type { MapLayer } from '../../store/map/map.slice';
 import { MachineFilterFields } from './MachineFilterFields';
 import { PackageFilterFields } from './PackageFilterFields';
 import { useLayerFilters } from './useLayerFilters';

@@ -1,12 +1,12 @@
 import { machineKindSchema } from '@kapsel/domain/machines';
 import { useTranslation } from 'react-i18next';
-import { ChipGroup } from '../../../components/ChipGroup';
-import { SwitchRow } from '../../../components/SwitchRow';
-import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { ChipGroup } from '../ChipGroup';
+import { SwitchRow } from '../SwitchRow';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
   machineFiltersChanged,
   selectMachineFilters,
-} from '../../../store/map/map.slice';
+} from '../../store/map/map.slice';
 
 export function MachineFilterFields() {
   const { t } = useTranslation('map');

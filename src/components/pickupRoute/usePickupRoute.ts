@@ -14,7 +14,7 @@ import {
 import { useUserLocation } from '../../libs/hooks/useUserLocation';
 import { getActiveReservations } from '../../store/myPackages.selectors';
 import type { MyPackage } from '../../store/myPackages.types';
-import { useNearbyPins } from '../Map/list/useNearbyPins';
+import { useNearbyPins } from '../nearby/useNearbyPins';
 
 export type PackageStop = PickupStop & MyPackage;
 export type PackageRoute = PickupRoute<PackageStop, Machine>;

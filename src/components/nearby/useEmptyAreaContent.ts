@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { MapLayer } from '../../store/map/map.slice';
-import { useLayerFilters } from './filters/useLayerFilters';
-import type { MapCardContent } from './overlays/MapCard';
+import { useLayerFilters } from '../filters/useLayerFilters';
+import type { Suggestion } from './suggestion.types';
 
 /** What the map and the lists suggest for an area in which they show nothing. */
 export function useEmptyAreaContent(
   layer: MapLayer,
   isFiltered: boolean,
-): MapCardContent {
+): Suggestion {
   const { t } = useTranslation('map');
   const navigation = useNavigation();
   const { clearFilters } = useLayerFilters(layer);

@@ -4,14 +4,14 @@ import {
   DEFAULT_MACHINE_FILTERS,
   DEFAULT_PACKAGE_FILTERS,
 } from '@kapsel/domain/mapQuery';
-import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
   machineFiltersChanged,
   type MapLayer,
   packageFiltersChanged,
   selectMachineFilters,
   selectPackageFilters,
-} from '../../../store/map/map.slice';
+} from '../../store/map/map.slice';
 
 export function useLayerFilters(layer: MapLayer) {
   const dispatch = useAppDispatch();
