@@ -8,7 +8,7 @@ import {
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useIsOnline } from '../../libs/hooks/useIsOnline';
 import { useSearchPlacesQuery } from '../../store/geocoding.api';
-import { useDebouncedValue } from './useDebouncedValue';
+import { useDebouncedValue } from '../../libs/hooks/useDebouncedValue';
 
 const DEBOUNCE_DELAY_MS = 250;
 

@@ -1,7 +1,7 @@
 import { type Failure, failureSchema } from '@kapsel/domain/common';
 import { useDevice } from '../../device/DeviceContext';
 import { useReservePackageMutation } from '../../store/packages.api';
-import { useNotificationPrompt } from './useNotificationPrompt';
+import { useNotificationPrompt } from '../notifications/useNotificationPrompt';
 
 export interface PackageReservation {
   /** Resolves to true when the user holds the reservation. */

@@ -7,7 +7,7 @@ import {
 } from '@kapsel/domain/alerts';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useNotificationPrompt } from '../../components/packages/useNotificationPrompt';
+import { useNotificationPrompt } from '../../components/notifications/useNotificationPrompt';
 import { useToast } from '../../components/ToastContext';
 import { useUserLocation } from '../../libs/hooks/useUserLocation';
 import { useSaveAlertSubscriptionMutation } from '../../store/alerts.api';

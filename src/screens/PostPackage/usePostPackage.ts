@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNotificationPrompt } from '../../components/packages/useNotificationPrompt';
+import { useNotificationPrompt } from '../../components/notifications/useNotificationPrompt';
 import { useToast } from '../../components/ToastContext';
 import { useDocumentId } from '../../libs/hooks/useDocumentId';
 import { usePostPackageMutation } from '../../store/packages.api';

@@ -2,7 +2,7 @@ import { emailSchema } from '@kapsel/domain/auth';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState';
-import { useDebouncedValue } from '../../../components/location/useDebouncedValue';
+import { useDebouncedValue } from '../../../libs/hooks/useDebouncedValue';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { useListAccountsInfiniteQuery } from '../../../store/moderation.api';
 import { AccountRow } from '../shared/AccountRow';

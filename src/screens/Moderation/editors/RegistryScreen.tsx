@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
-import { useDebouncedValue } from '../../../components/location/useDebouncedValue';
+import { useDebouncedValue } from '../../../libs/hooks/useDebouncedValue';
 import { StatusChip } from '../../../components/StatusChip';
 import { spacing } from '../../../libs/theme';
 import { useSearchProductsInfiniteQuery } from '../../../store/moderation.api';
