@@ -14,12 +14,17 @@ import { updateSettings } from './steps';
 
 // The emulator takes many seconds for a function's first call on a busy computer.
 const STEP_TIMEOUT_MS = 60_000;
-const DEFAULT_VARIANT: Variant = { theme: 'light', frame: 'regular' };
+const DEFAULT_VARIANT: Variant = {
+  theme: 'light',
+  frame: 'regular',
+  textScale: '1',
+};
 const VARIANTS: Variant[] = [
   DEFAULT_VARIANT,
-  { theme: 'dark', frame: 'regular' },
-  { theme: 'dark', frame: 'small' },
-  { theme: 'light', frame: 'small' },
+  { theme: 'dark', frame: 'regular', textScale: '1' },
+  { theme: 'dark', frame: 'small', textScale: '1' },
+  { theme: 'light', frame: 'small', textScale: '1' },
+  { theme: 'light', frame: 'small', textScale: '2' },
 ];
 
 export interface ScenarioOptions {
@@ -35,10 +40,11 @@ export interface ScenarioOptions {
 
 function getName(
   { screen, state }: Capture,
-  { theme, frame }: Variant,
+  { theme, frame, textScale }: Variant,
   language: Language,
 ): string {
-  return [screen, state, theme, language, FRAMES[frame].width].join('-');
+  const name = [screen, state, theme, language, FRAMES[frame].width].join('-');
+  return textScale === '1' ? name : `${name}-largeText`;
 }
 
 /** The names of the screenshots that `filter` selects from `steps`. */
@@ -82,7 +88,7 @@ async function captureVariants(
   }
 }
 
-/** Launches one phone, and switches its theme and frame at each capture. */
+/** Launches one phone, and switches to each variant at each capture. */
 export async function runScenario(
   { account, settings, steps }: Scenario,
   options: ScenarioOptions,

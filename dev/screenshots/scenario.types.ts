@@ -29,4 +29,5 @@ export interface Scenario {
 export interface Variant {
   theme: PhoneSettings['theme'];
   frame: PhoneSettings['frame'];
+  textScale: PhoneSettings['textScale'];
 }

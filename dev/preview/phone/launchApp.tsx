@@ -15,6 +15,7 @@ import { createPreviewDevice } from '../device/createPreviewDevice';
 import { fetchEnvironment } from '../fetchEnvironment';
 import type { PhoneController } from '../phoneController';
 import { simulateNetwork } from './simulateNetwork';
+import { simulateTextScale } from './simulateTextScale';
 
 async function switchAccount(auth: Auth, device: Device, login: string) {
   await auth.authStateReady();
@@ -42,6 +43,7 @@ export async function launchApp(phone: PhoneController): Promise<void> {
     phone.setState({ userId: user?.uid ?? null }),
   );
   simulateNetwork(phone, backend.firestore, ports.functions);
+  simulateTextScale(phone);
 
   createRoot(document.getElementById('root') as HTMLElement).render(
     <App device={device} backend={backend} settings={DEMO_SETTINGS} />,

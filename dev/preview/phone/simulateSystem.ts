@@ -40,9 +40,6 @@ export function simulateSystem(phone: PhoneController): void {
     documentElement.style.setProperty('--top-inset', `${topInset}px`);
     documentElement.style.setProperty('--bottom-inset', `${bottomInset}px`);
   });
-  phone.watchSetting('textScale', scale =>
-    documentElement.style.setProperty('--text-scale', scale),
-  );
   phone.watchSetting('language', language => {
     documentElement.lang = language;
   });

@@ -41,11 +41,6 @@ body > [style*='safe-area-inset-top'] {
   padding: var(--top-inset) 0 var(--bottom-inset) !important;
 }
 
-/* Approximates the system's text size. Every outermost Text has this attribute. */
-[dir='auto'] {
-  zoom: var(--text-scale, 1);
-}
-
 /* Gives react-native-web's Switch the size, the thumb and the hit slop of a phone's. */
 div:has(> input[role='switch']) {
   width: 51px !important;
