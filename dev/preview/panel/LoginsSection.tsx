@@ -10,7 +10,7 @@ export function LoginsSection({ phone }: { phone: Phone }) {
           <button
             key={id}
             aria-pressed={phone.state?.userId === id}
-            onClick={() => phone.relaunch({ login: id })}
+            onClick={() => phone.relaunchApp({ login: id })}
           >
             <strong>{name}</strong>
             <small>{role}</small>
@@ -18,14 +18,14 @@ export function LoginsSection({ phone }: { phone: Phone }) {
         ))}
       </div>
       <div className="actions">
-        <button onClick={() => phone.relaunch({ login: 'none' })}>
+        <button onClick={() => phone.relaunchApp({ login: 'none' })}>
           Sign out
         </button>
-        <button onClick={() => phone.relaunch()}>Reload app</button>
+        <button onClick={() => phone.relaunchApp()}>Reload app</button>
         <button
           onClick={() => {
             localStorage.clear();
-            phone.relaunch();
+            phone.relaunchApp();
           }}
         >
           Reinstall

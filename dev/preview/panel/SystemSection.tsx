@@ -65,7 +65,7 @@ export function SystemSection({ phone }: { phone: Phone }) {
           label="Language"
           labelsByValue={{ en: 'English', pl: 'Polski' }}
           value={phone.settings.language}
-          onChange={language => phone.relaunch({ language })}
+          onChange={language => phone.relaunchApp({ language })}
         />
       </Section>
     </>

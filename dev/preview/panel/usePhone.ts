@@ -21,7 +21,7 @@ export function usePhone() {
   );
   const settings = state?.settings ?? launch.settings;
 
-  function relaunch(update: Partial<PhoneSettings> = {}) {
+  function relaunchApp(update: Partial<PhoneSettings> = {}) {
     setController(undefined);
     setLaunch({
       count: launch.count + 1,
@@ -37,7 +37,7 @@ export function usePhone() {
     controller,
     state,
     settings,
-    relaunch,
+    relaunchApp,
   };
 }
 
