@@ -3,7 +3,11 @@ import { format } from 'date-fns/format';
 import { SERVICE_TIME_ZONE } from '../common';
 import { getDistanceMeters } from '../geo';
 import { getBoundsAround, listCells, padBounds } from '../mapQuery';
-import { getFuzzedCoordinates, type PackageListing } from '../packages';
+import {
+  getFuzzedCoordinates,
+  isWithinHours,
+  type PackageListing,
+} from '../packages';
 import type { AlertSettings } from './alertSubscription';
 
 // The bounds and the distance use slightly different models of the Earth.
@@ -22,15 +26,7 @@ export function isInQuietHours(
   quietHours: AlertSettings['quietHours'],
   now: number,
 ): boolean {
-  if (!quietHours) {
-    return false;
-  }
-  const { fromMinute, toMinute } = quietHours;
-  const polishTime = new TZDate(now, SERVICE_TIME_ZONE);
-  const minute = polishTime.getHours() * 60 + polishTime.getMinutes();
-  return fromMinute < toMinute
-    ? minute >= fromMinute && minute < toMinute
-    : minute >= fromMinute || minute < toMinute;
+  return quietHours !== null && isWithinHours(quietHours, now);
 }
 
 /** The Polish calendar day to which the daily cap applies. */

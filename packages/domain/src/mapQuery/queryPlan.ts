@@ -1,9 +1,10 @@
+import { MAX_QUERY_LIMIT } from '../common';
 import type { Bounds, Coordinates } from '../geo';
 import { getBoundsAround } from './bounds';
 import { type CellPrecision, countCells, listCells } from './cellGrid';
 
-/** The largest limit that the security rules allow. It also caps a count. */
-export const QUERY_LIMIT = 1000;
+/** The limit of a cell query. It also caps a count. */
+export const QUERY_LIMIT = MAX_QUERY_LIMIT;
 
 /** About 3.4 km by 6 km at precision 6. */
 const MAX_VIEWPORT_AREA_SQUARE_DEGREES = 0.0028;

@@ -1,4 +1,5 @@
 export * from './contracts';
+export * from './dailyHours';
 export * from './fuzzing';
 export * from './lifecycle/administrativeTransitions';
 export * from './lifecycle/collectorTransitions';

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { createTextSchema, timestampSchema } from '../common';
 import { packageCountsSchema } from '../containers';
 import { coordinatesSchema } from '../geo';
+import { pickupHoursSchema } from './dailyHours';
 import {
   ADDRESS_LABEL_MAX_LENGTH,
   MAX_BAG_COUNT,
@@ -13,15 +14,6 @@ import {
 export const handoverModeSchema = z.enum(['left_outside', 'in_person']);
 
 export type HandoverMode = z.infer<typeof handoverModeSchema>;
-
-const minuteOfDaySchema = z.number().int().min(0).max(1439);
-
-/** Daily hours in Polish time. The range wraps past midnight when from > to. */
-export const pickupHoursSchema = z
-  .object({ fromMinute: minuteOfDaySchema, toMinute: minuteOfDaySchema })
-  .refine(hours => hours.fromMinute !== hours.toMinute, 'invalid');
-
-export type PickupHours = z.infer<typeof pickupHoursSchema>;
 
 export const photoBase64Schema = z
   .string()

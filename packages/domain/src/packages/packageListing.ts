@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { documentIdSchema, timestampSchema } from '../common';
 import { containerCountsSchema } from '../containers';
 import { type Coordinates, geohashCellsSchema } from '../geo';
-import { handoverModeSchema, pickupHoursSchema } from './packageForm';
+import { pickupHoursSchema } from './dailyHours';
+import { handoverModeSchema } from './packageForm';
 
 export const packageStatusSchema = z.enum([
   'open',

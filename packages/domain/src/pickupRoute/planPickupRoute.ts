@@ -1,5 +1,10 @@
 import { MINUTE_MS } from '../common';
 import { type Coordinates, getDistanceMeters } from '../geo';
+import {
+  getEarliestTimeWithin,
+  isWithinHours,
+  type PickupHours,
+} from '../packages';
 
 // There is no street graph: a leg is the straight line times a typical detour.
 const DETOUR_FACTOR = 1.3;
@@ -8,11 +13,13 @@ export const PICKUP_DURATION_MS = 3 * MINUTE_MS;
 
 export interface PickupStop extends Coordinates {
   deadline: number;
+  pickupHours: PickupHours | null;
 }
 
 export interface RouteLeg<Destination> {
   destination: Destination;
   distanceMeters: number;
+  /** At a stop, it includes the wait for the start of the pickup hours. */
   arrivalAt: number;
 }
 
@@ -20,6 +27,7 @@ export interface PickupRoute<Stop, Machine> {
   pickupLegs: RouteLeg<Stop>[];
   machineLeg: RouteLeg<Machine> | null;
   distanceMeters: number;
+  finishAt: number;
 }
 
 interface RouteRequest<Stop, Machine> {
@@ -44,6 +52,24 @@ export function isLate({ destination, arrivalAt }: RouteLeg<PickupStop>) {
   return arrivalAt > destination.deadline;
 }
 
+export function isOutsidePickupHours({
+  destination: { pickupHours },
+  arrivalAt,
+}: RouteLeg<PickupStop>): boolean {
+  return pickupHours ? !isWithinHours(pickupHours, arrivalAt) : false;
+}
+
+/** Delays the arrival until the pickup hours start, unless the deadline comes first. */
+function applyPickupHours<Stop extends PickupStop>(
+  leg: RouteLeg<Stop>,
+): RouteLeg<Stop> {
+  const { pickupHours, deadline } = leg.destination;
+  const arrivalAt = pickupHours
+    ? getEarliestTimeWithin(pickupHours, leg.arrivalAt)
+    : leg.arrivalAt;
+  return arrivalAt <= deadline ? { ...leg, arrivalAt } : leg;
+}
+
 function listPermutations<Item>(items: readonly Item[]): Item[][] {
   if (items.length === 0) {
     return [[]];
@@ -66,7 +92,9 @@ function buildRoute<Stop extends PickupStop, Machine extends Coordinates>({
   let position = start;
   let departureAt = now;
   for (const stop of stops) {
-    const leg = createLeg(position ?? stop, stop, departureAt);
+    const leg = applyPickupHours(
+      createLeg(position ?? stop, stop, departureAt),
+    );
     pickupLegs.push(leg);
     position = stop;
     departureAt = leg.arrivalAt + PICKUP_DURATION_MS;
@@ -79,16 +107,19 @@ function buildRoute<Stop extends PickupStop, Machine extends Coordinates>({
     (sum, leg) => sum + (leg?.distanceMeters ?? 0),
     0,
   );
-  return { pickupLegs, machineLeg, distanceMeters };
+  const finishAt = machineLeg?.arrivalAt ?? departureAt;
+  return { pickupLegs, machineLeg, distanceMeters, finishAt };
 }
 
-function countLateStops({ pickupLegs }: PickupRoute<PickupStop, unknown>) {
-  return pickupLegs.filter(isLate).length;
+function countMissedStops({ pickupLegs }: PickupRoute<PickupStop, unknown>) {
+  return pickupLegs.filter(leg => isLate(leg) || isOutsidePickupHours(leg))
+    .length;
 }
 
 /**
- * The order that misses the fewest deadlines, then the shortest, ending at the
- * machine nearest to the last stop. With at most 3 stops, every order is tried.
+ * The order that misses the fewest deadlines and pickup hours, then the quickest,
+ * then the shortest, ending at the machine nearest to the last stop. With at
+ * most 3 stops, every order is tried.
  */
 export function planPickupRoute<
   Stop extends PickupStop,
@@ -98,7 +129,8 @@ export function planPickupRoute<
     .map(stops => buildRoute({ ...request, stops }))
     .reduce((best, route) => {
       const difference =
-        countLateStops(route) - countLateStops(best) ||
+        countMissedStops(route) - countMissedStops(best) ||
+        route.finishAt - best.finishAt ||
         route.distanceMeters - best.distanceMeters;
       return difference < 0 ? route : best;
     });

@@ -1,8 +1,8 @@
 import { DomainError } from '../../common';
 import { type ContainerCounts, getDepositValue } from '../../containers';
-import type { PackageStatus } from '../packageListing';
 import {
   applyChanges,
+  assertEditable,
   assertGiver,
   hasStatus,
   type PackageState,
@@ -13,15 +13,6 @@ import {
   releaseReservation,
   setOutcome,
 } from './statusChanges';
-
-function assertEditable(state: PackageState, statuses: PackageStatus[]): void {
-  if (!hasStatus(state, ...statuses)) {
-    throw new DomainError(
-      'package_not_editable',
-      `Status is ${state.listing.status}; expected ${statuses.join(' or ')}.`,
-    );
-  }
-}
 
 /** Ends the current reservation, if any, with no penalty for the collector. */
 export function revokeReservation(

@@ -6,8 +6,8 @@ import type { Party } from '../packageDetails';
 import type { PackageForm } from '../packageForm';
 import {
   applyChanges,
+  assertEditable,
   assertGiver,
-  hasStatus,
   type PackageState,
 } from './packageState';
 
@@ -111,12 +111,7 @@ export function editPackage(
   now: number,
 ): PackageState {
   assertGiver(state, giverId);
-  if (!hasStatus(state, 'open')) {
-    throw new DomainError(
-      'package_not_editable',
-      `Cannot edit a package with status ${state.listing.status}.`,
-    );
-  }
+  assertEditable(state, ['open']);
   return applyChanges(
     state,
     {

@@ -73,6 +73,18 @@ export function assertGiver({ listing }: PackageState, userId: string): void {
   }
 }
 
+export function assertEditable(
+  state: PackageState,
+  statuses: PackageStatus[],
+): void {
+  if (!hasStatus(state, ...statuses)) {
+    throw new DomainError(
+      'package_not_editable',
+      `Status is ${state.listing.status}; expected ${statuses.join(' or ')}.`,
+    );
+  }
+}
+
 export function createPackageReply(
   { listing, details }: PackageState,
   userId: string,
