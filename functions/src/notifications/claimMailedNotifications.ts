@@ -5,7 +5,7 @@ import { getAlertSubscriptionOfUser } from '../alerts/userAlertSubscription';
 import type { ServerContext } from '../runtime/serverContext';
 import { getInboxRef, type NotificationDocument } from './inboxRefs';
 
-/** After an outage, older notifications describe reservations that are over. */
+/** Older notifications describe reservations that are over. It also ends the retries. */
 const MAX_MAILED_AGE_MS = RESERVATION_DURATION_MS;
 
 async function isMailEnabled(
