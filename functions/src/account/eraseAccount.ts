@@ -4,7 +4,7 @@ import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { deleteAlertSubscriptionOfUser } from '../alerts/userAlertSubscription';
 import { getChallengesRef } from '../auth/signInChallenge';
 import { deleteBlocksOfUser } from '../blocks/deleteBlocksOfUser';
-import { deleteMessagesOfUser } from '../messages/userMessages';
+import { deleteMessagesOfUser } from '../messages/deleteMessagesOfUser';
 import { anonymizeUserInModeration } from '../moderation/anonymizeUserInModeration';
 import { detachUserFromPackages } from '../packages/detachUserFromPackages';
 import { getProfileRef } from '../runtime/collections';

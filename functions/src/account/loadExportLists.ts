@@ -6,8 +6,8 @@ import {
 } from '@kapsel/domain/packages';
 import type { Query } from 'firebase-admin/firestore';
 import { getBlocksRef } from '../blocks/blockRefs';
-import { listFlagsOfUser } from '../flags/userFlags';
-import { listMessagesOfUser } from '../messages/userMessages';
+import { getFlagsRef } from '../flags/flagCollections';
+import { getMessagesRef } from '../messages/messagesRef';
 import { getModerationLogRef } from '../moderation/moderationCollections';
 import { getInboxRef } from '../notifications/inboxRefs';
 import {
@@ -88,12 +88,20 @@ async function loadContributionLists(scope: ExportScope) {
 
 async function loadCommunicationLists(scope: ExportScope) {
   const { firestore, userId } = scope;
-  const messages = await listMessagesOfUser(firestore, userId);
+  const messages = await readList(
+    scope,
+    getMessagesRef(firestore).where('senderId', '==', userId),
+  );
   return {
-    sentMessages: messages.filter(({ direction }) => direction === 'sent'),
+    sentMessages: messages.sort(
+      (first, second) => first.createdAt - second.createdAt,
+    ),
     notifications: await readList(scope, getInboxRef(firestore, userId)),
     blocks: await readList(scope, getBlocksRef(firestore, userId)),
-    flags: await listFlagsOfUser(firestore, userId),
+    flags: await readList(
+      scope,
+      getFlagsRef(firestore).where('userId', '==', userId),
+    ),
     moderationDecisions: await readList(
       scope,
       getModerationLogRef(firestore).where('subjectId', '==', userId),
@@ -101,10 +109,7 @@ async function loadCommunicationLists(scope: ExportScope) {
   };
 }
 
-/**
- * The entries still hold other users' fields, which `accountExportSchema` drops.
- * Messages and flags ignore `readLimit`: their quotas and retention bound them.
- */
+/** The entries still hold other users' fields, which `accountExportSchema` drops. */
 export async function loadExportLists(
   scope: ExportScope,
 ): Promise<ExportLists> {

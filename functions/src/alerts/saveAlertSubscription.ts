@@ -4,21 +4,20 @@ import {
 } from '@kapsel/domain/alerts';
 import { getPublicPoint } from '@kapsel/domain/packages';
 import { assertInPoland } from '../geocoding/assertInPoland';
-import { assertActiveProfile } from '../runtime/authorizeCaller';
-import { getProfileRef } from '../runtime/collections';
+import { readActiveCaller } from '../profile/readActiveCaller';
 import { defineCallable } from '../runtime/defineCallable';
 import { getSubscriptionsRef } from './alertRefs';
 
 export const saveAlertSubscriptionCallable = defineCallable(
   saveAlertSubscriptionContract,
   { access: 'member', dailyQuota: 50 },
-  async (settings, { firestore, caller, now, loadGazetteer }) => {
-    const gazetteer = await loadGazetteer();
+  async (settings, context) => {
+    const { firestore, caller, now } = context;
+    const gazetteer = await context.loadGazetteer();
     const subscriptionRef = getSubscriptionsRef(firestore).doc(caller.id);
 
     return firestore.runTransaction(async transaction => {
-      const profileRef = getProfileRef(firestore, caller.id);
-      assertActiveProfile((await transaction.get(profileRef)).data());
+      await readActiveCaller(context, transaction);
       const stored = (await transaction.get(subscriptionRef)).data();
       const center = getPublicPoint(
         settings.center,

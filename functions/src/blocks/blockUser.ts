@@ -9,8 +9,9 @@ import {
   revokeReservation,
 } from '@kapsel/domain/packages';
 import type { Transaction } from 'firebase-admin/firestore';
-import { readActiveCaller, readHistory } from '../packages/parties';
+import { readHistory } from '../packages/parties';
 import { runPackageTransaction } from '../packages/store/packageTransaction';
+import { readActiveCaller } from '../profile/readActiveCaller';
 import { getProfileRef } from '../runtime/collections';
 import { type CallContext, defineCallable } from '../runtime/defineCallable';
 import { getBlocksRef } from './blockRefs';

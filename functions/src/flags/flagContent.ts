@@ -3,11 +3,11 @@ import {
   type FlagForm,
   type FlagTarget,
 } from '@kapsel/domain/flags';
-import { readActiveCaller } from '../packages/parties';
 import {
   type PackageTransaction,
   runPackageTransaction,
 } from '../packages/store/packageTransaction';
+import { readActiveCaller } from '../profile/readActiveCaller';
 import { type CallContext, defineCallable } from '../runtime/defineCallable';
 import { flagMachineReport } from './flagMachineReport';
 import { flagPackage, flagPickup } from './flagPackage';

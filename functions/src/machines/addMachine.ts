@@ -5,8 +5,7 @@ import {
   type Machine,
   UNVERIFIED_STATUS,
 } from '@kapsel/domain/machines';
-import { assertActiveProfile } from '../runtime/authorizeCaller';
-import { getProfileRef } from '../runtime/collections';
+import { readActiveCaller } from '../profile/readActiveCaller';
 import { defineCallable } from '../runtime/defineCallable';
 import { findNearbyMachines } from './findNearbyMachines';
 import { getMachineFields } from './getMachineFields';
@@ -41,8 +40,7 @@ export const addMachineCallable = defineCallable(
     const machineRef = getMachinesRef(firestore).doc(machineId);
     const authorRef = getMachineAuthorsRef(firestore).doc(machineId);
     const machine = await firestore.runTransaction(async transaction => {
-      const profileRef = getProfileRef(firestore, caller.id);
-      assertActiveProfile((await transaction.get(profileRef)).data());
+      await readActiveCaller(context, transaction);
       const existingMachine = (await transaction.get(machineRef)).data();
       if (existingMachine) {
         const authorId = (await transaction.get(authorRef)).data()?.addedBy;

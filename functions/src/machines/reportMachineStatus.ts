@@ -5,7 +5,7 @@ import {
   reportMachineStatusContract,
   resolveReports,
 } from '@kapsel/domain/machines';
-import { assertActiveProfile } from '../runtime/authorizeCaller';
+import { readActiveCaller } from '../profile/readActiveCaller';
 import {
   createExpiry,
   type Expiring,
@@ -26,7 +26,8 @@ const REPORT_RETENTION_MS = 30 * DAY_MS;
 export const reportMachineStatusCallable = defineCallable(
   reportMachineStatusContract,
   { access: 'member', dailyQuota: 100 },
-  ({ reportId, machineId, status }, { firestore, caller, now }) => {
+  ({ reportId, machineId, status }, context) => {
+    const { firestore, caller, now } = context;
     const profileRef = getProfileRef(firestore, caller.id);
     const voteRef = getMachineVotesRef(firestore).doc(reportId);
     const cooldownRef = getCollection<MachineCooldown & Expiring>(
@@ -35,7 +36,7 @@ export const reportMachineStatusCallable = defineCallable(
     ).doc(machineId);
 
     return firestore.runTransaction(async transaction => {
-      assertActiveProfile((await transaction.get(profileRef)).data());
+      await readActiveCaller(context, transaction);
       const machine = await loadMachine(transaction, firestore, machineId);
       if ((await transaction.get(voteRef)).exists) {
         return { machine };

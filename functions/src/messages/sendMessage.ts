@@ -9,7 +9,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { isBlockedBetween } from '../blocks/isBlockedBetween';
 import { createNotificationId } from '../notifications/createNotificationId';
 import { runPackageTransaction } from '../packages/store/packageTransaction';
-import { assertActiveProfile } from '../runtime/authorizeCaller';
+import { readActiveCaller } from '../profile/readActiveCaller';
 import { createExpiry, getProfileRef } from '../runtime/collections';
 import { type CallContext, defineCallable } from '../runtime/defineCallable';
 import { getMessagesRef } from './messagesRef';
@@ -45,16 +45,16 @@ function getRecipientId(
 
 /** Reads in the transaction, so that no message outlives an account deletion. */
 async function assertDeliverable(
-  { firestore, caller }: CallContext,
+  context: CallContext,
   transaction: Transaction,
   recipientId: string,
 ): Promise<void> {
-  const [sender, recipient, isBlocked] = await Promise.all([
-    transaction.get(getProfileRef(firestore, caller.id)),
+  const { firestore, caller } = context;
+  const [recipient, isBlocked] = await Promise.all([
     transaction.get(getProfileRef(firestore, recipientId)),
     isBlockedBetween(firestore, caller.id, recipientId, transaction),
+    readActiveCaller(context, transaction),
   ]);
-  assertActiveProfile(sender.data());
   if (isBlocked || recipient.data()?.status !== 'active') {
     throw new DomainError(
       'permission_denied',

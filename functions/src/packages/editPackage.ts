@@ -3,10 +3,10 @@ import {
   editPackage,
   editPackageContract,
 } from '@kapsel/domain/packages';
+import { readActiveCaller } from '../profile/readActiveCaller';
 import { defineCallable } from '../runtime/defineCallable';
 import { PACKAGE_DAILY_QUOTA } from './dailyQuotas';
 import { prepareSubmission, resolveContent } from './packageSubmission';
-import { readActiveCaller } from './parties';
 import { getPackageRefs } from './store/packageRefs';
 import { runPackageTransaction } from './store/packageTransaction';
 

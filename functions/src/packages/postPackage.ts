@@ -8,10 +8,11 @@ import {
   type PostAttempt,
   postPackageContract,
 } from '@kapsel/domain/packages';
+import { readActiveCaller } from '../profile/readActiveCaller';
 import { defineCallable } from '../runtime/defineCallable';
 import { PACKAGE_DAILY_QUOTA } from './dailyQuotas';
 import { prepareSubmission, resolveContent } from './packageSubmission';
-import { createParty, readActiveCaller, readHistory } from './parties';
+import { createParty, readHistory } from './parties';
 import { getPackageRefs } from './store/packageRefs';
 import { runPackageTransaction } from './store/packageTransaction';
 

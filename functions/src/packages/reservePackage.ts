@@ -13,10 +13,11 @@ import {
 } from '@kapsel/domain/packages';
 import type { Transaction } from 'firebase-admin/firestore';
 import { isBlockedBetween } from '../blocks/isBlockedBetween';
+import { readActiveCaller } from '../profile/readActiveCaller';
 import { getProfileRef } from '../runtime/collections';
 import { type CallContext, defineCallable } from '../runtime/defineCallable';
 import { PACKAGE_DAILY_QUOTA } from './dailyQuotas';
-import { createParty, readActiveCaller, readHistory } from './parties';
+import { createParty, readHistory } from './parties';
 import { getHistoryRef } from './store/packageRefs';
 import { runOptimisticPackageTransaction } from './store/packageTransaction';
 

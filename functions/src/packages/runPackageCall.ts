@@ -4,8 +4,8 @@ import {
   type PackageState,
 } from '@kapsel/domain/packages';
 import type { Transaction } from 'firebase-admin/firestore';
+import { readActiveCaller } from '../profile/readActiveCaller';
 import type { CallContext } from '../runtime/defineCallable';
-import { readActiveCaller } from './parties';
 import { runPackageTransaction } from './store/packageTransaction';
 
 /** Applies a caller's transition and replies with what that caller may read. */

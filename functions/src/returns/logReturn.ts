@@ -4,7 +4,7 @@ import { completeByReturn } from '@kapsel/domain/packages';
 import { logReturnContract, type ReturnLog } from '@kapsel/domain/returns';
 import { loadMachine } from '../machines/machineCollections';
 import { runPackageTransaction } from '../packages/store/packageTransaction';
-import { assertActiveProfile } from '../runtime/authorizeCaller';
+import { readActiveCaller } from '../profile/readActiveCaller';
 import { getProfileRef } from '../runtime/collections';
 import { defineCallable } from '../runtime/defineCallable';
 import { getReturnLogsRef } from './returnLogsRef';
@@ -19,8 +19,7 @@ export const logReturnCallable = defineCallable(
 
     return runPackageTransaction(context, async packages => {
       const { transaction } = packages;
-      const profile = (await transaction.get(profileRef)).data();
-      assertActiveProfile(profile);
+      const profile = await readActiveCaller(context, transaction);
       const existingLog = (await transaction.get(returnLogRef)).data();
       if (existingLog?.userId === caller.id) {
         return existingLog;

@@ -80,6 +80,25 @@ test('a suspended user can delete their account', async () => {
   expect(await findTraces(server, [user.id, user.email])).toEqual([]);
 });
 
+// Recognising the address would take a trace of the person.
+test('a suspension ends with the deleted account', async () => {
+  const user = await server.createUser({ status: 'suspended' });
+  await account.deleteCompletely(user);
+  await server.call(verifySignInCodeCallable, null, {
+    ...(await account.requestProof(user)),
+    requestId: 'request',
+  });
+  const { uid } = await server.auth.getUserByEmail(user.email);
+
+  const profile = await server.call(
+    createProfileCallable,
+    { id: uid },
+    { form: PROFILE_FORM, language: 'en' },
+  );
+
+  expect(profile.status).toBe('active');
+});
+
 test('the address can sign up again before the final pass', async () => {
   const user = await server.createUser();
   await account.requestDeletion(user);
