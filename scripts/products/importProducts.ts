@@ -5,7 +5,7 @@ import { parseProductFile } from './parseProductFile';
 import { saveProducts } from './saveProducts';
 
 const USAGE =
-  'Usage: npm run products:import -- <file> (--project <id> | --dry-run) [--encoding <name>] [--allow-invalid-check-digit]';
+  'Usage: npm run products:import -- <file> (--project <id> | --dry-run) [--encoding <name>] [--allow-invalid-check-digit] [--override-moderators]';
 
 runCommand(async () => {
   const commandArguments = parseArgs({
@@ -13,6 +13,7 @@ runCommand(async () => {
     options: {
       ...IMPORT_OPTIONS,
       'allow-invalid-check-digit': { type: 'boolean', default: false },
+      'override-moderators': { type: 'boolean', default: false },
     },
   });
   const options = {
@@ -22,6 +23,17 @@ runCommand(async () => {
   return runImport(commandArguments, {
     usage: USAGE,
     parse: text => parseProductFile(text, options),
-    save: saveProducts,
+    async save(firestore, products, reportProgress) {
+      const { counts, keptBarcodes } = await saveProducts(firestore, products, {
+        overridesModerators: commandArguments.values['override-moderators'],
+        reportProgress,
+      });
+      for (const barcode of keptBarcodes) {
+        console.error(
+          `Kept ${barcode} as a moderator edited or removed it. Pass --override-moderators to apply the file's row.`,
+        );
+      }
+      return { ...counts, kept: keptBarcodes.length };
+    },
   });
 });

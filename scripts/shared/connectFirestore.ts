@@ -1,5 +1,6 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import { CommandError } from './CommandError';
+import { ensureFormatVersion } from './ensureFormatVersion';
 
 /**
  * Connects with the application default credentials, or to the emulator at
@@ -25,5 +26,7 @@ export async function connectFirestore(
   );
   const { initializeApp } = await import('firebase-admin/app');
   const { getFirestore } = await import('firebase-admin/firestore');
-  return getFirestore(initializeApp({ projectId }));
+  const firestore = getFirestore(initializeApp({ projectId }));
+  await ensureFormatVersion(firestore);
+  return firestore;
 }

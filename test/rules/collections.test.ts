@@ -84,6 +84,7 @@ const SERVER_ONLY_DOCUMENTS = [
   'flagCases/id',
   'moderationLog/id',
   'machineRemovals/id',
+  'metadata/format',
 ].map(path => ({ path, data: { userId: 'owner' } }));
 
 describe.each([...READABLE_DOCUMENTS, ...SERVER_ONLY_DOCUMENTS])(

@@ -5,12 +5,20 @@ import {
   getProductRemovalsRef,
   getProductsRef,
   getProductSuggestionsRef,
+  type ProductSource,
 } from './productCollections';
 import { toStoredProduct } from './toStoredProduct';
 
 export type SaveOutcome = 'created' | 'updated' | 'unchanged';
 
 const COMPARED_FIELDS = ['name', 'material', 'volumeMl', 'deposit'] as const;
+
+export function hasEqualValues(
+  first: ProductInput,
+  second: ProductInput,
+): boolean {
+  return COMPARED_FIELDS.every(key => first[key] === second[key]);
+}
 
 function getOutcome(
   input: ProductInput,
@@ -19,8 +27,9 @@ function getOutcome(
   if (!stored) {
     return 'created';
   }
-  const isEqual = COMPARED_FIELDS.every(key => stored[key] === input[key]);
-  return isEqual && stored.verified ? 'unchanged' : 'updated';
+  return hasEqualValues(input, stored) && stored.verified
+    ? 'unchanged'
+    : 'updated';
 }
 
 /**
@@ -33,6 +42,7 @@ export async function saveVerifiedProducts(
   transaction: Transaction,
   context: RegistryContext,
   inputs: readonly ProductInput[],
+  source: Exclude<ProductSource, 'community'> = 'moderator',
 ): Promise<SaveOutcome[]> {
   const { firestore } = context;
   const productsRef = getProductsRef(firestore);
@@ -53,7 +63,7 @@ export async function saveVerifiedProducts(
   for (const input of changedInputs) {
     transaction.set(
       productsRef.doc(input.barcode),
-      toStoredProduct(input, { verified: true, updatedAt }),
+      toStoredProduct(input, source, updatedAt),
     );
     transaction.delete(getProductRemovalsRef(firestore).doc(input.barcode));
     transaction.delete(getProductSuggestionsRef(firestore).doc(input.barcode));

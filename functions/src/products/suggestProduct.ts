@@ -3,8 +3,7 @@ import {
   hasValidCheckDigit,
   suggestProductContract,
 } from '@kapsel/domain/products';
-import { assertActiveProfile } from '../runtime/authorizeCaller';
-import { getProfileRef } from '../runtime/collections';
+import { readActiveCaller } from '../profile/readActiveCaller';
 import { defineCallable } from '../runtime/defineCallable';
 import { getProductsRef, getProductSuggestionsRef } from './productCollections';
 import { toStoredProduct } from './toStoredProduct';
@@ -12,7 +11,8 @@ import { toStoredProduct } from './toStoredProduct';
 export const suggestProductCallable = defineCallable(
   suggestProductContract,
   { access: 'member', dailyQuota: 50 },
-  async ({ product: input }, { firestore, caller, now }) => {
+  async ({ product: input }, context) => {
+    const { firestore, caller, now } = context;
     const { barcode } = input;
     if (!hasValidCheckDigit(barcode)) {
       throw new DomainError(
@@ -24,8 +24,7 @@ export const suggestProductCallable = defineCallable(
     const suggestionRef = getProductSuggestionsRef(firestore).doc(barcode);
 
     return firestore.runTransaction(async transaction => {
-      const profileRef = getProfileRef(firestore, caller.id);
-      assertActiveProfile((await transaction.get(profileRef)).data());
+      await readActiveCaller(context, transaction);
       const existingProduct = (await transaction.get(productRef)).data();
       if (existingProduct?.verified) {
         throw new DomainError(
@@ -37,10 +36,7 @@ export const suggestProductCallable = defineCallable(
       if (existingProduct) {
         return { product: existingProduct };
       }
-      const product = toStoredProduct(input, {
-        verified: false,
-        updatedAt: now,
-      });
+      const product = toStoredProduct(input, 'community', now);
       transaction.create(productRef, product);
       transaction.set(suggestionRef, {
         ...input,

@@ -1,14 +1,21 @@
-import {
-  getSearchName,
-  type ProductInput,
-  type StoredProduct,
-} from '@kapsel/domain/products';
+import { getSearchName, type ProductInput } from '@kapsel/domain/products';
+import type { ProductDocument, ProductSource } from './productCollections';
 
 /** Copies only the public fields, since `input` may be a suggestion. */
 export function toStoredProduct(
   { barcode, name, material, volumeMl, deposit }: ProductInput,
-  state: Pick<StoredProduct, 'verified' | 'updatedAt'>,
-): StoredProduct {
-  const searchName = getSearchName(name);
-  return { barcode, name, material, volumeMl, deposit, searchName, ...state };
+  source: ProductSource,
+  updatedAt: number,
+): ProductDocument {
+  return {
+    barcode,
+    name,
+    material,
+    volumeMl,
+    deposit,
+    searchName: getSearchName(name),
+    verified: source !== 'community',
+    source,
+    updatedAt,
+  };
 }

@@ -3,15 +3,14 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { updateModeratorRole } from '../../../scripts/moderators/updateModeratorRole';
-import { saveProducts } from '../../../scripts/products/saveProducts';
 import { setUpServer } from '../../support/functions/setUpServer';
 
 const SCRIPTS_DIRECTORY = path.join(__dirname, '../../../scripts');
 const PRODUCT_CSV =
-  'barcode;name;material;volumeMl;deposit\r\n5900552012344;Woda Góra;plastic;500;0,50\r\n';
+  'barcode;name;material;volumeMl;deposit\r\n5900552012344;Woda Źródło;plastic;500;0,50\r\n';
 const PRODUCT = {
   barcode: '5900552012344',
-  name: 'Woda Góra',
+  name: 'Woda Źródło',
   material: 'plastic',
   volumeMl: 500,
   deposit: 0.5,
@@ -45,8 +44,11 @@ const readDocument = async documentPath =>
   (await server.firestore.doc(documentPath).get()).data();
 
 describe('products:import', () => {
-  // "ó" has the same byte in Latin-1 and Windows-1250.
-  const windowsBytes = Buffer.from(PRODUCT_CSV, 'latin1');
+  // Latin-1 writes each escape as one byte: "Źródło" in Windows-1250.
+  const windowsBytes = Buffer.from(
+    PRODUCT_CSV.replace('Źródło', '\x8Fr\xF3d\xB3o'),
+    'latin1',
+  );
 
   test('saves the valid rows as verified, and names the others', async () => {
     const content = `\uFEFF${PRODUCT_CSV}5,9E+12;Cola;can;330;0,50`;
@@ -63,15 +65,21 @@ describe('products:import', () => {
     });
   });
 
-  test('changes nothing the second time', async () => {
-    await saveProducts(server.firestore, [PRODUCT], () => {});
+  test("names a product that keeps a moderator's removal", async () => {
+    await server.firestore
+      .doc(`depositProductRemovals/${PRODUCT.barcode}`)
+      .set({ barcode: PRODUCT.barcode, updatedAt: 1 });
 
-    const counts = await saveProducts(server.firestore, [PRODUCT], () => {});
-
-    expect(counts).toEqual({ created: 0, updated: 0, unchanged: 1 });
+    expect(
+      importProducts(PRODUCT_CSV, '--project', server.projectId),
+    ).toMatchObject({
+      status: 0,
+      stdout: expect.stringContaining('kept: 1'),
+      stderr: expect.stringContaining(`Kept ${PRODUCT.barcode}`),
+    });
   });
 
-  test('refuses text that is not UTF-8', () => {
+  test("refuses Polish Excel's plain CSV by default, and names the option", () => {
     expect(importProducts(windowsBytes, '--dry-run')).toMatchObject({
       status: 1,
       stdout: '',
@@ -79,7 +87,7 @@ describe('products:import', () => {
     });
   });
 
-  test('reads the encoding that it is given', () => {
+  test("reads Polish Excel's plain CSV with --encoding windows-1250", () => {
     const { stdout } = importProducts(
       windowsBytes,
       '--dry-run',
@@ -119,6 +127,31 @@ test('inspectorates:import loads all 16', async () => {
   expect((await server.firestore.collection('inspectorates').get()).size).toBe(
     16,
   );
+});
+
+describe('the format version', () => {
+  const importInspectorates = () =>
+    runScript(
+      'inspectorates/importInspectorates',
+      '--project',
+      server.projectId,
+    );
+
+  test('is recorded in a new database', async () => {
+    importInspectorates();
+
+    expect(await readDocument('metadata/format')).toEqual({ version: 1 });
+  });
+
+  test('of a later release stops the command', async () => {
+    await server.firestore.doc('metadata/format').set({ version: 2 });
+
+    expect(importInspectorates()).toMatchObject({
+      status: 1,
+      stderr: expect.stringContaining('format version 2'),
+    });
+    expect(await readDocument('inspectorates/14')).toBeUndefined();
+  });
 });
 
 describe('the moderator role', () => {

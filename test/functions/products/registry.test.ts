@@ -41,6 +41,7 @@ describe('suggestProduct', () => {
     expect(await readDocument('depositProducts')).toEqual({
       ...product,
       verified: false,
+      source: 'community',
       searchName: 'oranzada lodzka',
       updatedAt: server.clock.now,
     });
