@@ -97,6 +97,16 @@ test('a wrong code gets an inline error', async () => {
   expect(await phone.findByText(/That code isn't right/)).toBeOnTheScreen();
 });
 
+test('a refused code cannot be sent again', async () => {
+  const { phone, code } = await requestCode(createEmail());
+  const wrongCode = code === '000000' ? '000001' : '000000';
+
+  await typeText(phone, 'Code from the e-mail', wrongCode);
+  await phone.findByText(/That code isn't right/);
+
+  expect(phone.getByRole('button', { name: 'Sign in' })).toBeDisabled();
+});
+
 test('an unreachable server offers "Try again" and keeps the email', async () => {
   const phone = await renderApp({ user: null });
   phone.setCallableMode('offline');
@@ -108,6 +118,26 @@ test('an unreachable server offers "Try again" and keeps the email', async () =>
   expect(phone.getByLabelText('E-mail address')).toHaveDisplayValue(
     'ola@example.com',
   );
+});
+
+test('editing the address withdraws the failure of the previous one', async () => {
+  const phone = await renderApp({ user: null });
+  phone.setCallableMode('offline');
+  await typeText(phone, 'E-mail address', 'ola@example.com');
+  await pressButton(phone, 'Send code');
+  await phone.findByText(/We can't reach Kapsel/);
+
+  await typeText(phone, 'E-mail address', 'kuba@example.com');
+
+  expect(phone.queryByText(/We can't reach Kapsel/)).toBeNull();
+});
+
+test('the terms open from the profile step', async () => {
+  const phone = await openProfileStep();
+
+  await pressButton(phone, 'Terms');
+
+  expect(await phone.findByText('What is not allowed')).toBeOnTheScreen();
 });
 
 test('the profile step resumes after a restart', async () => {

@@ -6,7 +6,10 @@ import {
   failCallable,
   fillField,
   goBack,
+  goOffline,
   pressControl,
+  stallFirestore,
+  updateSettings,
   waitForText,
 } from '../steps';
 
@@ -47,11 +50,23 @@ export const SIGN_IN_SCENARIOS: Record<string, Scenario> = {
       pressControl('auth.profile.business', 'radio'),
       pressControl('auth.profile.submit'),
       captureScreen('createProfile', 'invalid'),
+      pressControl('auth.profile.private', 'radio'),
+      fillField('auth.profile.displayName', 'Ola'),
+      failCallable('createProfile'),
+      pressControl('auth.profile.submit'),
+      captureScreen('createProfile', 'error'),
+      goOffline,
+      captureScreen('createProfile', 'offline'),
     ],
   },
   offlineSignIn: {
     account: null,
     settings: { login: getId('unregistered'), network: 'offline' },
-    steps: [captureScreen('loadingProfile', 'offline')],
+    steps: [
+      captureScreen('loadingProfile', 'offline'),
+      stallFirestore,
+      updateSettings({ network: 'online' }),
+      captureScreen('loadingProfile', 'loading'),
+    ],
   },
 };

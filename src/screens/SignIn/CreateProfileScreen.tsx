@@ -1,22 +1,23 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { FieldError } from '../../components/FieldError';
 import { Header } from '../../components/Header';
 import { ProfileFields } from '../../components/profile/ProfileFields';
 import { useProfileForm } from '../../components/profile/useProfileForm';
 import { Screen } from '../../components/Screen';
 import { StepHeading } from '../../components/StepHeading';
-import { useErrorMessage, useLanguage } from '../../libs/i18n';
-import { useAppDispatch } from '../../store/hooks';
+import { SubmitButton } from '../../components/SubmitButton';
+import { useLanguage } from '../../libs/i18n';
 import { useCreateProfileMutation } from '../../store/profile.api';
-import { signOut } from '../../store/session.thunks';
+import { SignInLinks } from './SignInLinks';
+import { useRestartSignIn } from './useRestartSignIn';
 
 /** The profile listener replaces this screen as soon as the profile exists. */
 export function CreateProfileScreen() {
   const { t } = useTranslation('auth');
-  const dispatch = useAppDispatch();
   const language = useLanguage();
-  const getErrorMessage = useErrorMessage();
+  const restartSignIn = useRestartSignIn();
   const { control, handleSubmit } = useProfileForm();
   const [createProfile, { isLoading, isSuccess, error }] =
     useCreateProfileMutation();
@@ -27,14 +28,12 @@ export function CreateProfileScreen() {
       isScrollable
       header={<Header title={t('profile.header')} leading="logo" />}
       footer={
-        <>
-          <FieldError message={error && getErrorMessage(error)} />
-          <Button
-            label={t('profile.submit')}
-            isLoading={isLoading || isSuccess}
-            onPress={() => submitProfile()}
-          />
-        </>
+        <SubmitButton
+          label={t('profile.submit')}
+          error={error}
+          isLoading={isLoading || isSuccess}
+          onPress={() => submitProfile()}
+        />
       }
     >
       <StepHeading
@@ -42,11 +41,17 @@ export function CreateProfileScreen() {
         subtitle={t('profile.subtitle')}
       />
       <ProfileFields control={control} />
+      <View>
+        <AppText variant="footnote" tone="muted" align="center">
+          {t('profile.termsNotice')}
+        </AppText>
+        <SignInLinks />
+      </View>
       <Button
         variant="text"
         size="small"
         label={t('profile.useAnotherEmail')}
-        onPress={() => dispatch(signOut())}
+        onPress={restartSignIn}
       />
     </Screen>
   );

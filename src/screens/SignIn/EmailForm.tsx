@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { emailSchema } from '@kapsel/domain/auth';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
@@ -22,11 +22,17 @@ export function EmailForm({ onCodeSent }: EmailFormProps) {
   const { t } = useTranslation('auth');
   const language = useLanguage();
   const getErrorMessage = useErrorMessage();
-  const [requestCode, { isLoading, error }] = useRequestSignInCodeMutation();
+  const [requestCode, request] = useRequestSignInCodeMutation();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(emailFormSchema),
     defaultValues: { email: '' },
   });
+  const typedEmail = useWatch({ control, name: 'email' });
+  const { isLoading, originalArgs } = request;
+  // A failure concerns the address that was sent, so an edit withdraws it.
+  const isEdited =
+    emailSchema.safeParse(typedEmail).data !== originalArgs?.email;
+  const error = isEdited ? undefined : request.error;
 
   const submitEmail = handleSubmit(async ({ email }) => {
     const { data } = await requestCode({ email, language });

@@ -1,4 +1,5 @@
 import { SIGN_IN_CODE_LENGTH } from '@kapsel/domain/auth';
+import type { ErrorCode } from '@kapsel/domain/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
@@ -13,6 +14,13 @@ import { useErrorMessage } from '../../libs/i18n';
 import type { RootScreenProps } from '../../navigation/routes.types';
 import { useSignInWithCodeMutation } from '../../store/auth.api';
 
+/** Sending the same code again cannot succeed, and can use up an attempt. */
+const CODE_REFUSALS = [
+  'code_invalid',
+  'code_expired',
+  'code_attempts_exceeded',
+] satisfies ErrorCode[];
+
 export function VerifyCodeScreen({
   navigation,
   route,
@@ -25,6 +33,7 @@ export function VerifyCodeScreen({
   const [signIn, { isLoading, isSuccess, error, reset }] =
     useSignInWithCodeMutation();
   const isBusy = isLoading || isSuccess;
+  const isCodeRefused = CODE_REFUSALS.some(refusal => refusal === error?.code);
 
   function handleCodeChange(nextCode: string) {
     if (isBusy || nextCode === code) {
@@ -50,8 +59,10 @@ export function VerifyCodeScreen({
       }
       footer={
         <Button
-          label={t(error ? 'welcome.tryAgain' : 'code.submit')}
-          isDisabled={code.length < SIGN_IN_CODE_LENGTH}
+          label={t(
+            error && !isCodeRefused ? 'welcome.tryAgain' : 'code.submit',
+          )}
+          isDisabled={code.length < SIGN_IN_CODE_LENGTH || isCodeRefused}
           isLoading={isBusy}
           onPress={() => signIn({ challengeId, code, requestId })}
         />

@@ -13,8 +13,8 @@ import {
 } from '../../libs/theme';
 import type { RootScreenProps } from '../../navigation/routes.types';
 import { EmailForm } from './EmailForm';
+import { SignInLinks } from './SignInLinks';
 import { WelcomeBanner } from './WelcomeBanner';
-import { WelcomeLinks } from './WelcomeLinks';
 
 // Keeps the button under the field visible while the keyboard is open.
 const KEYBOARD_CLEARANCE = sizes.button + 2 * spacing.xxl;
@@ -50,11 +50,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
               navigation.navigate('VerifyCode', challenge)
             }
           />
-          <WelcomeLinks
-            onOpenDocument={document =>
-              navigation.navigate('Legal', { document })
-            }
-          />
+          <SignInLinks />
         </View>
       </KeyboardAwareScrollView>
     </View>

@@ -1,9 +1,8 @@
 export const auth = {
   welcome: {
-    tagline:
-      'Post your bottles. A neighbour collects them and keeps the deposit.',
-    title: 'Sign in or create an account',
-    subtitle: 'We will send you a 6-digit code. No password.',
+    tagline: 'Post your bottles. A neighbour gets the deposit.',
+    title: 'Sign in or sign up',
+    subtitle: "We'll e-mail a code. No password.",
     email: 'E-mail address',
     emailPlaceholder: 'you@example.com',
     sendCode: 'Send code',
@@ -36,6 +35,9 @@ export const auth = {
     companyName: 'Company name',
     taxId: 'Tax ID (NIP)',
     submit: 'Get started',
+    termsNotice: 'By creating an account, you accept the terms of use.',
+    waitingForNetwork:
+      "We'll finish signing you in as soon as you're back online.",
     useAnotherEmail: 'Use another e-mail address',
     signInAgain: 'Sign in again',
   },

@@ -36,6 +36,8 @@ export const auth = {
     companyName: 'Nazwa firmy',
     taxId: 'NIP',
     submit: 'Zaczynamy',
+    termsNotice: 'Zakładając konto, akceptujesz regulamin.',
+    waitingForNetwork: 'Dokończymy logowanie, gdy tylko wróci połączenie.',
     useAnotherEmail: 'Użyj innego adresu e-mail',
     signInAgain: 'Zaloguj się ponownie',
   },

@@ -1,25 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
 import { useLanguage } from '../../libs/i18n';
 import { sizes, spacing } from '../../libs/theme';
-import type { RootParamList } from '../../navigation/routes.types';
 import { useAppDispatch } from '../../store/hooks';
 import { updatePreferences } from '../../store/preferences.thunks';
 
-interface WelcomeLinksProps {
-  onOpenDocument(document: RootParamList['Legal']['document']): void;
-}
-
-export function WelcomeLinks({ onOpenDocument }: WelcomeLinksProps) {
+export function SignInLinks() {
+  const navigation = useNavigation();
   const { t } = useTranslation('auth');
   const dispatch = useAppDispatch();
   const otherLanguage = useLanguage() === 'pl' ? 'en' : 'pl';
 
   const links = [
-    { label: t('welcome.terms'), onPress: () => onOpenDocument('terms') },
-    { label: t('welcome.privacy'), onPress: () => onOpenDocument('privacy') },
+    {
+      label: t('welcome.terms'),
+      onPress: () => navigation.navigate('Legal', { document: 'terms' }),
+    },
+    {
+      label: t('welcome.privacy'),
+      onPress: () => navigation.navigate('Legal', { document: 'privacy' }),
+    },
     {
       label: t('welcome.otherLanguage'),
       onPress: () => dispatch(updatePreferences({ language: otherLanguage })),
