@@ -11,6 +11,7 @@ import { LastScanStatus } from './LastScanStatus';
 import { PendingScan } from './PendingScan';
 import {
   type CountedScan,
+  getPendingBarcode,
   getScannedCounts,
   type ScanCounterAction,
 } from './countedScans';
@@ -24,7 +25,7 @@ export function CounterPanel({ scans, dispatch }: CounterPanelProps) {
   const { t } = useTranslation();
   const counts = getScannedCounts(scans);
   const countText = t('containerCount', { count: getTotalCount(counts) });
-  const barcode = scans.find(scan => !scan.identification)?.barcode;
+  const barcode = getPendingBarcode(scans);
   useAnnouncement(countText);
 
   return (

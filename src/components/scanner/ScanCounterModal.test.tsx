@@ -122,6 +122,14 @@ test('keeps a scan made while an unknown code awaits its class', async () => {
   expect(submitCounts()).toEqual({ plastic050: 0, can050: 0, glass100: 1 });
 });
 
+test('cannot be submitted while an unknown code awaits its class', async () => {
+  const { scanContainers } = await renderCounter();
+
+  await scanContainers(can.barcode, unknownBarcode, glass.barcode);
+
+  expect(screen.getByRole('button', { name: 'Add' })).toBeDisabled();
+});
+
 test('asks before discarding scanned containers', async () => {
   const { scanContainers, onClose } = await renderCounter();
   await scanContainers(glass.barcode);

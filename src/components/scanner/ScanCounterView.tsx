@@ -12,6 +12,7 @@ import { ManualEntryForm } from './ManualEntryForm';
 import {
   canUndo,
   type CountedScan,
+  getPendingBarcode,
   getScannedCounts,
   type ScanCounterAction,
 } from './countedScans';
@@ -38,6 +39,9 @@ export function ScanCounterView({
   const addScan = (barcode: string) => dispatch({ type: 'scanned', barcode });
   const manualEntry = useManualEntry(addScan);
   const counts = getScannedCounts(scans);
+  // Scans that wait behind a pending barcode are not in `counts` yet.
+  const canSubmit =
+    getTotalCount(counts) > 0 && getPendingBarcode(scans) === null;
 
   const panel = <CounterPanel scans={scans} dispatch={dispatch} />;
   const footer = (
@@ -52,7 +56,7 @@ export function ScanCounterView({
       <Button
         label={t('counter.submit')}
         icon="checkmark"
-        isDisabled={getTotalCount(counts) === 0}
+        isDisabled={!canSubmit}
         onPress={() => onDone(counts)}
       />
     </ButtonRow>

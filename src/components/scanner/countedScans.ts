@@ -57,6 +57,11 @@ export function canUndo(scans: CountedScan[]): boolean {
   return scans.some(isUndoable);
 }
 
+/** The first scanned barcode that awaits the registry's or the user's answer. */
+export function getPendingBarcode(scans: CountedScan[]): string | null {
+  return scans.find(scan => !scan.identification)?.barcode ?? null;
+}
+
 export function getScannedCounts(scans: CountedScan[]): ContainerCounts {
   return mapCounts(
     containerClass =>
