@@ -1,4 +1,5 @@
-import { userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, userEvent, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { adminFirestore, createUser } from '../support/admin';
 import { pressButton, pressTab, typeText } from '../support/app/steps';
 import { renderApp } from '../support/renderApp';
@@ -125,6 +126,18 @@ test('how it works has the deposit facts and the safety advice', async () => {
   await pressButton(phone, 'Got it');
 
   expect(await phone.findByRole('tab', { name: 'Profile' })).toBeSelected();
+});
+
+test('a swipe turns the page of how it works', async () => {
+  const phone = await openProfile();
+  await pressButton(phone, 'How it works');
+  const contentOffset = { x: Dimensions.get('window').width, y: 0 };
+
+  fireEvent.scroll(await phone.findByTestId('pager'), {
+    nativeEvent: { contentOffset },
+  });
+
+  expect(phone.getByRole('img', { name: 'Step 2 of 3' })).toBeOnTheScreen();
 });
 
 test('the licences credit OpenStreetMap with a link', async () => {

@@ -1,33 +1,35 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
-import { spacing } from '../../libs/theme';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import type { RootScreenProps } from '../../navigation/routes.types';
 import { BasicsPage } from './BasicsPage';
 import { DepositPage } from './DepositPage';
 import { PageIndicator } from './PageIndicator';
+import { Pager } from './Pager';
 import { SafetyPage } from './SafetyPage';
 
-const PAGES = [BasicsPage, DepositPage, SafetyPage];
+const PAGES = [
+  { name: 'basics', Page: BasicsPage },
+  { name: 'deposit', Page: DepositPage },
+  { name: 'safety', Page: SafetyPage },
+] as const;
 
 export function HowItWorksScreen({
   navigation,
 }: RootScreenProps<'HowItWorks'>) {
   const { t } = useTranslation(['profile', 'common']);
   const [pageIndex, setPageIndex] = useState(0);
-  const Page = PAGES[pageIndex];
+  const page = PAGES[pageIndex];
   const isFirstPage = pageIndex === 0;
   const isLastPage = pageIndex === PAGES.length - 1;
+  useAnnouncement(page && t(`howItWorks.${page.name}.title`));
 
   return (
     <Screen
-      // A new page starts scrolled to the top.
-      key={pageIndex}
-      isScrollable
-      contentStyle={styles.content}
       header={
         <Header
           title={t('links.howItWorks')}
@@ -46,34 +48,26 @@ export function HowItWorksScreen({
               onPress={navigation.goBack}
             />
           ) : (
-            <View style={styles.buttons}>
+            <ButtonRow>
               <Button
                 variant="secondary"
                 label={t('howItWorks.skip')}
                 onPress={navigation.goBack}
-                style={styles.button}
               />
               <Button
                 label={t('common:actions.next')}
                 onPress={() => setPageIndex(pageIndex + 1)}
-                style={styles.button}
               />
-            </View>
+            </ButtonRow>
           )}
         </>
       }
     >
-      {Page && <Page />}
+      <Pager pageIndex={pageIndex} onSwipe={setPageIndex}>
+        {PAGES.map(({ name, Page }) => (
+          <Page key={name} />
+        ))}
+      </Pager>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {
-    justifyContent: 'center',
-    gap: spacing.xl,
-    paddingHorizontal: spacing.xl,
-  },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
-});

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { useAnnouncement } from '../../components/useAnnouncement';
 import { spacing } from '../../libs/theme';
 
 interface PageHeadingProps {
@@ -11,8 +10,6 @@ interface PageHeadingProps {
 }
 
 export function PageHeading({ picture, title, subtitle }: PageHeadingProps) {
-  useAnnouncement(title);
-
   return (
     <View style={styles.heading}>
       <View style={styles.picture}>{picture}</View>
