@@ -1,8 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../libs/hooks/useIsOnline';
-import { useErrorMessage } from '../libs/i18n';
 import { Button } from './Button';
-import { Notice } from './Notice';
+import { SubmitNotice } from './SubmitNotice';
 
 interface SubmitButtonProps {
   label: string;
@@ -15,18 +13,11 @@ interface SubmitButtonProps {
 
 /** A form's primary button, with the reason when it failed or cannot be used offline. */
 export function SubmitButton({ error, ...buttonProps }: SubmitButtonProps) {
-  const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
 
   return (
     <>
-      {!isOnline && (
-        <Notice tone="warning" message={t('offline.actionUnavailable')} />
-      )}
-      {isOnline && error !== undefined && (
-        <Notice tone="error" message={getErrorMessage(error)} />
-      )}
+      <SubmitNotice error={error} />
       <Button {...buttonProps} isDisabled={!isOnline} />
     </>
   );

@@ -1,9 +1,11 @@
-import { userEvent } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { fireEvent, userEvent } from '@testing-library/react-native';
 import { loadInspectorates } from '../../scripts/inspectorates/loadInspectorates';
 import { buildMachine } from '../factories/buildMachine';
 import { adminFirestore } from '../support/admin';
-import { pressButton, pressTab } from '../support/app/steps';
+import { pressButton, pressTab, typeText } from '../support/app/steps';
 import { renderApp } from '../support/renderApp';
+import { openTool } from './moderationSteps';
 import { createPosition } from './packageSteps';
 
 const BIALYSTOK = { lat: 53.1325, lng: 23.1688, accuracyMeters: 10 };
@@ -48,21 +50,25 @@ test('without a mail app the address can be copied', async () => {
   expect(phone.device.clipboard.copyText).toHaveBeenCalledWith(BIALYSTOK_EMAIL);
 });
 
-test("a complaint about a shop goes to its voivodeship's inspectorate, in Polish", async () => {
+async function openComplaint(machineFields) {
   const position = createPosition();
-  const machine = buildMachine({
-    lat: position.lat,
-    lng: position.lng,
-    name: 'Sklep A&B',
-    voivodeship: 'podlaskie',
-  });
+  const { lat, lng } = position;
+  const machine = buildMachine({ lat, lng, ...machineFields });
   await adminFirestore.doc(`machines/${machine.id}`).set(machine);
   const phone = await renderApp({ position });
   await pressTab(phone, 'Machines');
   await userEvent.press(await phone.findByTestId(`map-marker-${machine.id}`));
   await userEvent.press(await phone.findByText(machine.name));
-
   await pressButton(phone, /The shop refused my return/);
+  return phone;
+}
+
+test("a complaint about a shop goes to its voivodeship's inspectorate, in Polish", async () => {
+  const phone = await openComplaint({
+    name: 'Sklep A&B',
+    voivodeship: 'podlaskie',
+  });
+
   await pressButton(phone, 'Open in mail app');
 
   const [recipient, query] =
@@ -71,4 +77,29 @@ test("a complaint about a shop goes to its voivodeship's inspectorate, in Polish
   expect(new URLSearchParams(query).get('body')).toMatch(
     /Sklep: Sklep A&B\r\nAdres: ul\. Tamka 9, Warszawa\r\nData i godzina: \d/,
   );
+});
+
+test('a complaint about a shop without a voivodeship leads to the whole list', async () => {
+  const phone = await openComplaint({ voivodeship: null });
+
+  await pressButton(phone, 'Show inspectorates');
+
+  expect(await phone.findByText(BIALYSTOK_EMAIL)).toBeOnTheScreen();
+});
+
+test('a moderator corrects and confirms an address, and the list shows it', async () => {
+  const email = `${randomUUID()}@example.com`;
+  const phone = await openTool(/^Inspectorates/);
+  await pressButton(phone, /^opolskie/i);
+
+  await typeText(phone, 'E-mail address', email);
+  fireEvent(phone.getByRole('switch'), 'valueChange', true);
+  await pressButton(phone, 'Save');
+
+  expect(await phone.findByText(email)).toBeOnTheScreen();
+  const office = await adminFirestore.doc('inspectorates/16').get();
+  expect(office.data()).toMatchObject({
+    email,
+    emailVerified: true,
+  });
 });

@@ -4,11 +4,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
-import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { CodeInput } from '../../components/signInCode/CodeInput';
 import { ResendCodeButton } from '../../components/signInCode/ResendCodeButton';
 import { StepHeading } from '../../components/StepHeading';
+import { SubmitNotice } from '../../components/SubmitNotice';
 import { useToast } from '../../components/ToastContext';
 import { useIsOnline } from '../../libs/hooks/useIsOnline';
 import { useProfile } from '../../libs/hooks/useProfile';
@@ -28,7 +28,7 @@ export function DeletionCodeStep({
   onCodeSent,
   onCancel,
 }: DeletionCodeStepProps) {
-  const { t } = useTranslation(['profile', 'auth', 'common']);
+  const { t } = useTranslation(['profile', 'auth']);
   const { email } = useProfile();
   const dispatch = useAppDispatch();
   const showToast = useToast();
@@ -89,12 +89,7 @@ export function DeletionCodeStep({
         error={failure ? getErrorMessage(failure) : undefined}
         onChange={handleCodeChange}
       />
-      {!isOnline && (
-        <Notice
-          tone="warning"
-          message={t('common:offline.actionUnavailable')}
-        />
-      )}
+      <SubmitNotice />
       <ResendCodeButton email={email} onResent={handleResent} />
       <Button
         variant="text"

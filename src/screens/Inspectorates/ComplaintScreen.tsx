@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { AsyncContent } from '../../components/AsyncContent';
+import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
-import { NoInspectorates } from '../../components/inspectorates/NoInspectorates';
 import { useMachine } from '../../components/machines/useMachine';
 import { Screen } from '../../components/Screen';
 import { useSubscription } from '../../libs/hooks/useSubscription';
@@ -14,14 +14,19 @@ export function ComplaintScreen({
   route,
 }: RootScreenProps<'Complaint'>) {
   const { t } = useTranslation('inspectorates');
-  const { machine } = useMachine(route.params.machineId);
-  const { data, error, retry } = useSubscription(subscribeToInspectorates, []);
-  const inspectorate = data?.find(
+  const { machine, ...machineState } = useMachine(route.params.machineId);
+  const inspectorates = useSubscription(subscribeToInspectorates, []);
+  const inspectorate = inspectorates.data?.find(
     ({ voivodeship }) => voivodeship === machine?.voivodeship,
   );
   const header = (
     <Header title={t('complaint.header')} onLeadingPress={navigation.goBack} />
   );
+
+  function retryLoading() {
+    machineState.retry();
+    inspectorates.retry();
+  }
 
   if (machine && inspectorate) {
     return (
@@ -35,11 +40,21 @@ export function ComplaintScreen({
   return (
     <Screen header={header}>
       <AsyncContent
-        data={machine === undefined ? undefined : data}
-        error={error}
-        onRetry={retry}
+        data={machine === undefined ? undefined : inspectorates.data}
+        error={inspectorates.error ?? machineState.error}
+        onRetry={retryLoading}
       >
-        {() => <NoInspectorates onBack={navigation.goBack} />}
+        {() => (
+          <EmptyState
+            illustration="mapSearch"
+            title={t('complaint.noRecipientTitle')}
+            message={t('complaint.noRecipientMessage')}
+            primaryAction={{
+              label: t('complaint.showAll'),
+              onPress: () => navigation.replace('Inspectorates'),
+            }}
+          />
+        )}
       </AsyncContent>
     </Screen>
   );

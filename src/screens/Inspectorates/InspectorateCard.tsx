@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { StatusChip } from '../../components/StatusChip';
 import { Touchable } from '../../components/Touchable';
-import { useDevice } from '../../device/DeviceContext';
+import { useOpenWebsite } from '../../components/useOpenWebsite';
 import { sizes, spacing, useTheme } from '../../libs/theme';
 
 interface InspectorateCardProps {
@@ -22,7 +22,7 @@ export function InspectorateCard({
 }: InspectorateCardProps) {
   const { t } = useTranslation('inspectorates');
   const { colors } = useTheme();
-  const { links } = useDevice();
+  const openWebsite = useOpenWebsite();
   const { voivodeship, name, email, emailVerified, website } = inspectorate;
 
   return (
@@ -55,7 +55,7 @@ export function InspectorateCard({
       {!emailVerified && (
         <Touchable
           role="link"
-          onPress={() => links.openUrl(website)}
+          onPress={() => openWebsite(website)}
           style={[styles.warning, { borderTopColor: colors.borderStrong }]}
         >
           <AppText variant="footnote" tone="warning" style={styles.texts}>

@@ -6,23 +6,15 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
-import { useToast } from '../../components/ToastContext';
-import { useDevice } from '../../device/DeviceContext';
+import { useOpenWebsite } from '../../components/useOpenWebsite';
 import { spacing } from '../../libs/theme';
 import type { RootScreenProps } from '../../navigation/routes.types';
 import { DATA_CREDITS, getPackageUrl, LIBRARY_CREDITS } from './credits';
 
 export function LicencesScreen({ navigation }: RootScreenProps<'Licences'>) {
   const { t } = useTranslation('legal');
-  const { links } = useDevice();
-  const showToast = useToast();
+  const openWebsite = useOpenWebsite();
   const linkIcon = <Icon name="open-outline" size={18} />;
-
-  async function openUrl(url: string) {
-    if (!(await links.openUrl(url))) {
-      showToast(t('licences.openFailed', { url }), 'error');
-    }
-  }
 
   return (
     <Screen
@@ -46,7 +38,7 @@ export function LicencesScreen({ navigation }: RootScreenProps<'Licences'>) {
             title={t(`licences.data.${id}.owner`)}
             subtitle={t(`licences.data.${id}.usage`)}
             trailing={linkIcon}
-            onPress={() => openUrl(url)}
+            onPress={() => openWebsite(url)}
           />
         ))}
       </View>
@@ -58,7 +50,7 @@ export function LicencesScreen({ navigation }: RootScreenProps<'Licences'>) {
             title={name}
             value={licence}
             trailing={linkIcon}
-            onPress={() => openUrl(getPackageUrl(packageName))}
+            onPress={() => openWebsite(getPackageUrl(packageName))}
           />
         ))}
       </View>

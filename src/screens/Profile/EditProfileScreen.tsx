@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { DiscardGuard } from '../../components/DiscardGuard';
@@ -7,7 +6,7 @@ import { ProfileFields } from '../../components/profile/ProfileFields';
 import { useProfileForm } from '../../components/profile/useProfileForm';
 import { Screen } from '../../components/Screen';
 import { SubmitButton } from '../../components/SubmitButton';
-import { useToast } from '../../components/ToastContext';
+import { useCompletion } from '../../components/useCompletion';
 import { useProfile } from '../../libs/hooks/useProfile';
 import type { RootScreenProps } from '../../navigation/routes.types';
 import { useUpdateProfileMutation } from '../../store/profile.api';
@@ -17,22 +16,11 @@ export function EditProfileScreen({
 }: RootScreenProps<'EditProfile'>) {
   const { t } = useTranslation(['profile', 'common']);
   const profile = useProfile();
-  const showToast = useToast();
   const { control, handleSubmit, formState } = useProfileForm(profile);
   const [updateProfile, { isLoading, isSuccess, error }] =
     useUpdateProfileMutation();
-  const submitProfile = handleSubmit(async form => {
-    const { data } = await updateProfile({ form });
-    if (data) {
-      showToast(t('edit.saved'));
-    }
-  });
-
-  useEffect(() => {
-    if (isSuccess) {
-      navigation.goBack();
-    }
-  }, [isSuccess, navigation]);
+  const submitProfile = handleSubmit(form => updateProfile({ form }));
+  useCompletion(isSuccess ? t('edit.saved') : null);
 
   return (
     <Screen

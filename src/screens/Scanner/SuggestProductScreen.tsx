@@ -1,5 +1,4 @@
 import { getEmptyProductForm } from '@kapsel/domain/products';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { Header } from '../../components/Header';
@@ -8,7 +7,7 @@ import { ProductFields } from '../../components/scanner/ProductFields';
 import { useProductForm } from '../../components/scanner/useProductForm';
 import { Screen } from '../../components/Screen';
 import { SubmitButton } from '../../components/SubmitButton';
-import { useToast } from '../../components/ToastContext';
+import { useCompletion } from '../../components/useCompletion';
 import type { RootScreenProps } from '../../navigation/routes.types';
 import { useSuggestProductMutation } from '../../store/products.api';
 
@@ -18,24 +17,12 @@ export function SuggestProductScreen({
 }: RootScreenProps<'SuggestProduct'>) {
   const { barcode } = route.params;
   const { t } = useTranslation('scanner');
-  const showToast = useToast();
   const form = useProductForm(getEmptyProductForm(barcode));
   const { isDirty } = form.formState;
   const [suggestProduct, { error, isLoading, isSuccess }] =
     useSuggestProductMutation();
-
-  useEffect(() => {
-    if (isSuccess) {
-      navigation.goBack();
-    }
-  }, [isSuccess, navigation]);
-
-  const submitForm = form.handleSubmit(async product => {
-    const result = await suggestProduct({ product });
-    if (result.data) {
-      showToast(t('suggest.sent'));
-    }
-  });
+  const submitForm = form.handleSubmit(product => suggestProduct({ product }));
+  useCompletion(isSuccess ? t('suggest.sent') : null);
 
   return (
     <Screen

@@ -40,7 +40,9 @@ function ReinstateButton({ userId }: { userId: string }) {
 export function AccountScreen({ route }: ModerationScreenProps<'Account'>) {
   const { userId } = route.params;
   const { t } = useTranslation('moderation');
-  const { currentData, error, refetch } = useGetAccountQuery({ userId });
+  const { currentData, error, isFetching, refetch } = useGetAccountQuery({
+    userId,
+  });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const account = currentData?.account;
 
@@ -65,7 +67,7 @@ export function AccountScreen({ route }: ModerationScreenProps<'Account'>) {
     >
       <AsyncContent
         data={currentData}
-        error={error}
+        error={isFetching ? undefined : error}
         onRetry={refetch}
         skeleton={<DetailSkeleton />}
       >

@@ -17,7 +17,7 @@ function renderEditor(emailVerified) {
     website: 'https://example.com',
     emailVerified,
   };
-  renderWithProviders(
+  return renderWithProviders(
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen
         name="EditInspectorate"
@@ -39,6 +39,17 @@ test('editing the address withdraws its confirmation', () => {
   );
 
   expect(screen.getByRole('switch')).not.toBeChecked();
+});
+
+test('opens the website as typed, before it is saved', async () => {
+  const { device } = renderEditor(false);
+  fireEvent.changeText(screen.getByLabelText('Website'), 'https://example.org');
+
+  await userEvent.press(
+    screen.getByRole('button', { name: "Open the office's site" }),
+  );
+
+  expect(device.links.openUrl).toHaveBeenCalledWith('https://example.org');
 });
 
 test('saving sends the confirmation', async () => {

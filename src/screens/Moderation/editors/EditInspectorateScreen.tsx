@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { FormTextField } from '../../../components/FormTextField';
 import { SwitchRow } from '../../../components/SwitchRow';
-import { useDevice } from '../../../device/DeviceContext';
+import { useOpenWebsite } from '../../../components/useOpenWebsite';
 import { useSaveInspectorateMutation } from '../../../store/moderation.api';
 import type { ModerationScreenProps } from '../moderationRoutes.types';
 import { EditorScreen } from '../shared/EditorScreen';
@@ -19,9 +19,9 @@ export function EditInspectorateScreen({
 }: ModerationScreenProps<'EditInspectorate'>) {
   const { id, voivodeship, ...stored } = route.params.inspectorate;
   const { t } = useTranslation(['moderation', 'common']);
-  const { links } = useDevice();
+  const openWebsite = useOpenWebsite();
   const [saveInspectorate, saving] = useSaveInspectorateMutation();
-  const { control, formState, handleSubmit, setValue } =
+  const { control, formState, getValues, handleSubmit, setValue, trigger } =
     useForm<InspectorateForm>({
       resolver: zodResolver(inspectorateFormSchema),
       defaultValues: stored,
@@ -33,6 +33,12 @@ export function EditInspectorateScreen({
   useEffect(() => {
     setValue('emailVerified', stored.emailVerified && email === stored.email);
   }, [email, setValue, stored.email, stored.emailVerified]);
+
+  async function openTypedWebsite() {
+    if (await trigger('website', { shouldFocus: true })) {
+      await openWebsite(getValues('website').trim());
+    }
+  }
 
   return (
     <EditorScreen
@@ -74,7 +80,7 @@ export function EditInspectorateScreen({
         size="small"
         icon="open-outline"
         label={t('inspectorates.openWebsite')}
-        onPress={() => links.openUrl(stored.website)}
+        onPress={openTypedWebsite}
       />
       <SwitchRow
         title={t('inspectorates.confirm')}

@@ -68,7 +68,7 @@ export function MachineSearchScreen() {
   });
   const [area, setArea] = useState<LabeledLocation | null>(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const { currentData, error, refetch } = useFindMachinesQuery({
+  const { currentData, error, isFetching, refetch } = useFindMachinesQuery({
     coordinates: area?.coordinates ?? initialPoint,
   });
   const initialLabel = position ? t('machines.aroundYou') : city?.name;
@@ -88,7 +88,7 @@ export function MachineSearchScreen() {
       </View>
       <AsyncContent
         data={currentData?.machines}
-        error={error}
+        error={isFetching ? undefined : error}
         onRetry={refetch}
       >
         {machines =>

@@ -5,13 +5,11 @@ import {
 } from '@kapsel/domain/flags';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
-import { Notice } from '../../../components/Notice';
+import { SubmitNotice } from '../../../components/SubmitNotice';
 import { useIsOnline } from '../../../libs/hooks/useIsOnline';
-import { useErrorMessage } from '../../../libs/i18n';
-import { spacing } from '../../../libs/theme';
 
 interface CaseActionsProps {
   flagCase: FlagCase;
@@ -33,8 +31,7 @@ export function CaseActions({
   error,
   onDecide,
 }: CaseActionsProps) {
-  const { t } = useTranslation(['moderation', 'common']);
-  const getErrorMessage = useErrorMessage();
+  const { t } = useTranslation('moderation');
   const isOnline = useIsOnline();
   const [isConfirmingHide, setIsConfirmingHide] = useState(false);
   const decisions = getAvailableDecisions(flagCase);
@@ -55,16 +52,8 @@ export function CaseActions({
 
   return (
     <>
-      {!isOnline && (
-        <Notice
-          tone="warning"
-          message={t('common:offline.actionUnavailable')}
-        />
-      )}
-      {isOnline && error !== undefined && (
-        <Notice tone="error" message={getErrorMessage(error)} />
-      )}
-      <View style={styles.buttons}>
+      <SubmitNotice error={error} />
+      <ButtonRow>
         {decisions.map((decision, index) => (
           <Button
             key={decision}
@@ -73,10 +62,9 @@ export function CaseActions({
             isLoading={pendingDecision === decision}
             isDisabled={!isOnline || (pendingDecision ?? decision) !== decision}
             onPress={() => selectDecision(decision)}
-            style={styles.button}
           />
         ))}
-      </View>
+      </ButtonRow>
       <ConfirmSheet
         isOpen={isConfirmingHide}
         title={t('case.hideTitle')}
@@ -91,8 +79,3 @@ export function CaseActions({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, minWidth: '35%', maxWidth: '100%' },
-});

@@ -1,6 +1,7 @@
 import { getAvailableDecisions } from '@kapsel/domain/flags';
 import { useTranslation } from 'react-i18next';
 import { AsyncContent } from '../../../components/AsyncContent';
+import { useCompletion } from '../../../components/useCompletion';
 import {
   useDecideCaseMutation,
   useGetCaseQuery,
@@ -8,14 +9,18 @@ import {
 import type { ModerationScreenProps } from '../moderationRoutes.types';
 import { DetailSkeleton } from '../shared/DetailSkeleton';
 import { SubScreen } from '../shared/SubScreen';
-import { useCompletion } from '../shared/useCompletion';
 import { CaseActions } from './CaseActions';
 import { CaseContent } from './CaseContent';
 
 export function CaseScreen({ route }: ModerationScreenProps<'Case'>) {
   const { target } = route.params;
   const { t } = useTranslation('moderation');
-  const { currentData: details, error, refetch } = useGetCaseQuery({ target });
+  const {
+    currentData: details,
+    error,
+    isFetching,
+    refetch,
+  } = useGetCaseQuery({ target });
   const [decideCase, decisionState] = useDecideCaseMutation();
   const sentDecision = decisionState.originalArgs?.decision ?? null;
   useCompletion(
@@ -51,7 +56,7 @@ export function CaseScreen({ route }: ModerationScreenProps<'Case'>) {
     >
       <AsyncContent
         data={details}
-        error={error}
+        error={isFetching ? undefined : error}
         onRetry={refetch}
         skeleton={<DetailSkeleton />}
       >

@@ -1,11 +1,10 @@
 import type { Suggestion } from '@kapsel/domain/moderation';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { useToast } from '../../../components/ToastContext';
 import { useIsOnline } from '../../../libs/hooks/useIsOnline';
 import { useErrorMessage } from '../../../libs/i18n';
-import { spacing } from '../../../libs/theme';
 import {
   useApproveSuggestionMutation,
   useRejectSuggestionMutation,
@@ -43,13 +42,12 @@ export function SuggestionButtons({ suggestion }: { suggestion: Suggestion }) {
   }
 
   return (
-    <View style={styles.buttons}>
+    <ButtonRow>
       <RemovalButton
         variant="secondary"
         size="small"
         accessibilityLabel={t('suggestion.rejectLabel', { name })}
-        isDisabled={isDisabled}
-        style={styles.button}
+        isDisabled={isDisabled || approval.isLoading}
         removal={{
           label: t('suggestion.reject'),
           title: t('suggestion.rejectTitle', { name }),
@@ -65,13 +63,7 @@ export function SuggestionButtons({ suggestion }: { suggestion: Suggestion }) {
         isLoading={approval.isLoading}
         isDisabled={isDisabled}
         onPress={submitApproval}
-        style={styles.button}
       />
-    </View>
+    </ButtonRow>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
-});

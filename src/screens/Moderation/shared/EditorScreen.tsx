@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { DiscardGuard } from '../../../components/DiscardGuard';
 import { SubmitButton } from '../../../components/SubmitButton';
+import { useCompletion } from '../../../components/useCompletion';
 import {
   type MutationState,
   type Removal,
   RemovalButton,
 } from './RemovalButton';
 import { SubScreen } from './SubScreen';
-import { useCompletion } from './useCompletion';
 
 interface EditorAction {
   label: string;

@@ -24,5 +24,9 @@ export const inspectorates = {
     descriptionPlaceholder: 'What you brought and what you were told',
     preview: 'Message',
     open: 'Open in mail app',
+    noRecipientTitle: 'Choose the inspectorate',
+    noRecipientMessage:
+      "We can't tell which one covers this shop. Write to the one for its voivodeship.",
+    showAll: 'Show inspectorates',
   },
 };

@@ -80,7 +80,6 @@ export const legal = {
       'Kapsel is built on open data and open-source software. Thank you to everyone who makes them.',
     dataTitle: 'Map and address data',
     librariesTitle: 'Main open-source libraries',
-    openFailed: 'This phone has no browser to open {{url}}.',
     data: {
       openStreetMap: {
         owner: '© OpenStreetMap contributors',

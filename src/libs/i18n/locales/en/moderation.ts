@@ -35,7 +35,7 @@ export const moderation = {
   case: {
     type: {
       package: 'Package',
-      pickup: 'Doubted pickup',
+      pickup: 'Questioned pickup',
       machine_report: 'Machine report',
     },
     author: {

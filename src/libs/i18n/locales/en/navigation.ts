@@ -6,6 +6,7 @@ export const navigation = {
     Profile: { label: 'Profile', title: 'Profile' },
   },
   directions: 'Directions',
+  noBrowser: 'This phone has no browser to open {{url}}.',
   noMapsApp: 'This phone has no maps app to show the way.',
   post: 'Post',
   postUnavailable: 'Post, unavailable offline',

@@ -24,5 +24,9 @@ export const inspectorates = {
     descriptionPlaceholder: 'Jakie opakowania i jaki powód odmowy',
     preview: 'Treść wiadomości',
     open: 'Otwórz w poczcie',
+    noRecipientTitle: 'Wybierz inspektorat',
+    noRecipientMessage:
+      'Nie wiemy, któremu podlega ten sklep. Napisz do inspektoratu w jego województwie.',
+    showAll: 'Pokaż inspektoraty',
   },
 };

@@ -15,7 +15,7 @@ export const legal = {
       },
       packages: {
         heading: 'Paczki i rezerwacje',
-        body: 'Paczka to prezent, więc nie żądaj za nią zapłaty. Wystawiaj tylko własne, puste i niezgniecione opakowania ze znakiem kaucji i licz je uczciwie.\nRezerwacja trwa 3 godziny, a naraz możesz mieć 3. Anuluj ją, jeśli nie możesz przyjść: wygasłe rezerwacje przez 30 dni liczą się jako nieodebrane, a wystawiający widzą ich liczbę. Dzienne limity chronią adresy wystawiających. Adresu używaj tylko do odbioru danej paczki.',
+        body: 'Paczka to prezent, więc nie żądaj za nią zapłaty. Wystawiaj tylko własne, puste i niezgniecione opakowania ze znakiem kaucji i licz je uczciwie.\nRezerwacja trwa 3 godziny. Naraz możesz mieć najwyżej trzy. Anuluj rezerwację, jeśli nie możesz przyjść: wygasłe rezerwacje przez 30 dni liczą się jako nieodebrane, a wystawiający widzą ich liczbę. Dzienne limity chronią adresy wystawiających. Adresu używaj tylko do odbioru danej paczki.',
       },
       conduct: {
         heading: 'Czego nie wolno',
@@ -80,7 +80,6 @@ export const legal = {
       'Kapsel powstał dzięki otwartym danym i otwartemu oprogramowaniu. Dziękujemy wszystkim, którzy je tworzą.',
     dataTitle: 'Dane mapy i adresów',
     librariesTitle: 'Główne biblioteki open source',
-    openFailed: 'W telefonie nie ma przeglądarki, która otworzy {{url}}.',
     data: {
       openStreetMap: {
         owner: '© autorzy OpenStreetMap',

@@ -6,6 +6,7 @@ export const navigation = {
     Profile: { label: 'Profil', title: 'Profil' },
   },
   directions: 'Prowadź',
+  noBrowser: 'W telefonie nie ma przeglądarki, która otworzy {{url}}.',
   noMapsApp: 'Na tym telefonie nie ma aplikacji z mapami.',
   post: 'Wystaw paczkę',
   postUnavailable: 'Wystaw paczkę, niedostępne bez internetu',

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useToast } from '../../../components/ToastContext';
+import { useToast } from './ToastContext';
 
 /** Once `message` is set, shows it and leaves the screen. */
 export function useCompletion(message: string | null): void {
