@@ -29,15 +29,27 @@ export function BusinessReportScreen({
   const periodIssue = reportPeriodSchema.safeParse(period).error?.issues[0];
   const { currentData, error, isFetching, refetch } = useGetBusinessReportQuery(
     period,
-    {
-      skip: periodIssue !== undefined,
-    },
+    { skip: periodIssue !== undefined },
   );
   const { exportReport, isExporting } = useReportExport(period);
 
   return (
     <Screen
-      header={<Header title={t('header')} onLeadingPress={navigation.goBack} />}
+      isScrollable
+      contentStyle={styles.content}
+      header={
+        <>
+          <Header title={t('header')} onLeadingPress={navigation.goBack} />
+          <SegmentedTabs
+            options={PERIOD_MODES.map(value => ({
+              value,
+              label: t(`modes.${value}`),
+            }))}
+            value={mode}
+            onChange={selection.selectMode}
+          />
+        </>
+      }
       footer={
         <Button
           label={t('export')}
@@ -48,14 +60,6 @@ export function BusinessReportScreen({
         />
       }
     >
-      <SegmentedTabs
-        options={PERIOD_MODES.map(value => ({
-          value,
-          label: t(`modes.${value}`),
-        }))}
-        value={mode}
-        onChange={selection.selectMode}
-      />
       {mode === 'custom' ? (
         <View style={styles.customPeriod}>
           <CustomPeriodFields
@@ -89,6 +93,7 @@ export function BusinessReportScreen({
 }
 
 const styles = StyleSheet.create({
+  content: { gap: 0, padding: 0 },
   customPeriod: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

@@ -1,6 +1,6 @@
 import type { BusinessReport } from '@kapsel/domain/reports';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { Skeleton } from '../../components/Skeleton';
@@ -33,10 +33,10 @@ export function ReportContent({ report, onPost }: ReportContentProps) {
     );
   }
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <View style={styles.content}>
       <ReportFigures report={report} />
       {pendingNotice}
-    </ScrollView>
+    </View>
   );
 }
 
