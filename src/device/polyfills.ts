@@ -1,6 +1,6 @@
 // Every phone entry imports this module first. The order is significant.
 import 'react-native-get-random-values';
 import './imageView/expoEnvironment';
-// expo-image imports `expo`, which replaces URL and TextDecoder. Evaluating it
+// Expo modules import `expo`, which replaces URL and TextDecoder. Evaluating it
 // here keeps those globals from changing when the first photo is displayed.
 import 'expo';

@@ -1,13 +1,14 @@
-import ImageResizer from '@bam.tech/react-native-image-resizer';
 import { readFile, unlink } from '@dr.pogodin/react-native-fs';
+import {
+  ImageManipulator,
+  type ImageResult,
+  SaveFormat,
+} from 'expo-image-manipulator';
 import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import type { PhotoPicker, PhotoSource } from './photoPicker.types';
 
-const JPEG_QUALITY = 80;
-const ROTATION_DEGREES = 0;
-const DEFAULT_OUTPUT_DIRECTORY = null;
-const KEEPS_METADATA = false;
+const JPEG_QUALITY = 0.8;
 const IOS_DISMISSAL_MS = 700;
 
 async function pickPhotoUri(source: PhotoSource): Promise<string | null> {
@@ -26,22 +27,38 @@ async function deleteTemporaryFile(path: string): Promise<void> {
   await unlink(path).catch(() => undefined);
 }
 
+/** Writes an upright JPEG without metadata, whatever the format of the file at `uri`. */
+async function saveResizedPhoto(
+  uri: string,
+  maxDimension: number,
+): Promise<ImageResult> {
+  const context = ImageManipulator.manipulate(uri);
+  // Unlike the picker's, these dimensions include the EXIF rotation.
+  const original = await context.renderAsync();
+  const { width, height } = original;
+  if (Math.max(width, height) > maxDimension) {
+    context.resize(
+      width > height ? { width: maxDimension } : { height: maxDimension },
+    );
+  }
+  const resized = await context.renderAsync();
+  return (
+    resized
+      .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
+      // The bitmaps would otherwise stay in memory until a garbage collection.
+      .finally(() =>
+        [resized, original, context].forEach(object => object.release()),
+      )
+  );
+}
+
 async function readResizedPhoto(uri: string, maxDimension: number) {
   // The picker's copy still has the photo's EXIF location.
-  const resized = await ImageResizer.createResizedImage(
-    uri,
-    maxDimension,
-    maxDimension,
-    'JPEG',
-    JPEG_QUALITY,
-    ROTATION_DEGREES,
-    DEFAULT_OUTPUT_DIRECTORY,
-    KEEPS_METADATA,
-    { mode: 'contain', onlyScaleDown: true },
-  ).finally(() => deleteTemporaryFile(uri));
-
-  return readFile(resized.path, 'base64').finally(() =>
-    deleteTemporaryFile(resized.path),
+  const resized = await saveResizedPhoto(uri, maxDimension).finally(() =>
+    deleteTemporaryFile(uri),
+  );
+  return readFile(resized.uri, 'base64').finally(() =>
+    deleteTemporaryFile(resized.uri),
   );
 }
 
