@@ -16,12 +16,14 @@ export function DeepLinkOpener({ link, onOpened }: DeepLinkOpenerProps) {
       return;
     }
     const { target, packageId } = link;
+    // Without `pop`, a screen that is already in the stack moves to its top. The
+    // native stack does not support that, and stops responding to touches.
     switch (target) {
       case 'package':
-        navigation.navigate('PackageDetail', { packageId });
+        navigation.navigate('PackageDetail', { packageId }, { pop: true });
         break;
       case 'messages':
-        navigation.navigate('Conversation', { packageId });
+        navigation.navigate('Conversation', { packageId }, { pop: true });
         break;
       case 'repost':
         navigation.navigate('PostPackage', { repostPackageId: packageId });
