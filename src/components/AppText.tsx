@@ -1,6 +1,7 @@
 import { useContext } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import {
+  MAX_FONT_SCALE,
   typography,
   useTheme,
   type Palette,
@@ -19,7 +20,7 @@ const TONE_COLORS = {
 } satisfies Record<string, keyof Palette>;
 
 /** Headings grow less than body text, as they do in the system's own apps. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+const MAX_HEADING_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   largeTitle: 1.5,
   title: 1.65,
   heading: 1.7,
@@ -52,7 +53,9 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={Math.min(
-        maxFontSizeMultiplier ?? MAX_FONT_SCALES[variant] ?? 2,
+        maxFontSizeMultiplier ??
+          MAX_HEADING_FONT_SCALES[variant] ??
+          MAX_FONT_SCALE,
         fontScaleLimit,
       )}
       {...textProps}

@@ -57,7 +57,7 @@ export function Chip({
       <AppText
         variant="subheadStrong"
         color={labelColor}
-        maxFontSizeMultiplier={isFloating ? MAX_BAR_FONT_SCALE : 2}
+        maxFontSizeMultiplier={isFloating ? MAX_BAR_FONT_SCALE : undefined}
         style={styles.label}
       >
         {label}

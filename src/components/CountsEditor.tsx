@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormat } from '../libs/i18n';
 import { spacing } from '../libs/theme';
+import { joinTextParts } from '../libs/utils/text.utils';
 import { AppText } from './AppText';
 import { ContainerIcon } from './ContainerIcon';
 import { FieldError } from './FieldError';
@@ -41,7 +42,10 @@ export function CountsEditor({ counts, onChange, error }: CountsEditorProps) {
               {t(`containers.${key}.name`)}
             </AppText>
             <AppText variant="footnote" tone="muted">
-              {t(`containers.${key}.limit`)} · {format.money(DEPOSIT_PLN[key])}
+              {joinTextParts(
+                t(`containers.${key}.limit`),
+                format.money(DEPOSIT_PLN[key]),
+              )}
             </AppText>
           </View>
           <Stepper

@@ -2,6 +2,7 @@ import { createContext, type ReactNode, useContext } from 'react';
 import { Modal, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { IosWindowOverlay } from '../device/windowOverlay/IosWindowOverlay';
+import { FontScaleLimitContext } from './FontScaleLimitContext';
 import { ToastOutlet } from './ToastOutlet';
 
 interface ModalWindowProps {
@@ -24,7 +25,8 @@ export function ModalWindow({
   const isNested = useContext(IsInModalContext);
   const content = (
     <GestureHandlerRootView onAccessibilityEscape={onClose} style={styles.root}>
-      {children}
+      {/* The control that opens the window may be in a bar, which has a limit. */}
+      <FontScaleLimitContext value={Infinity}>{children}</FontScaleLimitContext>
       <ToastOutlet />
     </GestureHandlerRootView>
   );

@@ -4,7 +4,7 @@ import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
 /** Keeps the words of three or four tabs whole on the smallest phone. */
-const MAX_CROWDED_FONT_SCALE = 1.2;
+const MAX_MANY_TABS_FONT_SCALE = 1.2;
 
 export interface SegmentsProps<Value> {
   options: readonly { value: Value; label: string }[];
@@ -18,7 +18,7 @@ export function SegmentedTabs<Value extends string | number>({
   onChange,
 }: SegmentsProps<Value>) {
   const { colors } = useTheme();
-  const isCrowded = options.length > 2;
+  const hasManyTabs = options.length > 2;
 
   return (
     <View role="tablist" style={[styles.tabs, { borderColor: colors.border }]}>
@@ -30,14 +30,14 @@ export function SegmentedTabs<Value extends string | number>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.tab, !isCrowded && styles.equalTab]}
+            style={[styles.tab, !hasManyTabs && styles.equalTab]}
           >
             <AppText
               variant={isSelected ? 'subheadStrong' : 'subhead'}
               tone={isSelected ? 'default' : 'muted'}
               align="center"
               maxFontSizeMultiplier={
-                isCrowded ? MAX_CROWDED_FONT_SCALE : MAX_BAR_FONT_SCALE
+                hasManyTabs ? MAX_MANY_TABS_FONT_SCALE : MAX_BAR_FONT_SCALE
               }
             >
               {option.label}

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Modal, Text } from 'react-native';
 import { renderWithProviders } from '../../test/support/renderWithProviders';
+import { FontScaleLimitContext } from './FontScaleLimitContext';
 import { Sheet } from './Sheet';
 
 function renderSheet(isOpen) {
@@ -55,4 +56,18 @@ test('reopens after a swipe down while isOpen stays true', () => {
   fireEvent(screen.getByTestId('bottom-sheet'), 'swipeDown');
 
   expect(screen.getByText('Content')).toBeVisible();
+});
+
+test('the font scale limit of a bar does not reach its sheet', () => {
+  renderWithProviders(
+    <FontScaleLimitContext value={1}>
+      <Sheet isOpen title="Filters" onClose={jest.fn()}>
+        {null}
+      </Sheet>
+    </FontScaleLimitContext>,
+  );
+
+  expect(
+    screen.getByText('Filters').props.maxFontSizeMultiplier,
+  ).toBeGreaterThan(1);
 });

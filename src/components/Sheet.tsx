@@ -6,7 +6,6 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useTheme } from '../libs/theme';
 import { AppText } from './AppText';
-import { FontScaleLimitContext } from './FontScaleLimitContext';
 import { IconButton } from './IconButton';
 import { ModalWindow } from './ModalWindow';
 import { SheetBackground } from './SheetBackground';
@@ -89,10 +88,7 @@ function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'isOpen'>) {
                     style={styles.closeButton}
                   />
                 </View>
-                {/* The control that opens a sheet may lie in a bar. */}
-                <FontScaleLimitContext value={Infinity}>
-                  {children}
-                </FontScaleLimitContext>
+                {children}
               </View>
             </BottomSheetScrollView>
           </BottomSheet>

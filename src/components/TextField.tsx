@@ -1,7 +1,14 @@
 import { useState, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { formatWithMask, type Mask } from 'react-native-mask-input';
-import { radius, sizes, spacing, typography, useTheme } from '../libs/theme';
+import {
+  MAX_FONT_SCALE,
+  radius,
+  sizes,
+  spacing,
+  typography,
+  useTheme,
+} from '../libs/theme';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
 import { Icon, type IconName } from './Icon';
@@ -49,7 +56,7 @@ export function TextField({
           aria-label={label}
           accessibilityHint={error ?? hint}
           keyboardAppearance={colorScheme}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textMuted}
           selectionColor={colors.accent}
           {...inputProps}

@@ -22,5 +22,7 @@ export const shadow = {
 export const PRESSED_OPACITY = 0.6;
 export const DISABLED_OPACITY = 0.4;
 
+export const MAX_FONT_SCALE = 2;
+
 /** The font scale limit of text in bars, which cannot scroll. */
 export const MAX_BAR_FONT_SCALE = 1.4;
