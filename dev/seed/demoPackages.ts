@@ -18,7 +18,7 @@ export interface DemoPackage extends Partial<PackageForm> {
 const WORKING_HOURS = { fromMinute: 8 * 60, toMinute: 20 * 60 };
 
 /** The packages of the test logins: one in every state. */
-export const STORY_PACKAGES: DemoPackage[] = [
+export const TEST_LOGIN_PACKAGES: DemoPackage[] = [
   {
     id: 'demo-ola-open',
     hasPhoto: true,

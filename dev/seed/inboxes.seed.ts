@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@kapsel/domain/common';
 import { getContextAt } from './seedContext';
 
-/** Marks the history as read, so that a test login opens with only recent news. */
+/** Marks older notifications as read, so that a test login has only recent unread ones. */
 export async function seedInboxes(now: number): Promise<void> {
   const { firestore } = getContextAt(now);
   const { docs } = await firestore

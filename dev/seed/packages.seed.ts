@@ -7,7 +7,11 @@ import { confirmHandoverCallable } from '../../functions/src/packages/confirmHan
 import { postPackageCallable } from '../../functions/src/packages/postPackage';
 import { reservePackageCallable } from '../../functions/src/packages/reservePackage';
 import { runSweep } from '../../functions/src/sweep/runSweep';
-import { CAFE_HISTORY, type DemoPackage, STORY_PACKAGES } from './demoPackages';
+import {
+  CAFE_HISTORY,
+  type DemoPackage,
+  TEST_LOGIN_PACKAGES,
+} from './demoPackages';
 import { NEIGHBOR_PACKAGES } from './neighborPackages';
 import { callAt, getContextAt } from './seedContext';
 
@@ -71,7 +75,7 @@ export async function seedPackage(
 
 export async function seedPackages(now: number): Promise<void> {
   const oldestFirst = [
-    ...STORY_PACKAGES,
+    ...TEST_LOGIN_PACKAGES,
     ...CAFE_HISTORY,
     ...NEIGHBOR_PACKAGES,
   ].sort((first, second) => second.postedHoursAgo - first.postedHoursAgo);

@@ -7,7 +7,7 @@ import {
 } from './preferences.slice';
 import type { AppThunk } from './store.types';
 
-export const preferencesEntry = {
+const preferencesEntry = {
   key: 'preferences',
   schema: preferencesSchema,
 };

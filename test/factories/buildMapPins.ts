@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { type Coordinates, getGeohashCells } from '@kapsel/domain/geo';
 import type { Machine } from '@kapsel/domain/machines';
 import type { PackageListing } from '@kapsel/domain/packages';
+import { buildMachine } from './buildMachine';
 import { buildPackageListing } from './buildPackage';
 
 /** An open package whose public point is `point`. */
@@ -22,23 +22,14 @@ export function buildMachineAt(
   { lat, lng }: Coordinates,
   overrides: Partial<Machine> = {},
 ): Machine {
-  return {
-    ...getGeohashCells({ lat, lng }),
-    id: randomUUID(),
-    name: 'Market Tamka',
+  return buildMachine({
     lat,
     lng,
-    address: 'ul. Tamka 9, Warszawa',
-    voivodeship: 'mazowieckie',
-    kind: 'rvm',
-    openingNotes: '',
-    acceptedClasses: null,
     status: 'working',
     statusUpdatedAt: Date.now(),
     confirmationCount: 3,
-    createdAt: Date.now(),
     ...overrides,
-  };
+  });
 }
 
 export function moveNorth(point: Coordinates, meters: number): Coordinates {

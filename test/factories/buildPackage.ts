@@ -42,7 +42,7 @@ export function buildPostRequest(
   };
 }
 
-export function buildParty(displayName: string): Party {
+function buildParty(displayName: string): Party {
   return {
     displayName,
     reliability: { givenCount: 0, collectedCount: 0, recentNoShowCount: 0 },

@@ -25,16 +25,6 @@ export interface FakeDeviceOptions {
 
 export type FakeDevice = ReturnType<typeof createFakeDevice>;
 
-function createFakeBackgroundTasks() {
-  let registeredTask: (() => Promise<void>) | undefined;
-  return {
-    async register(task: () => Promise<void>) {
-      registeredTask = task;
-    },
-    runRegisteredTask: async () => registeredTask?.(),
-  };
-}
-
 /** An online English phone with every permission granted, unless told otherwise. */
 export function createFakeDevice(options: FakeDeviceOptions = {}) {
   const {
@@ -51,7 +41,7 @@ export function createFakeDevice(options: FakeDeviceOptions = {}) {
     IconView: FakeIconView,
     ImageView: FakeImageView,
     appearance: { setColorScheme: jest.fn() },
-    backgroundTasks: createFakeBackgroundTasks(),
+    backgroundTasks: { register: jest.fn().mockResolvedValue(undefined) },
     clipboard: { copyText: jest.fn() },
     crashReporter: { reportError: jest.fn() },
     haptics: { trigger: jest.fn() },

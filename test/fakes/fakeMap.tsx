@@ -7,6 +7,10 @@ import {
   useState,
 } from 'react';
 import { Pressable, View } from 'react-native';
+import {
+  convertCameraToRegion,
+  convertRegionToViewport,
+} from '../../src/device/map/camera.utils';
 import type {
   MapCamera,
   MapClustering,
@@ -16,7 +20,6 @@ import type {
 } from '../../src/device/map/map.types';
 
 const VIEW_SIZE = { width: 390, height: 700 };
-const TILE_SIZE = 256;
 const FITTED_ZOOM = 16;
 
 interface MountedMap {
@@ -25,18 +28,11 @@ interface MountedMap {
   setCamera(camera: MapCamera): void;
 }
 
-function getViewport({ center, zoom }: MapCamera): MapViewport {
-  const degreesPerPoint = 360 / (TILE_SIZE * 2 ** zoom);
-  const latitudeScale = Math.cos((center.lat * Math.PI) / 180);
-  const lngRadius = (degreesPerPoint * VIEW_SIZE.width) / 2;
-  const latRadius = (degreesPerPoint * latitudeScale * VIEW_SIZE.height) / 2;
-  const bounds = {
-    south: center.lat - latRadius,
-    north: center.lat + latRadius,
-    west: center.lng - lngRadius,
-    east: center.lng + lngRadius,
-  };
-  return { center, zoom, bounds };
+function getViewport(camera: MapCamera): MapViewport {
+  return convertRegionToViewport(
+    convertCameraToRegion(camera, VIEW_SIZE),
+    VIEW_SIZE,
+  );
 }
 
 function getCentroid(points: readonly Coordinates[]): Coordinates {

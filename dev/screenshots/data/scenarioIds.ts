@@ -1,4 +1,5 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
+import { buildBarcode } from '../../../test/factories/buildProduct';
 
 const RUN_ID = randomUUID().slice(0, 8);
 
@@ -18,20 +19,11 @@ export function getPoint(
   return [CENTER.lat + northMeters / 111_200, CENTER.lng + eastMeters / 69_800];
 }
 
-function createBarcode(): string {
-  const digits = [2, ...Array.from({ length: 11 }, () => randomInt(10))];
-  const sum = digits.reduce(
-    (total, digit, index) => total + digit * (index % 2 === 0 ? 1 : 3),
-    0,
-  );
-  return [...digits, (10 - (sum % 10)) % 10].join('');
-}
-
-/** Valid EAN-13 codes from the range for in-store use, which no product has. */
+/** Random EAN-13 codes, which the registry does not hold before this process adds them. */
 export const BARCODES = {
-  deposit: createBarcode(),
-  noDeposit: createBarcode(),
-  longText: createBarcode(),
-  community: createBarcode(),
-  unknown: createBarcode(),
+  deposit: buildBarcode(),
+  noDeposit: buildBarcode(),
+  longText: buildBarcode(),
+  community: buildBarcode(),
+  unknown: buildBarcode(),
 };

@@ -23,7 +23,7 @@ import {
 } from '../utils/formatTime.utils';
 import { useLanguage } from './useLanguage';
 
-export function createFormat(language: Language, t: TFunction) {
+function createFormat(language: Language, t: TFunction) {
   const locale = { language, t };
   return {
     number: (value: number) => formatNumber(value, language),
