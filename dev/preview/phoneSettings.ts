@@ -21,10 +21,10 @@ const phoneSettingsSchema = z.strictObject({
   frame: z.enum(['small', 'regular', 'large']).default('regular'),
   textScale: z.enum(['1', '2']).default('1'),
   network: z.enum(['online', 'slow', 'offline']).default('online'),
-  /** `lat,lng`, or `none` for a phone that gets no fix. */
+  /** `lat,lng` or `lat,lng,accuracyMeters`, or `none` for a phone that gets no fix. */
   position: z
     .string()
-    .regex(/^(none|-?[\d.]+,-?[\d.]+)$/)
+    .regex(/^(none|-?[\d.]+,-?[\d.]+(,\d+)?)$/)
     .default(`${DEMO_POSITION.lat},${DEMO_POSITION.lng}`),
   location: permissionSchema,
   camera: permissionSchema,

@@ -6,10 +6,12 @@ import { DEMO_POSITION } from '../../shared/demoPosition';
 import type { PhoneController } from '../phoneController';
 
 function parsePosition(text: string): Position | null {
-  const [lat, lng] = text.split(',').map(Number);
+  const [lat, lng, accuracyMeters = DEMO_POSITION.accuracyMeters] = text
+    .split(',')
+    .map(Number);
   return lat === undefined || lng === undefined
     ? null
-    : { ...DEMO_POSITION, lat, lng };
+    : { lat, lng, accuracyMeters };
 }
 
 export function createPreviewLocation(
