@@ -5,6 +5,7 @@ import {
   reportPackageMissingContract,
   reservePackageContract,
 } from '@kapsel/domain/packages';
+import { fireEvent } from '@testing-library/react-native';
 import { flags } from '../../src/libs/i18n/locales/en/flags';
 import {
   pressButton,
@@ -107,16 +108,36 @@ test('the counts that the giver corrects after the pickup reach the collector', 
   expect(await collectorPhone.findByText('12.00 PLN')).toBeTruthy();
 });
 
-test('the giver can flag a pickup that they have not confirmed', async () => {
-  const { packageId, giver, collector } = await createReservedPackage();
-  await callAs(collector, markPickedUpContract, { packageId });
-  const phone = await openPackage(packageId, { user: giver });
+describe('a pickup that the giver flags', () => {
+  const DISPUTED_TITLE = 'You questioned this pickup';
 
-  await pressButton(phone, 'Not picked up? Flag it');
+  async function disputePickup() {
+    const { packageId, giver, collector } = await createReservedPackage();
+    await callAs(collector, markPickedUpContract, { packageId });
+    const phone = await openPackage(packageId, { user: giver });
+    await pressButton(phone, 'Not picked up? Flag it');
+    fireEvent.press(
+      await phone.findByRole('radio', { name: flags.reasons.still_present }),
+    );
+    await pressButton(phone, flags.submit);
+    await phone.findByText(DISPUTED_TITLE);
+    return phone;
+  }
 
-  expect(
-    await phone.findByRole('heading', { name: flags.title.pickup }),
-  ).toBeOnTheScreen();
+  test('cannot be flagged again', async () => {
+    const phone = await disputePickup();
+
+    expect(phone.queryByText('Not picked up? Flag it')).toBeNull();
+  });
+
+  test('is no longer disputed once the giver confirms the handover', async () => {
+    const phone = await disputePickup();
+
+    await pressButton(phone, 'Confirm handed over');
+
+    await phone.findByText('Handed over. Thank you!');
+    await waitUntilAbsent(() => phone.queryByText(DISPUTED_TITLE));
+  });
 });
 
 describe('a missing package', () => {

@@ -136,6 +136,23 @@ test('closing a form that only GPS has filled asks nothing', async () => {
   await waitUntilAbsent(() => phone.queryByLabelText(NOTE_LABEL));
 });
 
+test('closing a form with a manually chosen location asks first', async () => {
+  const phone = await renderApp({ position: null });
+  await pressButton(phone, 'Post');
+  await pressButton(phone, 'Choose a location on the map');
+  await phone.findByRole('button', { name: 'Find an address' });
+  phone.device.map.panTo(createPosition());
+  await typeText(phone, 'Address', ADDRESS);
+  await pressButton(phone, 'Confirm location');
+  await phone.findByText(ADDRESS);
+
+  await pressButton(phone, 'Close');
+
+  expect(
+    await phone.findByRole('button', { name: 'Keep editing' }),
+  ).toBeOnTheScreen();
+});
+
 test('a new post remembers the latest location and note', async () => {
   const { giver } = await createOpenPackage();
   const phone = await renderApp({ user: giver });
@@ -218,7 +235,9 @@ describe('the weekly reminder of a business', () => {
     const phone = await renderApp({ user: giver });
     await pressTab(phone, 'My packages');
     await pressButton(phone, /Weekly reminder/);
-    fireEvent.press(await phone.findByRole('checkbox', { name: 'Friday' }));
+    fireEvent.press(
+      await phone.findByRole('checkbox', { name: 'Day: Friday' }),
+    );
     await pressButton(phone, 'Set the reminder');
     await phone.findByText('Friday, 9:00');
     return phone;

@@ -37,7 +37,7 @@ test('fills itself from GPS with the street label', async () => {
   ]);
 });
 
-test('leaves an existing value alone', async () => {
+test('does not replace an existing value', async () => {
   const { onChange, device } = renderField({
     initialValue: { coordinates: HOME, addressLabel: 'Back gate' },
   });
@@ -73,7 +73,7 @@ test('does not take a position outside Poland', async () => {
 test('replaces offline coordinates with the address once online', async () => {
   const { device } = renderField({ isOnline: false });
   await screen.findByText('52.23860, 21.02890');
-  await act(() => device.network.setOnline(true));
+  await act(async () => device.network.setOnline(true));
   expect(await screen.findByText('ul. Dobra 31, Warszawa')).toBeOnTheScreen();
 });
 
@@ -83,7 +83,7 @@ test('takes the location chosen in the picker', async () => {
     await screen.findByRole('button', { name: /^Change location/ }),
   );
   await screen.findByRole('button', { name: 'Confirm location' });
-  await device.map.panTo({ lat: 51.77, lng: 19.46 });
+  device.map.panTo({ lat: 51.77, lng: 19.46 });
   await screen.findByDisplayValue('ul. Piotrkowska 1, Łódź');
   await userEvent.press(
     screen.getByRole('button', { name: 'Confirm location' }),

@@ -14,20 +14,21 @@ import { LocationPickerModal } from './LocationPickerModal';
 jest.mock('../../services/callable.service');
 
 const HOME = { lat: 52.2386, lng: 21.0289 };
-const NEXT_DOOR = { lat: 52.2388, lng: 21.0289 };
+const NEARBY_POINT = { lat: 52.2388, lng: 21.0289 };
 const LODZ = { lat: 51.77, lng: 19.46 };
 let geocoding;
 beforeEach(() => {
   geocoding = installFakeGeocoding();
 });
 
-async function renderPicker(options = {}) {
+async function renderPicker({ props = {}, ...options } = {}) {
   const handlers = { onConfirm: jest.fn(), onClose: jest.fn() };
   const { device } = renderWithProviders(
     <LocationPickerModal
       isOpen
       initialLocation={{ coordinates: HOME, addressLabel: 'Back gate' }}
       {...handlers}
+      {...props}
     />,
     options,
   );
@@ -49,13 +50,13 @@ test('keeps the saved label while the pin has not moved', async () => {
   });
 });
 
-test('keeps a typed address through a nudge of the pin', async () => {
+test('keeps a typed address when the pin moves under 50 m', async () => {
   const { onConfirm, device } = await renderPicker();
   typeAddress(' Dobra 31, klatka B ');
-  await device.map.panTo(NEXT_DOOR);
+  device.map.panTo(NEARBY_POINT);
   await pressButton('Confirm location');
   expect(onConfirm).toHaveBeenCalledWith({
-    coordinates: NEXT_DOOR,
+    coordinates: NEARBY_POINT,
     addressLabel: 'Dobra 31, klatka B',
   });
 });
@@ -63,7 +64,7 @@ test('keeps a typed address through a nudge of the pin', async () => {
 test('replaces a typed address when the pin moves far', async () => {
   const { device } = await renderPicker();
   typeAddress('Dobra 31, klatka B');
-  await device.map.panTo(LODZ);
+  device.map.panTo(LODZ);
   expect(
     await screen.findByDisplayValue('ul. Piotrkowska 1, Łódź'),
   ).toBeOnTheScreen();
@@ -89,7 +90,7 @@ test('asks before it discards a typed address', async () => {
 test('cannot confirm a point outside Poland', async () => {
   const { device } = await renderPicker();
   geocoding.reverseGeocode.mockRejectedValue(createRefusal('outside_poland'));
-  await device.map.panTo({ lat: 52.52, lng: 13.4 });
+  device.map.panTo({ lat: 52.52, lng: 13.4 });
   await screen.findByText(/works only in Poland/);
   expect(
     screen.getByRole('button', { name: 'Confirm location' }),
@@ -98,7 +99,7 @@ test('cannot confirm a point outside Poland', async () => {
 
 test('offers the coordinates offline', async () => {
   const { device } = await renderPicker({ isOnline: false });
-  await device.map.panTo(LODZ);
+  device.map.panTo(LODZ);
   expect(
     await screen.findByDisplayValue('51.77000, 19.46000'),
   ).toBeOnTheScreen();
@@ -107,7 +108,7 @@ test('offers the coordinates offline', async () => {
 test('retries a failed lookup', async () => {
   const { device } = await renderPicker();
   geocoding.reverseGeocode.mockRejectedValueOnce(new Error('Server failure'));
-  await device.map.panTo(LODZ);
+  device.map.panTo(LODZ);
   await pressButton('Try again');
   expect(
     await screen.findByDisplayValue('ul. Piotrkowska 1, Łódź'),
@@ -148,4 +149,28 @@ test('offers Settings when the location permission is blocked', async () => {
   await pressButton('My location');
   await pressButton('Open Settings');
   expect(device.permissions.openSettings).toHaveBeenCalled();
+});
+
+describe('with no saved location and no position', () => {
+  const OPTIONS = { props: { initialLocation: null }, position: null };
+
+  test('offers the search instead of the default point', async () => {
+    await renderPicker(OPTIONS);
+
+    expect(
+      screen.queryByRole('button', { name: 'Confirm location' }),
+    ).toBeNull();
+    await pressButton('Find an address');
+    expect(screen.getByLabelText('Address or town')).toBeOnTheScreen();
+  });
+
+  test('shows the address once the map has moved', async () => {
+    const { device } = await renderPicker(OPTIONS);
+
+    device.map.panTo(LODZ);
+
+    expect(
+      await screen.findByDisplayValue('ul. Piotrkowska 1, Łódź'),
+    ).toBeOnTheScreen();
+  });
 });

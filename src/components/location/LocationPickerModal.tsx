@@ -1,7 +1,10 @@
+import type { Coordinates } from '@kapsel/domain/geo';
 import type { LabeledLocation } from '@kapsel/domain/geocoding';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUserLocation } from '../../libs/hooks/useUserLocation';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
 import { DiscardSheet } from '../DiscardSheet';
 import { FullScreenModal } from '../FullScreenModal';
 import { Header } from '../Header';
@@ -14,6 +17,8 @@ import { usePinAddress } from './usePinAddress';
 interface LocationPickerProps {
   initialLocation: LabeledLocation | null;
   title?: string;
+  /** False when the caller uses only the coordinates. */
+  isAddressEditable?: boolean;
   onConfirm: (location: LabeledLocation) => void;
   onClose: () => void;
 }
@@ -21,6 +26,7 @@ interface LocationPickerProps {
 function LocationPicker({
   initialLocation,
   title,
+  isAddressEditable = true,
   onConfirm,
   onClose,
 }: LocationPickerProps) {
@@ -29,8 +35,18 @@ function LocationPicker({
   const [pin, setPin] = useState(
     initialLocation?.coordinates ?? referencePoint,
   );
+  // A city centre is only a starting view: an address typed for it would get the wrong point.
+  const [isPinSet, setIsPinSet] = useState(
+    Boolean(initialLocation ?? position),
+  );
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [isDiscardSheetOpen, setIsDiscardSheetOpen] = useState(false);
   const address = usePinAddress(pin, initialLocation);
+
+  function changePin(coordinates: Coordinates) {
+    setPin(coordinates);
+    setIsPinSet(true);
+  }
 
   function requestClose() {
     if (address.isCorrected) {
@@ -55,13 +71,30 @@ function LocationPicker({
           />
         }
         footer={
-          <PinAddressForm address={address} onConfirm={confirmLocation} />
+          isPinSet ? (
+            <PinAddressForm
+              address={address}
+              isEditable={isAddressEditable}
+              onConfirm={confirmLocation}
+            />
+          ) : (
+            <>
+              <AppText variant="subhead">{t('picker.noPinHint')}</AppText>
+              <Button
+                label={t('search.addressTitle')}
+                icon="search-outline"
+                onPress={() => setIsSearchOpen(true)}
+              />
+            </>
+          )
         }
       >
         <PinMap
           pin={pin}
-          initialZoom={initialLocation || position ? STREET_ZOOM : CITY_ZOOM}
-          onPinChange={setPin}
+          initialZoom={isPinSet ? STREET_ZOOM : CITY_ZOOM}
+          isSearchOpen={isSearchOpen}
+          onSearchOpenChange={setIsSearchOpen}
+          onPinChange={changePin}
         />
       </Screen>
       <DiscardSheet

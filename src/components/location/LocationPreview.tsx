@@ -20,10 +20,7 @@ export function LocationPreview({
   const { colors } = useTheme();
 
   return (
-    <View
-      aria-hidden
-      style={[styles.preview, { backgroundColor: colors.mapLand }]}
-    >
+    <View style={[styles.preview, { backgroundColor: colors.mapLand }]}>
       {coordinates && (
         <>
           <BaseMap
@@ -45,6 +42,6 @@ export function LocationPreview({
 }
 
 const styles = StyleSheet.create({
-  preview: { height: 104, pointerEvents: 'none' },
+  preview: { height: 104 },
   placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });

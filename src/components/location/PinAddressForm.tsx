@@ -8,36 +8,39 @@ import { TextField } from '../TextField';
 import { useAnnouncement } from '../useAnnouncement';
 import type { PinAddress } from './usePinAddress';
 
-const HINT_KEYS = {
-  idle: 'picker.hint',
-  loading: 'picker.hint',
-  ready: 'picker.hint',
-  outside_poland: 'picker.hint',
-  offline: 'picker.offlineHint',
-  error: 'picker.errorHint',
-} as const;
-
 interface PinAddressFormProps {
   address: PinAddress;
+  isEditable: boolean;
   onConfirm: (addressLabel: string) => void;
 }
 
-export function PinAddressForm({ address, onConfirm }: PinAddressFormProps) {
+export function PinAddressForm({
+  address,
+  isEditable,
+  onConfirm,
+}: PinAddressFormProps) {
   const { t } = useTranslation(['location', 'common']);
   const getValidationMessage = useValidationMessage();
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { status, text, isWaiting, isCorrected } = address;
   useAnnouncement(status === 'ready' && !isCorrected ? text : undefined);
 
-  // With large text, the general hint would leave no room for the map.
   const hasLargeText = useHasLargeText();
-  const hintKey = HINT_KEYS[status];
-  const isHintHidden = hasLargeText && hintKey === 'picker.hint';
 
   const label = addressLabelSchema.safeParse(text);
   const isOutsidePoland = status === 'outside_poland';
   const validationKey =
     isSubmitted && !isWaiting ? label.error?.issues[0]?.message : undefined;
+
+  function getHint(): string | undefined {
+    if (isEditable && (status === 'offline' || status === 'error')) {
+      return t(`picker.${status}Hint`);
+    }
+    // With large text, the general hint would leave no room for the map.
+    if (!hasLargeText) {
+      return t(isEditable ? 'picker.hint' : 'picker.readOnlyHint');
+    }
+  }
 
   function confirmAddress() {
     setIsSubmitted(true);
@@ -51,13 +54,14 @@ export function PinAddressForm({ address, onConfirm }: PinAddressFormProps) {
       <TextField
         label={t('picker.address')}
         isLabelHidden
-        icon="pencil-outline"
+        icon={isEditable ? 'create-outline' : 'location-outline'}
+        readOnly={!isEditable}
         value={text}
         onChangeText={address.correct}
         placeholder={t(
           isWaiting ? 'picker.addressLoading' : 'picker.addressPlaceholder',
         )}
-        hint={isHintHidden ? undefined : t(hintKey)}
+        hint={getHint()}
         error={
           isOutsidePoland
             ? t('picker.outsidePoland')

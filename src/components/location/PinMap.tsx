@@ -1,6 +1,6 @@
 import { getDistanceMeters, type Coordinates } from '@kapsel/domain/geo';
 import type { Place } from '@kapsel/domain/geocoding';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { MapHandle, MapViewport } from '../../device/map/map.types';
@@ -11,27 +11,33 @@ import { useUserMarker } from '../map/useUserMarker';
 import { CITY_ZOOM, STREET_ZOOM } from '../map/zoomLevels';
 import { AddressSearchModal } from './AddressSearchModal';
 import { CenterPin } from './CenterPin';
+import { getMetersPerPoint } from './mapScale.utils';
 import { MyLocationButton } from './MyLocationButton';
 import { SearchBarButton } from './SearchBarButton';
 
 /** The map rounds its centre to the screen. A shift this small is not a drag. */
 const ROUNDING_POINTS = 2;
-/** Metres that one screen point spans at zoom 0, at Poland's latitude. */
-const METERS_PER_POINT_AT_ZOOM_0 = 96_000;
 
 interface PinMapProps {
   pin: Coordinates;
   initialZoom: number;
+  isSearchOpen: boolean;
+  onSearchOpenChange: (isOpen: boolean) => void;
   onPinChange: (pin: Coordinates) => void;
 }
 
 /** A map that moves under a fixed pin. */
-export function PinMap({ pin, initialZoom, onPinChange }: PinMapProps) {
+export function PinMap({
+  pin,
+  initialZoom,
+  isSearchOpen,
+  onSearchOpenChange,
+  onPinChange,
+}: PinMapProps) {
   const { t } = useTranslation('location');
   const userMarker = useUserMarker();
   const isMapInstalled = useTileInstallation().state.status === 'installed';
   const mapRef = useRef<MapHandle>(null);
-  const [isSearchOpen, setIsSearchOpen] = useState(false);
 
   function movePin(center: Coordinates, zoom: number) {
     onPinChange(center);
@@ -39,14 +45,14 @@ export function PinMap({ pin, initialZoom, onPinChange }: PinMapProps) {
   }
 
   function followViewport({ center, zoom }: MapViewport) {
-    const metersPerPoint = METERS_PER_POINT_AT_ZOOM_0 / 2 ** zoom;
+    const metersPerPoint = getMetersPerPoint({ center, zoom });
     if (getDistanceMeters(center, pin) > ROUNDING_POINTS * metersPerPoint) {
       onPinChange(center);
     }
   }
 
   function selectPlace(place: Place) {
-    setIsSearchOpen(false);
+    onSearchOpenChange(false);
     movePin(
       place.coordinates,
       place.kind === 'locality' ? CITY_ZOOM : STREET_ZOOM,
@@ -65,7 +71,7 @@ export function PinMap({ pin, initialZoom, onPinChange }: PinMapProps) {
       {isMapInstalled && <CenterPin />}
       <SearchBarButton
         label={t('picker.search')}
-        onPress={() => setIsSearchOpen(true)}
+        onPress={() => onSearchOpenChange(true)}
         style={styles.search}
       />
       <MyLocationButton
@@ -76,7 +82,7 @@ export function PinMap({ pin, initialZoom, onPinChange }: PinMapProps) {
         isOpen={isSearchOpen}
         near={pin}
         onSelect={selectPlace}
-        onClose={() => setIsSearchOpen(false)}
+        onClose={() => onSearchOpenChange(false)}
       />
     </View>
   );

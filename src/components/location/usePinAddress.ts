@@ -6,7 +6,7 @@ import {
 import { useState } from 'react';
 import { useAddressLabel } from './useAddressLabel';
 
-/** A typed address outlives a nudge of the pin, but not a move to another block. */
+/** A typed address is kept while the pin stays this close to where it was typed. */
 const CORRECTION_RADIUS_METERS = 50;
 
 /** The address shown for `pin`: the typed one, the saved one, or the gazetteer's. */

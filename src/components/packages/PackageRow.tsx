@@ -2,9 +2,9 @@ import { getTotalCount } from '@kapsel/domain/containers';
 import type { PackageListing } from '@kapsel/domain/packages';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../libs/i18n';
+import { joinTextParts } from '../../libs/utils/text.utils';
 import { PackageCard } from './PackageCard';
 import { PackageStatusChip } from './PackageStatusChip';
-import { joinTextParts } from '../../libs/utils/text.utils';
 import { useDistanceText } from './useDistanceText';
 
 interface PackageRowProps {

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../libs/i18n';
 import { spacing } from '../../libs/theme';
+import { joinTextParts } from '../../libs/utils/text.utils';
 import type { PackageRole } from '../../store/myPackages.types';
 import { AppText } from '../AppText';
 import { CountsSummary } from '../CountsSummary';
 import { IconLine } from '../IconLine';
 import { MissingWarning } from './MissingWarning';
 import { PackageHeadline } from './PackageHeadline';
-import { joinTextParts } from '../../libs/utils/text.utils';
 import { PickupTerms } from './PickupTerms';
 import { useDistanceText } from './useDistanceText';
 

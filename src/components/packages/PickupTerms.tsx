@@ -1,8 +1,8 @@
 import type { HandoverMode, PackageListing } from '@kapsel/domain/packages';
 import { useTranslation } from 'react-i18next';
+import { joinTextParts } from '../../libs/utils/text.utils';
 import type { IconName } from '../Icon';
 import { IconLine } from '../IconLine';
-import { joinTextParts } from '../../libs/utils/text.utils';
 import { formatPickupHours } from './packageText.utils';
 
 export const HANDOVER_ICONS: Record<HandoverMode, IconName> = {

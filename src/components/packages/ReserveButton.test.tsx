@@ -26,27 +26,55 @@ async function renderButton(options = {}) {
   return { device, onReserved };
 }
 
-test('a reservation gives a haptic and asks for the notification permission', async () => {
-  jest.mocked(callFunction).mockResolvedValue({ listing, details: null });
-  const { device, onReserved } = await renderButton();
+describe('a reservation', () => {
+  async function reservePackage() {
+    jest.mocked(callFunction).mockResolvedValue({ listing, details: null });
+    const { device, onReserved } = await renderButton();
+    fireEvent.press(getButton());
+    await waitFor(() => expect(onReserved).toHaveBeenCalled());
+    return device;
+  }
 
-  fireEvent.press(getButton());
+  test('gives a haptic', async () => {
+    const device = await reservePackage();
 
-  await waitFor(() => expect(onReserved).toHaveBeenCalled());
-  expect(device.haptics.trigger).toHaveBeenCalledWith('success');
-  expect(device.permissions.request).toHaveBeenCalledWith('notifications');
+    expect(device.haptics.trigger).toHaveBeenCalledWith('success');
+  });
+
+  test('asks for the notification permission', async () => {
+    const device = await reservePackage();
+
+    expect(device.permissions.request).toHaveBeenCalledWith('notifications');
+  });
 });
 
-test('a refusal shows its reason and asks for no permission', async () => {
-  jest
-    .mocked(callFunction)
-    .mockRejectedValue({ details: { code: 'already_reserved' } });
-  const { device } = await renderButton();
+describe('a refusal', () => {
+  async function showRefusal() {
+    jest
+      .mocked(callFunction)
+      .mockRejectedValue({ details: { code: 'already_reserved' } });
+    const { device } = await renderButton();
+    fireEvent.press(getButton());
+    await screen.findByText('Already reserved');
+    return device;
+  }
 
-  fireEvent.press(getButton());
+  test('asks for no permission', async () => {
+    const device = await showRefusal();
 
-  expect(await screen.findByText('Already reserved')).toBeOnTheScreen();
-  expect(device.permissions.request).not.toHaveBeenCalled();
+    expect(device.permissions.request).not.toHaveBeenCalled();
+  });
+
+  test('disappears when the package has reopened', async () => {
+    await showRefusal();
+    const reopenedListing = { ...listing, updatedAt: listing.updatedAt + 1 };
+
+    screen.rerender(
+      <ReserveButton listing={reopenedListing} now={Date.now()} />,
+    );
+
+    expect(screen.queryByText('Already reserved')).toBeNull();
+  });
 });
 
 test('Reserve is disabled offline, with a message', async () => {

@@ -25,9 +25,8 @@ export function ReserveButton({
   const { t } = useTranslation(['packages', 'common', 'errors']);
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
-  const { requestReservation, isReserving, failure } = useReservePackage(
-    listing.id,
-  );
+  const { requestReservation, isReserving, failure } =
+    useReservePackage(listing);
 
   function getDisabledReason(): string | undefined {
     // The listener can report the user's own reservation before the call returns.

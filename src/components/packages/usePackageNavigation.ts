@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../libs/hooks/useIsOnline';
+import type { RootParamList } from '../../navigation/routes.types';
 import { useToast } from '../ToastContext';
 
 export function usePackageNavigation() {
@@ -18,9 +19,9 @@ export function usePackageNavigation() {
   }
 
   /** Refused offline, before the user fills in a form that cannot be sent. */
-  function openPostForm(repostPackageId?: string) {
+  function openPostForm(params?: RootParamList['PostPackage']) {
     if (isOnline) {
-      navigation.navigate('PostPackage', { repostPackageId });
+      navigation.navigate('PostPackage', params);
     } else {
       showToast(t('offline.actionUnavailable'), 'info');
     }

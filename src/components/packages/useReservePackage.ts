@@ -1,24 +1,24 @@
-import { type Failure, failureSchema } from '@kapsel/domain/common';
+import type { PackageListing } from '@kapsel/domain/packages';
+import { useState } from 'react';
 import { useDevice } from '../../device/DeviceContext';
 import { useReservePackageMutation } from '../../store/packages.api';
 import { useNotificationPrompt } from '../notifications/useNotificationPrompt';
 
-export interface PackageReservation {
-  /** Resolves to true when the user holds the reservation. */
-  requestReservation(): Promise<boolean>;
-  isReserving: boolean;
-  failure: Failure | undefined;
-}
-
-export function useReservePackage(packageId: string): PackageReservation {
+export function useReservePackage(listing: PackageListing) {
   const { haptics } = useDevice();
   const promptForNotifications = useNotificationPrompt();
-  const [reservePackage, call] = useReservePackageMutation();
-  const isThisPackage = call.originalArgs?.packageId === packageId;
+  const [reservePackage, { isLoading, error }] = useReservePackageMutation();
+  const [requestedListing, setRequestedListing] = useState<PackageListing>();
+  const isSamePackage = requestedListing?.id === listing.id;
+  // A refusal such as `already_reserved` does not apply to a later version.
+  const isSameVersion =
+    isSamePackage && requestedListing.updatedAt === listing.updatedAt;
 
-  async function requestReservation() {
-    const { error } = await reservePackage({ packageId });
-    if (error) {
+  /** Resolves to true when the user holds the reservation. */
+  async function requestReservation(): Promise<boolean> {
+    setRequestedListing(listing);
+    const result = await reservePackage({ packageId: listing.id });
+    if (result.error) {
       haptics.trigger('warning');
       return false;
     }
@@ -29,9 +29,7 @@ export function useReservePackage(packageId: string): PackageReservation {
 
   return {
     requestReservation,
-    isReserving: isThisPackage && call.isLoading,
-    failure: isThisPackage
-      ? failureSchema.safeParse(call.error).data
-      : undefined,
+    isReserving: isSamePackage && isLoading,
+    failure: isSameVersion ? error : undefined,
   };
 }

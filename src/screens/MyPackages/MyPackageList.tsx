@@ -86,7 +86,7 @@ export function MyPackageList({ role }: { role: PackageRole }) {
             onEndReached={loadMore}
             ListHeaderComponent={header}
             ListFooterComponent={
-              hasMore && isOnline ? (
+              hasMore && isOnline && !error ? (
                 <Skeleton height={92} borderRadius={radius.md} />
               ) : null
             }

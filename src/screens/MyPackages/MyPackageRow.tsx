@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { PackageCard } from '../../components/packages/PackageCard';
 import { PackageStatusChip } from '../../components/packages/PackageStatusChip';
-import { joinTextParts } from '../../libs/utils/text.utils';
 import {
   getTimeLeftMs,
   getTimeLeftTone,
@@ -16,6 +15,7 @@ import { usePackageNavigation } from '../../components/packages/usePackageNaviga
 import { StatusChip } from '../../components/StatusChip';
 import { useFormat } from '../../libs/i18n';
 import { spacing, useTheme } from '../../libs/theme';
+import { joinTextParts } from '../../libs/utils/text.utils';
 import type { MyPackage, PackageRole } from '../../store/myPackages.types';
 import { useUnreadMessageCount } from '../../store/notifications.hooks';
 
@@ -62,7 +62,7 @@ function RepostButton({ packageId }: { packageId: string }) {
         label={t('actions.repost')}
         icon="repeat"
         variant="accent"
-        onPress={() => openPostForm(packageId)}
+        onPress={() => openPostForm({ repostPackageId: packageId })}
       />
     </View>
   );
@@ -77,7 +77,7 @@ export function MyPackageRow(props: MyPackageRowProps) {
   const distanceText = useDistanceText(listing, details);
   const unreadCount = useUnreadMessageCount(listing.id);
   const status = getPackageStatus(listing, now);
-  const isOnOffer = status === 'open' || status === 'reserved';
+  const awaitsPickup = status === 'open' || status === 'reserved';
 
   function getStatusDetail(): string | null {
     if (status === 'open') {
@@ -95,8 +95,11 @@ export function MyPackageRow(props: MyPackageRowProps) {
     if (status === 'reserved' && unreadCount > 0) {
       return t('list.unreadCount', { count: unreadCount });
     }
-    if (isOnOffer && listing.missingReportedAt !== null) {
+    if (awaitsPickup && listing.missingReportedAt !== null) {
       return t(role === 'giver' ? 'missing.question' : 'missing.shortWarning');
+    }
+    if (role === 'giver' && listing.isPickupDisputed) {
+      return t('detail.disputedTitle');
     }
   }
 
@@ -112,7 +115,7 @@ export function MyPackageRow(props: MyPackageRowProps) {
       alert={getAlert()}
       footer={
         role === 'giver' &&
-        !isOnOffer && <RepostButton packageId={listing.id} />
+        !awaitsPickup && <RepostButton packageId={listing.id} />
       }
       onPress={() =>
         navigation.navigate('PackageDetail', { packageId: listing.id })

@@ -7,29 +7,21 @@ import { SegmentedTabs } from '../../components/SegmentedTabs';
 import { useNow } from '../../libs/hooks/useNow';
 import type { TabScreenProps } from '../../navigation/routes.types';
 import { useMyPackages } from '../../store/myPackages.hooks';
-import { getActiveReservations } from '../../store/myPackages.selectors';
+import { getDefaultSegment } from './defaultSegment';
 import { MyPackageList } from './MyPackageList';
 
 const SEGMENTS = ['posted', 'reserved'] as const;
-
-/** Reservations come first while one is running, and for a user who only collects. */
-function useDefaultSegment() {
-  const now = useNow();
-  const { packages: posted = [] } = useMyPackages('giver');
-  const { packages: reserved = [] } = useMyPackages('collector');
-  const isCollecting =
-    getActiveReservations(reserved, now).length > 0 ||
-    (reserved.length > 0 && posted.length === 0);
-  return isCollecting ? 'reserved' : 'posted';
-}
 
 export function MyPackagesScreen({
   route,
   navigation,
 }: TabScreenProps<'MyPackages'>) {
   const { t } = useTranslation('packages');
-  const defaultSegment = useDefaultSegment();
-  const segment = route.params?.segment ?? defaultSegment;
+  const now = useNow();
+  const { packages: posted = [] } = useMyPackages('giver');
+  const { packages: reserved = [] } = useMyPackages('collector');
+  const segment =
+    route.params?.segment ?? getDefaultSegment(posted, reserved, now);
 
   return (
     <Screen

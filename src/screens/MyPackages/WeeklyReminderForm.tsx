@@ -1,13 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
+import { ChipGroup } from '../../components/ChipGroup';
 import { Notice } from '../../components/Notice';
 import { TimeOfDayRow } from '../../components/TimeOfDayRow';
 import { usePermission } from '../../libs/hooks/usePermission';
-import { spacing } from '../../libs/theme';
 import { WEEKDAYS, type WeeklyReminder } from './weeklyReminder';
 
 const DEFAULT_REMINDER: WeeklyReminder = {
@@ -44,16 +42,13 @@ export function WeeklyReminderForm({
       <AppText variant="subhead" tone="muted">
         {t('reminder.explanation')}
       </AppText>
-      <View style={styles.weekdays}>
-        {WEEKDAYS.map(weekday => (
-          <Chip
-            key={weekday}
-            label={t(`reminder.weekdays.${weekday}`)}
-            isSelected={weekday === reminder.weekday}
-            onPress={() => setReminder({ ...reminder, weekday })}
-          />
-        ))}
-      </View>
+      <ChipGroup
+        title={t('reminder.day')}
+        values={WEEKDAYS}
+        getLabel={weekday => t(`reminder.weekdays.${weekday}`)}
+        isSelected={weekday => weekday === reminder.weekday}
+        onPress={weekday => setReminder({ ...reminder, weekday })}
+      />
       <TimeOfDayRow
         title={t('reminder.time')}
         minuteOfDay={reminder.minuteOfDay}
@@ -80,7 +75,3 @@ export function WeeklyReminderForm({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  weekdays: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-});

@@ -48,6 +48,12 @@ test('a timed-out reservation is back on the map for the giver', () => {
   ]);
 });
 
+test('a hidden package is not listed as on the map', () => {
+  const packages = [buildMyPackage({ id: 'flagged', hidden: true })];
+
+  expect(getKeys(packages, 'giver')).toEqual(['hidden', 'flagged']);
+});
+
 test('a collected package is to return until it completes', () => {
   const packages = [
     buildMyPackage({

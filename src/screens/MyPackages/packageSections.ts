@@ -3,7 +3,7 @@ import { getActiveReservations } from '../../store/myPackages.selectors';
 import type { MyPackage, PackageRole } from '../../store/myPackages.types';
 
 export type SectionKey =
-  'awaitingPickup' | 'onMap' | 'toPickUp' | 'toReturn' | 'finished';
+  'awaitingPickup' | 'onMap' | 'hidden' | 'toPickUp' | 'toReturn' | 'finished';
 
 export type ListItem =
   | { type: 'title'; key: SectionKey; packageCount: number }
@@ -21,9 +21,11 @@ function getSections(
     );
 
   if (role === 'giver') {
+    const open = filterByStatus('open');
     return [
       ['awaitingPickup', reserved],
-      ['onMap', filterByStatus('open')],
+      ['onMap', open.filter(({ listing }) => !listing.hidden)],
+      ['hidden', open.filter(({ listing }) => listing.hidden)],
       [
         'finished',
         filterByStatus('picked_up', 'completed', 'cancelled', 'expired'),

@@ -3,15 +3,16 @@ import {
   ALERT_MIN_VALUES,
   ALERT_RADII_METERS,
   type AlertSettings,
+  DEFAULT_QUIET_HOURS,
 } from '@kapsel/domain/alerts';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChipGroup } from '../../components/ChipGroup';
 import { SwitchRow } from '../../components/SwitchRow';
+import { TimeRangeField } from '../../components/TimeRangeField';
 import { useFormat } from '../../libs/i18n';
 import { AlertAreaField } from './AlertAreaField';
-import { QuietHoursField } from './QuietHoursField';
 
 export function AlertFields({ control }: { control: Control<AlertSettings> }) {
   const { t } = useTranslation('alerts');
@@ -54,9 +55,15 @@ export function AlertFields({ control }: { control: Control<AlertSettings> }) {
         onPress={dailyCap.onChange}
       />
       <View>
-        <QuietHoursField
+        <TimeRangeField
+          icon="moon-outline"
+          title={t('quietHours')}
+          subtitle={t('quietHoursHint')}
+          fromLabel={t('quietFrom')}
+          toLabel={t('quietUntil')}
           value={quietHours.field.value}
-          isInvalid={quietHours.fieldState.invalid}
+          defaultRange={DEFAULT_QUIET_HOURS}
+          error={quietHours.fieldState.error && t('quietHoursInvalid')}
           onChange={quietHours.field.onChange}
         />
         <SwitchRow

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { DiscardGuard } from '../../components/DiscardGuard';
+import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { SubmitButton } from '../../components/SubmitButton';
 import { AlertFields } from './AlertFields';
@@ -19,13 +20,19 @@ export function AlertForm({ header, subscription }: AlertFormProps) {
   const { t } = useTranslation('alerts');
   const { control, isDirty, submitForm, error, isSaving } =
     useAlertForm(subscription);
+  const canSubmit = isDirty || !subscription;
 
   return (
     <Screen
       isScrollable
-      header={header}
+      header={
+        <>
+          {header}
+          {!canSubmit && <OfflineBanner message={t('offline')} />}
+        </>
+      }
       footer={
-        (isDirty || !subscription) && (
+        canSubmit && (
           <SubmitButton
             label={t(subscription ? 'saveChanges' : 'turnOn')}
             error={error}

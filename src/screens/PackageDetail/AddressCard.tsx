@@ -48,7 +48,9 @@ function MessageButton({ packageId }: { packageId: string }) {
       icon={hasUnread ? 'chatbubble-ellipses' : 'chatbubble-outline'}
       variant={hasUnread ? 'primary' : 'secondary'}
       size="small"
-      onPress={() => navigation.navigate('Conversation', { packageId })}
+      onPress={() =>
+        navigation.navigate('Conversation', { packageId }, { pop: true })
+      }
     />
   );
 }

@@ -7,25 +7,19 @@ import {
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { CountsEditor } from '../../components/CountsEditor';
 import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
+import { SubmitButton } from '../../components/SubmitButton';
 import { useToast } from '../../components/ToastContext';
-import {
-  useErrorMessage,
-  useFormat,
-  useValidationMessage,
-} from '../../libs/i18n';
+import { useFormat, useValidationMessage } from '../../libs/i18n';
 import { useCorrectPackageCountsMutation } from '../../store/packages.api';
 
-/** The form outlives its sheet, so closing the sheet loses no input. */
+/** The form state is held outside the sheet, so closing the sheet loses no input. */
 export function CorrectCountsRow({ listing }: { listing: PackageListing }) {
   const { t } = useTranslation(['packages', 'common']);
   const format = useFormat();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
   const getValidationMessage = useValidationMessage();
   const [isOpen, setIsOpen] = useState(false);
   const [correctCounts, { isLoading, error }] =
@@ -67,11 +61,9 @@ export function CorrectCountsRow({ listing }: { listing: PackageListing }) {
           value={format.money(getDepositValue(field.value))}
           hasDivider={false}
         />
-        {error ? (
-          <Notice tone="error" message={getErrorMessage(error)} />
-        ) : null}
-        <Button
+        <SubmitButton
           label={t('common:actions.save')}
+          error={error}
           isLoading={isLoading}
           onPress={saveCounts}
         />

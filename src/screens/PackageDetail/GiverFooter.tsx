@@ -49,7 +49,7 @@ export function GiverFooter({
         label={t('actions.repost')}
         icon="repeat"
         variant={awaitsConfirmation ? 'text' : 'primary'}
-        onPress={() => openPostForm(packageId)}
+        onPress={() => openPostForm({ repostPackageId: packageId })}
       />
     </>
   );

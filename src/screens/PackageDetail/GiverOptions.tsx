@@ -17,7 +17,9 @@ export function GiverOptions({
   // While the package is open, Edit changes the counts.
   const canCorrectCounts = status === 'reserved' || status === 'picked_up';
   const canDisputePickup =
-    listing.pickedUpAt !== null && details?.isHandoverConfirmed === false;
+    listing.pickedUpAt !== null &&
+    !listing.isPickupDisputed &&
+    details?.isHandoverConfirmed === false;
 
   return (
     <View>

@@ -56,8 +56,6 @@ export function PackageDetailScreen({
   const { lat, lng } = details ?? getFuzzedCoordinates(listing);
   return (
     <DetailLayout
-      // A deep link can replace the package while one of its sheets is open.
-      key={listing.id}
       panelSize={role ? 'full' : 'summary'}
       map={<DetailMap lat={lat} lng={lng} isExact={details !== null} />}
       mapActions={

@@ -3,10 +3,10 @@ import { getPackageStatus, type PackageListing } from '@kapsel/domain/packages';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconLine } from '../../components/IconLine';
-import { joinTextParts } from '../../libs/utils/text.utils';
 import { PickupTerms } from '../../components/packages/PickupTerms';
 import { useFormat } from '../../libs/i18n';
 import { spacing } from '../../libs/theme';
+import { joinTextParts } from '../../libs/utils/text.utils';
 
 interface PackageFactsProps {
   listing: PackageListing;

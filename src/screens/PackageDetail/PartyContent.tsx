@@ -10,8 +10,8 @@ import { Skeleton } from '../../components/Skeleton';
 import { useErrorMessage } from '../../libs/i18n';
 import { radius } from '../../libs/theme';
 import { AddressCard } from './AddressCard';
+import { GiverNotices } from './GiverNotices';
 import { GiverOptions } from './GiverOptions';
-import { MissingQuestion } from './MissingQuestion';
 import { OtherParty } from './OtherParty';
 import { PackageFacts } from './PackageFacts';
 import { ReservationCountdown } from './ReservationCountdown';
@@ -51,30 +51,6 @@ function AddressPlaceholder({
   );
 }
 
-function GiverNotices({ view: { listing }, now }: PartyContentProps) {
-  const { t } = useTranslation('packages');
-
-  return (
-    <>
-      {listing.hidden && (
-        <Notice
-          tone="warning"
-          icon="eye-off-outline"
-          title={t('detail.hiddenTitle')}
-          message={t('detail.hiddenMessage')}
-        />
-      )}
-      {listing.missingReportedAt !== null && (
-        <MissingQuestion
-          packageId={listing.id}
-          reportedAt={listing.missingReportedAt}
-          now={now}
-        />
-      )}
-    </>
-  );
-}
-
 /** The package as its giver or its collector sees it. */
 export function PartyContent(props: PartyContentProps) {
   const { view, now } = props;
@@ -98,9 +74,10 @@ export function PartyContent(props: PartyContentProps) {
           isCollector={isCollector}
         />
       )}
-      {isCollector && <MissingWarning listing={listing} now={now} />}
-      {!isCollector && (isReserved || status === 'open') && (
-        <GiverNotices {...props} />
+      {isCollector ? (
+        <MissingWarning listing={listing} now={now} />
+      ) : (
+        <GiverNotices listing={listing} now={now} />
       )}
       {details ? (
         <AddressCard

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { IconButton } from '../../components/IconButton';
-import { joinTextParts } from '../../libs/utils/text.utils';
 import { spacing, useTheme } from '../../libs/theme';
+import { joinTextParts } from '../../libs/utils/text.utils';
 import { ActionRunner } from './ActionRunner';
 import { useBlockAction } from './usePackageActions';
 

@@ -77,6 +77,16 @@ test.each([
   },
 );
 
+test('a refused form names its invalid fields', async () => {
+  await renderEditor({ note: '', location: null }, { position: null });
+
+  await pressButton('Post');
+
+  expect(
+    await screen.findByText('Please check: location, note'),
+  ).toBeOnTheScreen();
+});
+
 test('Post is disabled offline, with a message', async () => {
   await renderEditor({}, { isOnline: false });
 
@@ -115,6 +125,17 @@ test('a blocked camera is explained, with a way to Settings', async () => {
 
   expect(device.permissions.openSettings).toHaveBeenCalled();
   expect(device.photoPicker.pickPhoto).not.toHaveBeenCalled();
+});
+
+test('a pending photo shows progress instead of the sources', async () => {
+  const { device } = await renderEditor();
+  device.photoPicker.pickPhoto.mockReturnValue(new Promise(() => {}));
+  await pressButton('Photo');
+
+  await pressButton('Choose from library');
+
+  expect(await screen.findByText('Adding the photo…')).toBeOnTheScreen();
+  expect(screen.queryByText('Choose from library')).toBeNull();
 });
 
 test('a failing photo picker gets a message', async () => {

@@ -1,13 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { LabeledLocation } from '@kapsel/domain/geocoding';
-import { useController, useForm } from 'react-hook-form';
+import { type FieldErrors, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { FieldError } from '../../components/FieldError';
+import { IconLine } from '../../components/IconLine';
 import { LocationField } from '../../components/location/LocationField';
 import { OfflineBanner } from '../../components/OfflineBanner';
-import { IconLine } from '../../components/IconLine';
 import { Screen } from '../../components/Screen';
 import { useToast } from '../../components/ToastContext';
 import { spacing } from '../../libs/theme';
@@ -25,6 +24,9 @@ import {
 import { PhotoChip } from './PhotoChip';
 import { SubmitBar } from './SubmitBar';
 import { TermsChip } from './TermsChip';
+
+/** The other fields' controls accept only valid values. */
+const VALIDATED_FIELDS = ['location', 'counts', 'note', 'pickupHours'] as const;
 
 interface PackageEditorProps {
   title: string;
@@ -54,18 +56,17 @@ export function PackageEditor({
   const { field: location } = useController({ control, name: 'location' });
   const { errors, isDirty } = formState;
 
-  // The first location comes from GPS, so it is no input to ask about on close.
-  function changeLocation(value: LabeledLocation) {
-    if (location.value === null) {
-      resetField('location', { defaultValue: value });
-    } else {
-      location.onChange(value);
-    }
+  // On a small screen the inline errors can all be out of view.
+  function showInvalidFields(fieldErrors: FieldErrors<PackageDraft>) {
+    const fields = VALIDATED_FIELDS.filter(name => fieldErrors[name])
+      .map(name => t(`invalidFields.${name}`))
+      .join(', ');
+    showToast(t('invalidForm', { fields }), 'error');
   }
 
   const submitDraft = handleSubmit(
     submission => onSubmit(submission),
-    () => showToast(t('invalidForm'), 'error'),
+    showInvalidFields,
   );
 
   return (
@@ -89,7 +90,9 @@ export function PackageEditor({
     >
       <LocationField
         value={location.value}
-        onChange={changeLocation}
+        onChange={location.onChange}
+        // As the default value, a GPS location does not make the form dirty.
+        onDetect={defaultValue => resetField('location', { defaultValue })}
         error={errors.location && t('locationRequired')}
       />
       <CountsField control={control} />

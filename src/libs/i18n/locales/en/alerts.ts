@@ -2,6 +2,7 @@ export const alerts = {
   title: 'Nearby alerts',
   intro: 'Hear about a new package as soon as someone in your area posts it.',
   active: 'Alerts are on',
+  offline: 'Connect to change your alerts.',
   area: 'Your area',
   changeArea: 'Change area: {{area}}',
   pickerTitle: 'Centre of your area',

@@ -22,6 +22,8 @@ export const location = {
     addressLoading: 'Finding the address…',
     addressPlaceholder: 'Street and number',
     hint: 'Drag the map under the pin. You can edit the address.',
+    readOnlyHint: 'Drag the map under the pin.',
+    noPinHint: 'Search for the address, or drag the map under the pin.',
     offlineHint: "You're offline. Type the address or keep the coordinates.",
     errorHint: "We couldn't find the address. Type it or try again.",
     outsidePoland: 'Kapsel works only in Poland. Move the map.',

@@ -30,7 +30,7 @@ export const packages = {
     logReturn: 'Log the return',
     findMachine: 'Find a machine',
     message: 'Message',
-    messageUnread: 'Read ({{unreadCount}})',
+    messageUnread: 'Reply ({{unreadCount}})',
     share: 'Share',
     disputePickup: 'Not picked up? Flag it',
     block: 'Block {{name}}',
@@ -110,6 +110,9 @@ export const packages = {
     hiddenTitle: 'Hidden from the map',
     hiddenMessage:
       'This package was flagged, so nobody new can reserve it unless a moderator restores it.',
+    disputedTitle: 'You questioned this pickup',
+    disputedMessage:
+      'Your flag went to the moderators. If the package was picked up after all, confirm the handover.',
     unavailableTitle: "This package isn't available",
     unavailableMessage: 'It was removed or hidden. There may be others nearby.',
     shareText:
@@ -132,6 +135,7 @@ export const packages = {
     sections: {
       awaitingPickup: 'Awaiting pickup',
       onMap: 'On the map',
+      hidden: 'Hidden after a flag',
       toPickUp: 'To pick up',
       toReturn: 'To return',
       finished: 'Finished',
@@ -151,6 +155,7 @@ export const packages = {
     on: '{{weekday}}, {{time}}',
     explanation:
       "We'll remind you every week and fill in the form from your latest package.",
+    day: 'Day',
     time: 'Time',
     weekdays: {
       monday: 'Monday',

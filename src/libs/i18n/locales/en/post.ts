@@ -4,7 +4,13 @@ export const post = {
   submit: 'Post',
   posted: 'Your package is on the map',
   saved: 'Changes saved',
-  invalidForm: 'Check the marked fields.',
+  invalidForm: 'Please check: {{fields}}',
+  invalidFields: {
+    location: 'location',
+    counts: 'counts',
+    note: 'note',
+    pickupHours: 'pickup hours',
+  },
   offline: 'You can send this once you are back online.',
   locationRequired: 'Choose where the package is.',
   depositHint: 'Containers must be empty, uncrushed and carry the KAUCJA mark.',
@@ -32,7 +38,7 @@ export const post = {
     },
     in_person: {
       shortLabel: 'In person',
-      description: 'Agree on the moment in messages.',
+      description: 'Agree on a time in messages.',
     },
     hours: 'Only at certain hours',
     from: 'From',
@@ -43,6 +49,7 @@ export const post = {
     title: 'Photo',
     take: 'Take a photo',
     choose: 'Choose from library',
+    adding: 'Adding the photo…',
     attached: 'Photo added',
     remove: 'Remove the photo',
     cameraDenied:

@@ -2,6 +2,7 @@ export const alerts = {
   title: 'Alerty z okolicy',
   intro: 'Damy Ci znać, gdy ktoś w okolicy wystawi nową paczkę.',
   active: 'Alerty są włączone',
+  offline: 'Połącz się z siecią, aby zmienić alerty.',
   area: 'Twój obszar',
   changeArea: 'Zmień obszar: {{area}}',
   pickerTitle: 'Środek obszaru',

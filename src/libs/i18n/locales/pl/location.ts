@@ -24,6 +24,8 @@ export const location = {
     addressLoading: 'Szukamy adresu…',
     addressPlaceholder: 'Ulica i numer',
     hint: 'Przesuń mapę pod pinezką. Adres możesz poprawić.',
+    readOnlyHint: 'Przesuń mapę pod pinezką.',
+    noPinHint: 'Wyszukaj adres albo przesuń mapę pod pinezką.',
     offlineHint: 'Brak internetu. Wpisz adres albo zostaw współrzędne.',
     errorHint: 'Nie udało się ustalić adresu. Wpisz go albo spróbuj ponownie.',
     outsidePoland: 'Kapsel działa tylko w Polsce. Przesuń mapę.',

@@ -30,7 +30,7 @@ export const packages = {
     logReturn: 'Zapisz zwrot',
     findMachine: 'Znajdź punkt zwrotu',
     message: 'Napisz',
-    messageUnread: 'Przeczytaj ({{unreadCount}})',
+    messageUnread: 'Odpisz ({{unreadCount}})',
     share: 'Udostępnij',
     disputePickup: 'Nikt jej nie odebrał? Zgłoś to',
     block: 'Zablokuj: {{name}}',
@@ -109,6 +109,9 @@ export const packages = {
     hiddenTitle: 'Ukryta na mapie',
     hiddenMessage:
       'Paczka została zgłoszona. Nikt nowy jej nie zarezerwuje, dopóki moderacja jej nie przywróci.',
+    disputedTitle: 'Odbiór zakwestionowany',
+    disputedMessage:
+      'Twoje zgłoszenie trafiło do moderacji. Jeśli paczka jednak została odebrana, potwierdź przekazanie.',
     unavailableTitle: 'Ta paczka jest niedostępna',
     unavailableMessage:
       'Została usunięta lub ukryta. W pobliżu mogą czekać inne.',
@@ -138,6 +141,7 @@ export const packages = {
     sections: {
       awaitingPickup: 'Czekają na odbiór',
       onMap: 'Na mapie',
+      hidden: 'Ukryte po zgłoszeniu',
       toPickUp: 'Do odebrania',
       toReturn: 'Do zwrotu',
       finished: 'Zakończone',
@@ -159,6 +163,7 @@ export const packages = {
     on: '{{weekday}}, {{time}}',
     explanation:
       'Przypomnimy Ci co tydzień i wypełnimy formularz danymi z ostatniej paczki.',
+    day: 'Dzień',
     time: 'Godzina',
     weekdays: {
       monday: 'Poniedziałek',

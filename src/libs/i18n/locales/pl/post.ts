@@ -4,7 +4,13 @@ export const post = {
   submit: 'Wystaw',
   posted: 'Twoja paczka jest już na mapie',
   saved: 'Zmiany zapisane',
-  invalidForm: 'Sprawdź zaznaczone pola.',
+  invalidForm: 'Do poprawienia: {{fields}}',
+  invalidFields: {
+    location: 'miejsce',
+    counts: 'liczba opakowań',
+    note: 'gdzie szukać paczki',
+    pickupHours: 'godziny odbioru',
+  },
   offline: 'Wyślesz formularz, gdy połączenie wróci.',
   locationRequired: 'Wskaż, gdzie jest paczka.',
   depositHint: 'Opakowania muszą być puste, niezgniecione i mieć znak KAUCJA.',
@@ -42,6 +48,7 @@ export const post = {
     title: 'Zdjęcie',
     take: 'Zrób zdjęcie',
     choose: 'Wybierz z galerii',
+    adding: 'Dodajemy zdjęcie…',
     attached: 'Zdjęcie dodane',
     remove: 'Usuń zdjęcie',
     cameraDenied:
