@@ -5,6 +5,7 @@ import { AsyncContent } from '../../components/AsyncContent';
 import { Button } from '../../components/Button';
 import { FieldError } from '../../components/FieldError';
 import { Header } from '../../components/Header';
+import { usePackageNavigation } from '../../components/packages/usePackageNavigation';
 import { Screen } from '../../components/Screen';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
 import { useValidationMessage } from '../../libs/i18n';
@@ -24,6 +25,7 @@ export function BusinessReportScreen({
 }: RootScreenProps<'BusinessReport'>) {
   const { t } = useTranslation('report');
   const getValidationMessage = useValidationMessage();
+  const { openPostForm } = usePackageNavigation();
   const selection = usePeriodSelection();
   const { mode, period } = selection;
   const periodIssue = reportPeriodSchema.safeParse(period).error?.issues[0];
@@ -81,10 +83,7 @@ export function BusinessReportScreen({
           skeleton={<ReportSkeleton />}
         >
           {report => (
-            <ReportContent
-              report={report}
-              onPost={() => navigation.navigate('PostPackage')}
-            />
+            <ReportContent report={report} onPost={() => openPostForm()} />
           )}
         </AsyncContent>
       )}

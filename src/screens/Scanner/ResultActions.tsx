@@ -4,8 +4,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
+import { usePackageNavigation } from '../../components/packages/usePackageNavigation';
 import type { ProductLookup } from '../../components/scanner/useProductLookup';
-import { useIsOnline } from '../../libs/hooks/useIsOnline';
 
 export interface ResultActionsProps {
   barcode: string;
@@ -26,12 +26,12 @@ export function ResultActions({
 }: ResultActionsProps) {
   const { t } = useTranslation(['scanner', 'common']);
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
+  const { openPostForm } = usePackageNavigation();
   const containerClass = product && getContainerClass(product);
 
-  function openPostForm() {
+  function startPackage() {
     const counts = mapCounts(key => (key === containerClass ? 1 : 0));
-    navigation.navigate('PostPackage', { counts });
+    openPostForm({ counts });
   }
 
   function getFollowUp(): ButtonProps | null {
@@ -50,8 +50,7 @@ export function ResultActions({
           containerClass && {
             label: t('result.addToPackage'),
             icon: 'add',
-            isDisabled: !isOnline,
-            onPress: openPostForm,
+            onPress: startPackage,
           }
         );
     }

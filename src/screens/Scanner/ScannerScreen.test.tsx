@@ -135,6 +135,19 @@ describe('result', () => {
     expect(screen.queryByRole('button', { name: 'To package' })).toBeNull();
   });
 
+  test('says why it cannot start a package offline', async () => {
+    const product = buildProduct();
+    const { device } = await renderScanner({
+      products: [product],
+      isOnline: false,
+    });
+    await scanBarcode(device, product.barcode);
+
+    await pressButton('To package');
+
+    expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
+  });
+
   test.each(['0050000463916', '050000463916'])(
     'finds a UPC-A read as %s',
     async barcode => {
