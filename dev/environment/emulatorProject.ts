@@ -27,7 +27,10 @@ export function copyRules(directory: string): void {
 }
 
 export function getFunctionsBuildOptions(directory: string) {
-  return createBundleOptions(path.join(directory, 'functions'));
+  return {
+    ...createBundleOptions(path.join(directory, 'functions')),
+    entryPoints: [path.join(__dirname, 'functionsEntry.ts')],
+  };
 }
 
 /**

@@ -3,8 +3,11 @@ import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { Agent } from 'node:http';
+import { retryClosedTransactions } from '../../dev/environment/retryClosedTransactions';
 import { buildProfile } from '../factories/buildProfile';
 import { getTestPorts } from './testServices';
+
+retryClosedTransactions();
 
 export function createAdminClients(projectId: string) {
   // Throws outside `npm test`, where the SDK would look for a real project.

@@ -8,6 +8,7 @@ import { startEmulators } from '../../dev/environment/emulators';
 import { startMailCatcher } from '../../dev/environment/mailCatcher';
 import { findFreePorts, LOOPBACK_HOST } from '../../dev/environment/ports';
 import type { AddCleanup } from '../../scripts/shared/runCommand';
+import { startStreamProxy } from './streamProxy/startStreamProxy';
 import { TEST_PROJECT_ID } from './testServices';
 
 /**
@@ -32,8 +33,9 @@ export async function startTestServices(
     { directory, projectId: TEST_PROJECT_ID, host: LOOPBACK_HOST, ports },
     addCleanup,
   );
+  const streamProxy = await startStreamProxy(ports.firestore, addCleanup);
   return {
     ...createAdminEnvironment(TEST_PROJECT_ID, LOOPBACK_HOST, ports),
-    TEST_SERVICE_PORTS: JSON.stringify(ports),
+    TEST_SERVICE_PORTS: JSON.stringify({ ...ports, streamProxy }),
   };
 }

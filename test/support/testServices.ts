@@ -6,6 +6,7 @@ export const TEST_PROJECT_ID = 'demo-kapsel-test';
 export function getTestPorts(): EmulatorPorts & {
   smtp: number;
   mailApi: number;
+  streamProxy: number;
 } {
   const ports = process.env.TEST_SERVICE_PORTS;
   if (!ports) {

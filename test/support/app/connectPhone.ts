@@ -6,7 +6,6 @@ import { createEmulatorBackend } from '../../../dev/shared/createEmulatorBackend
 import { createSecurePersistence } from '../../../src/services/authPersistence.service';
 import type { FakeDevice } from '../../fakes/createFakeDevice';
 import { getTestPorts, TEST_PROJECT_ID } from '../testServices';
-import { recoverListenStream } from './recoverListenStream';
 import { startProxy } from './startProxy';
 
 // Auth stores its session under the app's name, which a restart must keep.
@@ -23,25 +22,17 @@ export async function connectPhone(device: FakeDevice, isOnline: boolean) {
   const backend = createEmulatorBackend({
     projectId: TEST_PROJECT_ID,
     host: LOOPBACK_HOST,
-    ports: { ...ports, auth: authProxy.port, functions: functionsProxy.port },
+    ports: {
+      auth: authProxy.port,
+      firestore: ports.streamProxy,
+      functions: functionsProxy.port,
+    },
     persistence: createSecurePersistence(device.secureStorage),
     appName,
   });
 
-  let isConnected = isOnline;
-  const stopRecovery = recoverListenStream(async () => {
-    if (isConnected) {
-      // Both are queued at once, so that no other network change comes between.
-      await Promise.all([
-        disableNetwork(backend.firestore),
-        enableNetwork(backend.firestore),
-      ]);
-    }
-  });
-
   /** Cuts or restores Firestore, Auth and the callables, and tells the app. */
   async function setOnline(value: boolean): Promise<void> {
-    isConnected = value;
     authProxy.setMode(value ? 'online' : 'offline');
     functionsProxy.setMode(value ? 'online' : 'offline');
     await (value ? enableNetwork : disableNetwork)(backend.firestore);
@@ -57,7 +48,6 @@ export async function connectPhone(device: FakeDevice, isOnline: boolean) {
     getCalledFunctionNames: () =>
       functionsProxy.requestPaths.map(path => path.split('/').at(-1)),
     async disconnect(): Promise<void> {
-      stopRecovery();
       await terminate(backend.firestore);
       await deleteApp(backend.auth.app);
       await Promise.all([authProxy.close(), functionsProxy.close()]);
