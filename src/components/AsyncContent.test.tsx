@@ -1,11 +1,11 @@
 import { MINUTE_MS } from '@kapsel/domain/common';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { renderWithProviders } from '../../test/support/renderWithProviders';
 import { AsyncContent } from './AsyncContent';
 
 function renderContent(props) {
-  renderWithProviders(
+  return renderWithProviders(
     <AsyncContent data={undefined} onRetry={jest.fn()} {...props}>
       {data => <Text>{data}</Text>}
     </AsyncContent>,
@@ -29,6 +29,16 @@ test('offers a retry after an error', () => {
   renderContent({ error: { code: 'timeout' }, onRetry });
 
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+
+  expect(onRetry).toHaveBeenCalledTimes(1);
+});
+
+test('retries when the connection returns', () => {
+  const onRetry = jest.fn();
+  const { device } = renderContent({ error: { code: 'timeout' }, onRetry });
+
+  act(() => device.network.setOnline(false));
+  act(() => device.network.setOnline(true));
 
   expect(onRetry).toHaveBeenCalledTimes(1);
 });

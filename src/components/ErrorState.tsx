@@ -1,5 +1,6 @@
 import { failureSchema } from '@kapsel/domain/common';
 import { useTranslation } from 'react-i18next';
+import { useOnReconnect } from '../libs/hooks/useOnReconnect';
 import { useErrorMessage } from '../libs/i18n';
 import { EmptyState } from './EmptyState';
 
@@ -12,6 +13,7 @@ export function ErrorState({ error, onRetry }: ErrorStateProps) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const isOffline = failureSchema.safeParse(error).data?.code === 'offline';
+  useOnReconnect(onRetry);
 
   return (
     <EmptyState
