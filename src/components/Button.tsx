@@ -4,7 +4,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { radius, sizes, spacing, useTheme, type Palette } from '../libs/theme';
+import { sizes, spacing, useTheme, type Palette } from '../libs/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -100,7 +100,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
-    borderRadius: radius.pill,
+    // A pill's radius would grow with a wrapped label and cut into it.
+    borderRadius: sizes.button / 2,
   },
   small: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
   outlined: { borderWidth: 1 },

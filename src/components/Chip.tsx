@@ -1,7 +1,6 @@
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import {
   MAX_BAR_FONT_SCALE,
-  radius,
   shadow,
   sizes,
   spacing,
@@ -77,7 +76,7 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: spacing.md,
     borderWidth: 1,
-    borderRadius: radius.pill,
+    borderRadius: sizes.button / 2,
   },
   label: { flexShrink: 1 },
 });

@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: 10,
     paddingVertical: spacing.xs,
-    borderRadius: radius.pill,
+    borderRadius: radius.lg,
   },
   label: { flexShrink: 1 },
 });

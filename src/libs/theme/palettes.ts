@@ -29,10 +29,6 @@ const light = {
   /** Fills a circle on the map. */
   mapArea: '#E4760F2E',
   mapLand: '#F3F1EC',
-  mapPark: '#D9E8CF',
-  mapWater: '#BCD9EE',
-  mapBuilding: '#E6E2DA',
-  mapRoad: '#FFFFFF',
   mapLabel: '#6B6A66',
 };
 
@@ -67,10 +63,6 @@ const dark: Palette = {
   userLocation: '#1A73E8',
   mapArea: '#FF95002E',
   mapLand: '#232426',
-  mapPark: '#26332A',
-  mapWater: '#1C2F3F',
-  mapBuilding: '#2D2E31',
-  mapRoad: '#3D3F43',
   mapLabel: '#A3A5AA',
 };
 
