@@ -30,11 +30,28 @@ function simulateReturnFromSettings(phone: PhoneController): void {
   }
 }
 
+/** A browser scrolls any clipped view to its focused input, even in a sheet that is opening. */
+function preventScrollingOfViews(): void {
+  document.addEventListener(
+    'scroll',
+    ({ target }) => {
+      if (
+        target instanceof HTMLDivElement &&
+        getComputedStyle(target).overflow === 'hidden'
+      ) {
+        target.scrollTo(0, 0);
+      }
+    },
+    { capture: true },
+  );
+}
+
 /** Must run before react-native-web loads. */
 export function simulateSystem(phone: PhoneController): void {
   const { documentElement } = document;
   simulateColorScheme(phone);
   simulateReturnFromSettings(phone);
+  preventScrollingOfViews();
   phone.watchSetting('frame', frame => {
     const { topInset, bottomInset } = FRAMES[frame];
     documentElement.style.setProperty('--top-inset', `${topInset}px`);
