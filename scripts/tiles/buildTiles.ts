@@ -2,6 +2,8 @@ import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import which from 'which';
+import { CommandError } from '../shared/CommandError';
+import { runCommand } from '../shared/runCommand';
 import { runRenderJob } from './renderJob';
 import { planRenderJobs } from './renderJobs';
 import { startRenderer } from './renderer';
@@ -15,19 +17,19 @@ const PACK_DIRECTORY = path.join(ROOT_DIRECTORY, 'assets/tiles');
 function findExecutable(command: string, remedy: string): string {
   const executablePath = which.sync(command, { nothrow: true });
   if (!executablePath) {
-    throw new Error(`The command ${command} is missing. ${remedy}`);
+    throw new CommandError(`The command ${command} is missing. ${remedy}`);
   }
   return executablePath;
 }
 
-async function buildTiles() {
+runCommand(async addCleanup => {
   const { values, positionals } = parseArgs({
     options: { resume: { type: 'boolean', default: false } },
     allowPositionals: true,
   });
   const [geodataDirectory] = positionals;
   if (!geodataDirectory || positionals.length > 1) {
-    throw new Error(USAGE);
+    throw new CommandError(USAGE);
   }
   findExecutable('osmium', 'Install osmium-tool.');
   const chromiumPath = findExecutable(
@@ -40,19 +42,11 @@ async function buildTiles() {
     await rm(TILE_DIRECTORY, { recursive: true, force: true });
   }
   const renderer = await startRenderer(chromiumPath);
-  try {
-    for (const job of jobs) {
-      await runRenderJob(job, renderer, TILE_DIRECTORY);
-    }
-  } finally {
-    await renderer.close();
+  addCleanup(renderer.close);
+  for (const job of jobs) {
+    await runRenderJob(job, renderer, TILE_DIRECTORY);
   }
 
   const byteCount = await writeTilePack(TILE_DIRECTORY, PACK_DIRECTORY);
   console.log(`Wrote ${(byteCount / 1e6).toFixed(1)} MB to ${PACK_DIRECTORY}.`);
-}
-
-buildTiles().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
 });

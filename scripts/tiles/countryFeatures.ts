@@ -64,7 +64,7 @@ function readLandFeatures(): MapFeature[] {
 
 /** Reads everything that is drawn outside the cities, except labels. */
 export function readCountryFeatures(directory: string): MapFeature[] {
-  const read = (
+  const readFeatures = (
     subject: string,
     getStyle: (feature: SourceFeature) => FeatureStyle | null,
   ) =>
@@ -75,17 +75,20 @@ export function readCountryFeatures(directory: string): MapFeature[] {
 
   return [
     ...readLandFeatures(),
-    ...read('country', () => ({ kind: 'country', minZoom: 0 })),
-    ...read('country', () => ({ kind: 'countryBorder', minZoom: 0 })),
-    ...read('voivodeships', () => ({ kind: 'voivodeshipBorder', minZoom: 0 })),
-    ...read('landcover', ({ properties }) => ({
+    ...readFeatures('country', () => ({ kind: 'country', minZoom: 0 })),
+    ...readFeatures('country', () => ({ kind: 'countryBorder', minZoom: 0 })),
+    ...readFeatures('voivodeships', () => ({
+      kind: 'voivodeshipBorder',
+      minZoom: 0,
+    })),
+    ...readFeatures('landcover', ({ properties }) => ({
       kind: properties.kind === 'forest' ? 'countryForest' : 'countryWater',
       minZoom: 0,
     })),
-    ...read('rivers', () => ({ kind: 'countryRiver', minZoom: 0 })),
-    ...read('rail', ({ properties }) =>
+    ...readFeatures('rivers', () => ({ kind: 'countryRiver', minZoom: 0 })),
+    ...readFeatures('rail', ({ properties }) =>
       properties.kind === 'rail' ? { kind: 'countryRail', minZoom: 10 } : null,
     ),
-    ...read('roads', getRoadStyle),
+    ...readFeatures('roads', getRoadStyle),
   ];
 }

@@ -1,4 +1,5 @@
 import type { Geometry } from 'geojson';
+import { CommandError } from '../shared/CommandError';
 import { readCountryFeatures } from './countryFeatures';
 import { listCountryLevels, listRegionLevels } from './coverage';
 import { readCountryFile, type SourceFeature } from './geodataFiles';
@@ -13,7 +14,7 @@ function getGeometry(
   description: string,
 ): Geometry {
   if (!feature) {
-    throw new Error(`The geodata has no border of ${description}.`);
+    throw new CommandError(`The geodata has no border of ${description}.`);
   }
   return feature.geometry;
 }

@@ -89,7 +89,7 @@ export async function startRenderer(chromiumPath: string) {
       await (index === 0
         ? page.evaluate(options => showArea(options), { ...camera, style })
         : page.evaluate(nextStyle => changeColors(nextStyle), style));
-      await await page.evaluate(ratio => postPixels(ratio), PIXEL_RATIO);
+      await page.evaluate(ratio => postPixels(ratio), PIXEL_RATIO);
 
       for (const tile of metatile.tiles) {
         const image = extractTile(server.exchange.pixels, range, tile);
@@ -99,10 +99,10 @@ export async function startRenderer(chromiumPath: string) {
     return renderedTiles;
   }
 
-  async function close() {
+  async function closeRenderer() {
     await browser.close();
     server.close();
   }
 
-  return { renderMetatile, close };
+  return { renderMetatile, close: closeRenderer };
 }

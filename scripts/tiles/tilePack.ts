@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { CommandError } from '../shared/CommandError';
 import { REGIONS } from './regions';
 
 export const MAX_PACK_BYTES = 60_000_000;
@@ -42,7 +43,7 @@ export async function writeTilePack(
 
   const byteCount = archives.reduce((sum, { bytes }) => sum + bytes.length, 0);
   if (byteCount > MAX_PACK_BYTES) {
-    throw new Error(
+    throw new CommandError(
       `The pack has ${byteCount} bytes, above the limit of ${MAX_PACK_BYTES}. Reduce the areas in regions.ts.`,
     );
   }

@@ -13,7 +13,7 @@ const archivesByName = new Map<string, Promise<Unzipped>>();
 async function fetchArchive(name: string): Promise<Unzipped> {
   const response = await fetch(`/tiles/${name}.zip`);
   if (!response.ok) {
-    throw new Error(`${response.url} answered with ${response.status}.`);
+    throw new Error(`${response.url} returned status ${response.status}.`);
   }
   return unzipSync(new Uint8Array(await response.arrayBuffer()));
 }

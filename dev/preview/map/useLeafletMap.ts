@@ -6,6 +6,7 @@ import {
   useRef,
   useState,
 } from 'react';
+import { clampToBounds } from '../../../src/device/map/camera.utils';
 import type {
   MapCamera,
   MapViewProps,
@@ -16,7 +17,6 @@ import {
   MAX_ZOOM,
   MIN_ZOOM,
 } from '../../../src/device/map/tileLayers';
-import { clampToBounds } from '../../../src/device/map/camera.utils';
 
 function getViewport(map: LeafletMap): MapViewport {
   const { lat, lng } = map.getCenter();
