@@ -100,7 +100,7 @@ test("another user's report appears without a refresh", async () => {
   );
 });
 
-test('after a report the buttons wait, with the time remaining', async () => {
+test('after a report the buttons are disabled, with the remaining cooldown', async () => {
   const phone = await openMachineDetail(await createMachine());
 
   await pressButton(phone, 'Report: Working');
@@ -159,4 +159,15 @@ test('a return with corrected counts completes the package', async () => {
   await phone.findByRole('heading', { name: '9.50 PLN' });
   const listing = await adminFirestore.doc(`packages/${packageId}`).get();
   expect(listing.get('status')).toBe('completed');
+});
+
+test('a return without containers is refused with the reason', async () => {
+  const phone = await openMachineDetail(await createMachine());
+  await pressButton(phone, 'I returned here');
+
+  await pressButton(phone, 'Save return');
+
+  expect(
+    await phone.findByText('Add at least one container.'),
+  ).toBeOnTheScreen();
 });

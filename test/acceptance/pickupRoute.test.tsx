@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@kapsel/domain/common';
 import { reportMachineStatusContract } from '@kapsel/domain/machines';
+import { markPickedUpContract } from '@kapsel/domain/packages';
 import { buildMachine } from '../factories/buildMachine';
 import { moveNorth } from '../factories/buildMapPins';
 import { adminFirestore, createUser } from '../support/admin';
@@ -35,11 +36,15 @@ function createFiveMachines(position, fields = {}) {
   );
 }
 
-async function openRouteScreen(user, position) {
+async function openRouteScreen(
+  user,
+  position,
+  cardName = /Route: 1 package and a machine/,
+) {
   const phone = await renderApp({ user, position });
   await pressTab(phone, 'My packages');
   await pressTab(phone, 'Reserved by me');
-  await pressButton(phone, /Route: 1 package and a machine/);
+  await pressButton(phone, cardName);
   return phone;
 }
 
@@ -102,5 +107,21 @@ test('the route searches further when every nearby machine is full', async () =>
 
   expect(
     await phone.findByRole('button', { name: 'Directions to Distant Market' }),
+  ).toBeOnTheScreen();
+});
+
+test('without a position, the route to a machine starts at the latest pickup', async () => {
+  const { collector, position, packageId } = await createReservedPackage();
+  await callAs(collector, markPickedUpContract, { packageId });
+  await createWorkingMachine('Corner Market', position, 0.0005);
+
+  const phone = await openRouteScreen(
+    collector,
+    null,
+    /Route to a return point/,
+  );
+
+  expect(
+    await phone.findByRole('button', { name: 'Directions to Corner Market' }),
   ).toBeOnTheScreen();
 });

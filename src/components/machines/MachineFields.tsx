@@ -1,4 +1,7 @@
-import { CONTAINER_CLASSES } from '@kapsel/domain/containers';
+import {
+  CONTAINER_CLASSES,
+  type ContainerClass,
+} from '@kapsel/domain/containers';
 import {
   type MachineForm,
   OPENING_NOTES_MAX_LENGTH,
@@ -22,7 +25,7 @@ export function MachineFields({ form }: { form: UseFormReturn<MachineForm> }) {
   const accepted = useController({ control, name: 'acceptedClasses' }).field;
   const acceptedClasses = accepted.value ?? [];
 
-  function toggleClass(toggledKey: (typeof CONTAINER_CLASSES)[number]) {
+  function toggleClass(toggledKey: ContainerClass) {
     const nextClasses = CONTAINER_CLASSES.filter(
       key => acceptedClasses.includes(key) !== (key === toggledKey),
     );

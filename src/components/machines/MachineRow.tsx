@@ -2,10 +2,10 @@ import type { Machine } from '@kapsel/domain/machines';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../libs/i18n';
-import { spacing } from '../../libs/theme';
+import { spacing, useHasLargeText } from '../../libs/theme';
+import { joinTextParts } from '../../libs/utils/text.utils';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
-import { joinTextParts } from '../../libs/utils/text.utils';
 import { MachinePin } from './MachinePin';
 import { MachineStatusChip } from './MachineStatusChip';
 
@@ -24,11 +24,12 @@ export function MachineRow({
 }: MachineRowProps) {
   const { t } = useTranslation('machines');
   const format = useFormat();
+  const hasLargeText = useHasLargeText();
   const { statusUpdatedAt } = machine;
 
   return (
     <Card onPress={onPress} style={styles.card}>
-      <MachinePin machine={machine} now={now} />
+      {!hasLargeText && <MachinePin machine={machine} now={now} />}
       <View style={styles.texts}>
         <View style={styles.headline}>
           <AppText variant="bodyStrong" numberOfLines={2} style={styles.name}>
@@ -53,13 +54,14 @@ export function MachineRow({
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: spacing.sm, padding: spacing.md },
-  texts: { flex: 1, gap: spacing.xxs },
+  texts: { flex: 1, gap: spacing.xs },
   headline: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
+    rowGap: spacing.xs,
   },
   name: { flexShrink: 1 },
 });

@@ -4,7 +4,13 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { IconName } from '../../device/icons/icons.types';
 import { useIsOnline } from '../../libs/hooks/useIsOnline';
 import { useErrorMessage, useFormat } from '../../libs/i18n';
-import { getToneColors, radius, spacing, useTheme } from '../../libs/theme';
+import {
+  getToneColors,
+  radius,
+  spacing,
+  useHasLargeText,
+  useTheme,
+} from '../../libs/theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Notice } from '../Notice';
@@ -32,13 +38,14 @@ export function ReportStatusPanel({
   const { colors } = useTheme();
   const format = useFormat();
   const getErrorMessage = useErrorMessage();
+  const hasLargeText = useHasLargeText();
   const isOnline = useIsOnline();
   const { reportStatus, error, pendingStatus, majorityStatus, cooldownMs } =
     useReportStatus(machineId, onAccepted);
 
   return (
     <View style={styles.panel}>
-      <View style={styles.buttons}>
+      <View style={[styles.buttons, !hasLargeText && styles.row]}>
         {REPORT_STATUSES.map(status => {
           const label = t(`status.${status}`);
           const { tone } = STATUS_APPEARANCE[status];
@@ -50,14 +57,22 @@ export function ReportStatusPanel({
               disabled={!isOnline || cooldownMs > 0}
               isBusy={pendingStatus !== undefined}
               onPress={() => reportStatus(status)}
-              style={[styles.button, { backgroundColor: colors.card }]}
+              style={[
+                styles.button,
+                hasLargeText ? styles.wideButton : styles.tile,
+                { backgroundColor: colors.card },
+              ]}
             >
               {pendingStatus === status ? (
                 <ActivityIndicator color={color} style={styles.indicator} />
               ) : (
                 <Icon name={REPORT_ICONS[status]} size={26} color={color} />
               )}
-              <AppText variant="subheadStrong" align="center">
+              <AppText
+                variant="subheadStrong"
+                align="center"
+                style={styles.label}
+              >
                 {label}
               </AppText>
             </Touchable>
@@ -85,14 +100,19 @@ export function ReportStatusPanel({
 
 const styles = StyleSheet.create({
   panel: { gap: spacing.sm },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
+  buttons: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
   button: {
-    flex: 1,
     alignItems: 'center',
-    gap: spacing.xs,
     paddingVertical: spacing.md,
-    paddingHorizontal: spacing.xs,
     borderRadius: radius.md,
   },
+  tile: { flex: 1, gap: spacing.xs, paddingHorizontal: spacing.xs },
+  wideButton: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  label: { flexShrink: 1 },
   indicator: { height: 26 },
 });

@@ -2,13 +2,13 @@ import { getDepositValue } from '@kapsel/domain/containers';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useFormat } from '../../libs/i18n';
+import { spacing, useHasLargeText, useTheme } from '../../libs/theme';
+import { joinTextParts } from '../../libs/utils/text.utils';
+import type { MyPackage } from '../../store/myPackages.types';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
-import { joinTextParts } from '../../libs/utils/text.utils';
-import { useFormat } from '../../libs/i18n';
-import { spacing, useTheme } from '../../libs/theme';
-import type { MyPackage } from '../../store/myPackages.types';
 import { getRoutePackages, usePickupRoute } from './usePickupRoute';
 
 interface PickupRouteCardProps {
@@ -20,6 +20,7 @@ function RouteSummary({ reservations, now }: PickupRouteCardProps) {
   const { t } = useTranslation(['route', 'common']);
   const { colors } = useTheme();
   const format = useFormat();
+  const hasLargeText = useHasLargeText();
   const navigation = useNavigation();
   const { route, counts } = usePickupRoute(reservations, now);
   const stopCount = route.pickupLegs.length;
@@ -32,7 +33,9 @@ function RouteSummary({ reservations, now }: PickupRouteCardProps) {
       onPress={() => navigation.navigate('PickupRoute')}
       style={styles.card}
     >
-      <Icon name="walk-outline" size={26} color={colors.accentText} />
+      {!hasLargeText && (
+        <Icon name="walk-outline" size={26} color={colors.accentText} />
+      )}
       <View style={styles.texts}>
         <AppText variant="subheadStrong">
           {stopCount > 0 ? t(title, { packages }) : t('card.machineOnly')}

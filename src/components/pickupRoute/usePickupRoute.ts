@@ -20,8 +20,18 @@ export type PackageStop = PickupStop & MyPackage;
 export type PackageRoute = PickupRoute<PackageStop, Machine>;
 
 function toStop(item: MyPackage): PackageStop {
-  const { lat, lng } = item.details ?? getFuzzedCoordinates(item.listing);
-  return { ...item, lat, lng, deadline: item.listing.reservedUntil };
+  const { listing, details } = item;
+  const { lat, lng } = details ?? getFuzzedCoordinates(listing);
+  const { reservedUntil, pickupHours } = listing;
+  return { ...item, lat, lng, deadline: reservedUntil, pickupHours };
+}
+
+function getLatestPickup(packages: readonly MyPackage[]) {
+  const getPickupTime = ({ listing }: MyPackage) => listing.pickedUpAt ?? 0;
+  const [latestPackage] = [...packages].sort(
+    (first, second) => getPickupTime(second) - getPickupTime(first),
+  );
+  return latestPackage && toStop(latestPackage);
 }
 
 /** The packages that are still to pick up, and those picked up but not returned. */
@@ -39,8 +49,10 @@ export function usePickupRoute(packages: readonly MyPackage[], now: number) {
   const { position, referencePoint } = useUserLocation();
   const stops = getActiveReservations(packages, now).map(toStop);
   const counts = sumCounts(packages.map(({ listing }) => listing.counts));
+  const lastKnownPoint =
+    position ?? getLatestPickup(packages) ?? referencePoint;
   const { entries, search } = useNearbyPins('machines', {
-    mapCenter: stops[0] ?? referencePoint,
+    mapCenter: stops[0] ?? lastKnownPoint,
     getCoordinates: getMachineCoordinates,
     coveredPoints: stops,
     isUsable: machine =>
@@ -50,7 +62,7 @@ export function usePickupRoute(packages: readonly MyPackage[], now: number) {
   const nearbyMachines = entries.map(({ pin }) => pin);
 
   const route: PackageRoute = planPickupRoute({
-    start: stops.length > 0 ? position : referencePoint,
+    start: stops.length > 0 ? position : lastKnownPoint,
     stops,
     machines: selectReturnMachines(nearbyMachines, counts, now),
     now,
@@ -59,6 +71,6 @@ export function usePickupRoute(packages: readonly MyPackage[], now: number) {
     route,
     counts,
     nearbyMachines,
-    isLoadingMachines: search.query.isLoading,
+    machineQuery: search.query,
   };
 }

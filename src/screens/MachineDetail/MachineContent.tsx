@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { IconLine } from '../../components/IconLine';
 import { ListRow } from '../../components/ListRow';
 import { ReportStatusPanel } from '../../components/machines/ReportStatusPanel';
-import { IconLine } from '../../components/IconLine';
-import { joinTextParts } from '../../libs/utils/text.utils';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useNow } from '../../libs/hooks/useNow';
 import { useProfile } from '../../libs/hooks/useProfile';
 import { spacing } from '../../libs/theme';
+import { joinTextParts } from '../../libs/utils/text.utils';
 import { MachineStatusCard } from './MachineStatusCard';
 import { RecentReports } from './RecentReports';
 

@@ -3,12 +3,12 @@ import { AsyncContent } from '../../components/AsyncContent';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { OfflineBanner } from '../../components/OfflineBanner';
+import { getRoutePackages } from '../../components/pickupRoute/usePickupRoute';
 import { Screen } from '../../components/Screen';
 import { useNow } from '../../libs/hooks/useNow';
 import type { RootScreenProps } from '../../navigation/routes.types';
 import { useMyPackages } from '../../store/myPackages.hooks';
 import { RouteContent } from './RouteContent';
-import { getRoutePackages } from '../../components/pickupRoute/usePickupRoute';
 
 export function PickupRouteScreen({
   navigation,

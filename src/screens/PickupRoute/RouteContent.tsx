@@ -1,21 +1,15 @@
-import { isLate } from '@kapsel/domain/pickupRoute';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { MachinePin } from '../../components/machines/MachinePin';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useMachineStatusLabel } from '../../components/machines/useMachineStatusLabel';
 import { Notice } from '../../components/Notice';
-import { joinTextParts } from '../../libs/utils/text.utils';
-import { formatPickupHours } from '../../components/packages/packageText.utils';
-import { Skeleton } from '../../components/Skeleton';
-import { useFormat } from '../../libs/i18n';
-import { radius, spacing } from '../../libs/theme';
+import { usePickupRoute } from '../../components/pickupRoute/usePickupRoute';
+import { spacing, useHasLargeText } from '../../libs/theme';
 import type { MyPackage } from '../../store/myPackages.types';
-import { RouteLegRow } from './RouteLegRow';
+import { MachineLegRow } from './MachineLegRow';
+import { MachineSearchStatus } from './MachineSearchStatus';
+import { PickupLegRow } from './PickupLegRow';
 import { RouteMap } from './RouteMap';
 import { RouteTotals } from './RouteTotals';
-import { StopNumber } from './StopNumber';
-import { usePickupRoute } from '../../components/pickupRoute/usePickupRoute';
 import { useReplacedMachine } from './useReplacedMachine';
 
 interface RouteContentProps {
@@ -25,10 +19,10 @@ interface RouteContentProps {
 
 export function RouteContent({ packages, now }: RouteContentProps) {
   const { t } = useTranslation('route');
-  const format = useFormat();
-  const navigation = useNavigation();
   const getStatusLabel = useMachineStatusLabel();
-  const { route, counts, nearbyMachines, isLoadingMachines } = usePickupRoute(
+  const hasLargeText = useHasLargeText();
+  const { height } = useWindowDimensions();
+  const { route, counts, nearbyMachines, machineQuery } = usePickupRoute(
     packages,
     now,
   );
@@ -41,8 +35,12 @@ export function RouteContent({ packages, now }: RouteContentProps) {
 
   return (
     <>
-      <RouteMap route={route} now={now} />
+      {/* The key fits the route again after the window is resized. */}
+      {!hasLargeText && (
+        <RouteMap key={height} route={route} now={now} variant="fixed" />
+      )}
       <ScrollView contentContainerStyle={styles.content}>
+        {hasLargeText && <RouteMap route={route} now={now} variant="inline" />}
         <RouteTotals counts={counts} distanceMeters={route.distanceMeters} />
         {replacedMachine && machineLeg && (
           <Notice
@@ -53,61 +51,18 @@ export function RouteContent({ packages, now }: RouteContentProps) {
             })}
           />
         )}
-        {pickupLegs.map((leg, index) => {
-          const { listing, details, deadline } = leg.destination;
-          return (
-            <RouteLegRow
-              key={listing.id}
-              leg={leg}
-              marker={<StopNumber index={index} />}
-              title={details?.addressLabel ?? listing.areaLabel}
-              detail={joinTextParts(
-                format.money(listing.estValue),
-                format.deadline(deadline, now),
-                listing.pickupHours &&
-                  t('pickupHours', {
-                    hours: formatPickupHours(listing.pickupHours),
-                  }),
-              )}
-              warning={isLate(leg) ? t('late') : undefined}
-              onPress={() =>
-                navigation.navigate('PackageDetail', { packageId: listing.id })
-              }
-            />
-          );
-        })}
-        {machineLeg && (
-          <RouteLegRow
-            leg={machineLeg}
-            marker={<MachinePin machine={machineLeg.destination} now={now} />}
-            title={machineLeg.destination.name}
-            detail={joinTextParts(
-              getStatusLabel(machineLeg.destination, now),
-              machineLeg.destination.address,
-            )}
-            onPress={() =>
-              navigation.navigate('MachineDetail', {
-                machineId: machineLeg.destination.id,
-              })
-            }
+        {pickupLegs.map((leg, index) => (
+          <PickupLegRow
+            key={leg.destination.listing.id}
+            leg={leg}
+            index={index}
+            now={now}
           />
-        )}
-        {!machineLeg && isLoadingMachines && (
-          <Skeleton height={76} borderRadius={radius.md} />
-        )}
-        {!machineLeg && !isLoadingMachines && (
-          <Notice
-            message={t('noMachine')}
-            action={{
-              label: t('browseMachines'),
-              onPress: () =>
-                navigation.navigate(
-                  'Tabs',
-                  { screen: 'Map', params: { layer: 'machines' } },
-                  { pop: true },
-                ),
-            }}
-          />
+        ))}
+        {machineLeg ? (
+          <MachineLegRow leg={machineLeg} now={now} />
+        ) : (
+          <MachineSearchStatus query={machineQuery} />
         )}
       </ScrollView>
     </>

@@ -7,22 +7,24 @@ import { MachinePin } from '../../components/machines/MachinePin';
 import { BaseMap } from '../../components/map/BaseMap';
 import { useUserMarker } from '../../components/map/useUserMarker';
 import { NEIGHBORHOOD_ZOOM } from '../../components/map/zoomLevels';
+import type { PackageRoute } from '../../components/pickupRoute/usePickupRoute';
 import type { MapHandle, MapMarker } from '../../device/map/map.types';
 import { useUserLocation } from '../../libs/hooks/useUserLocation';
-import { useTheme } from '../../libs/theme';
+import { radius, useTheme } from '../../libs/theme';
 import { StopNumber } from './StopNumber';
-import type { PackageRoute } from '../../components/pickupRoute/usePickupRoute';
 
 interface RouteMapProps {
   route: PackageRoute;
   now: number;
+  /** `inline` scrolls with the legs, and so takes no gestures. */
+  variant: 'fixed' | 'inline';
 }
 
 function toCoordinates({ lat, lng }: Coordinates): Coordinates {
   return { lat, lng };
 }
 
-export function RouteMap({ route, now }: RouteMapProps) {
+export function RouteMap({ route, now, variant }: RouteMapProps) {
   const { t } = useTranslation('route');
   const { colors } = useTheme();
   const { referencePoint } = useUserLocation();
@@ -72,15 +74,16 @@ export function RouteMap({ route, now }: RouteMapProps) {
         center: points[0] ?? referencePoint,
         zoom: NEIGHBORHOOD_ZOOM,
       }}
-      isInteractive
+      isInteractive={variant === 'fixed'}
       markers={markers}
       line={{ points, color: colors.accent }}
       onViewportChange={() => setIsMapReady(true)}
-      style={styles.map}
+      style={styles[variant]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  map: { height: '40%' },
+  fixed: { height: '40%' },
+  inline: { height: 180, borderRadius: radius.md, pointerEvents: 'none' },
 });

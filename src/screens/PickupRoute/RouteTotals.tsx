@@ -6,9 +6,9 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { joinTextParts } from '../../libs/utils/text.utils';
 import { useFormat } from '../../libs/i18n';
 import { spacing } from '../../libs/theme';
+import { joinTextParts } from '../../libs/utils/text.utils';
 
 interface RouteTotalsProps {
   counts: ContainerCounts;

@@ -9,7 +9,8 @@ export function useReplacedMachine(
   now: number,
 ): Machine | undefined {
   const [ids, setIds] = useState<{ current?: string; previous?: string }>({});
-  if (ids.current !== machineId) {
+  // The route has no machine while the search for the next one widens.
+  if (machineId && machineId !== ids.current) {
     setIds({ current: machineId, previous: ids.current });
   }
   return nearbyMachines.find(

@@ -5,6 +5,7 @@ import { AnimatedAmount } from '../../components/AnimatedAmount';
 import { AppText } from '../../components/AppText';
 import { CountsEditor } from '../../components/CountsEditor';
 import { DiscardGuard } from '../../components/DiscardGuard';
+import { FieldError } from '../../components/FieldError';
 import { Header } from '../../components/Header';
 import { useMachine } from '../../components/machines/useMachine';
 import { Notice } from '../../components/Notice';
@@ -56,6 +57,8 @@ export function LogReturnScreen({
             </AppText>
             <AnimatedAmount value={getDepositValue(form.counts)} />
           </View>
+          {/* The counts can be scrolled out of view when the button is pressed. */}
+          <FieldError message={getValidationMessage(form.countsErrorKey)} />
           <SubmitButton
             label={t('log.submit')}
             error={form.error}
@@ -95,11 +98,7 @@ export function LogReturnScreen({
         <AppText variant="footnote" tone="muted">
           {t('log.countsHint')}
         </AppText>
-        <CountsEditor
-          counts={form.counts}
-          error={getValidationMessage(form.countsErrorKey)}
-          onChange={form.setCounts}
-        />
+        <CountsEditor counts={form.counts} onChange={form.setCounts} />
       </View>
       <DiscardGuard hasUnsavedInput={form.hasTypedCounts} />
     </Screen>

@@ -1,6 +1,6 @@
 import type { ReturnLog } from '@kapsel/domain/returns';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { CountsSummary } from '../../components/CountsSummary';
@@ -11,6 +11,9 @@ import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useFormat } from '../../libs/i18n';
 import { spacing } from '../../libs/theme';
+
+/** Of the window's height, so that a small phone still shows the report buttons. */
+const ILLUSTRATION_WIDTH_RATIO = 0.19;
 
 interface ReturnConfirmationProps {
   returnLog: ReturnLog;
@@ -23,6 +26,7 @@ export function ReturnConfirmation({
 }: ReturnConfirmationProps) {
   const { t } = useTranslation(['returns', 'common']);
   const format = useFormat();
+  const { height } = useWindowDimensions();
 
   return (
     <Screen
@@ -37,7 +41,10 @@ export function ReturnConfirmation({
       footer={<Button label={t('common:actions.done')} onPress={onDone} />}
     >
       <View style={styles.summary}>
-        <Illustration name="success" width={170} />
+        <Illustration
+          name="success"
+          width={height * ILLUSTRATION_WIDTH_RATIO}
+        />
         <AppText role="heading" variant="largeTitle" isTabular>
           {format.money(returnLog.value)}
         </AppText>

@@ -1,46 +1,19 @@
-import { getTotalCount } from '@kapsel/domain/containers';
-import type { ReturnLog } from '@kapsel/domain/returns';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { AsyncContent } from '../../components/AsyncContent';
-import { ContainerThumbnail } from '../../components/ContainerThumbnail';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
-import { ListRow } from '../../components/ListRow';
-import { joinTextParts } from '../../libs/utils/text.utils';
+import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { usePagedSubscription } from '../../libs/hooks/usePagedSubscription';
 import { useProfile } from '../../libs/hooks/useProfile';
-import { useFormat } from '../../libs/i18n';
 import { spacing } from '../../libs/theme';
 import type { RootScreenProps } from '../../navigation/routes.types';
 import { subscribeToReturnLogs } from '../../services/returns.service';
+import { ReturnLogRow } from './ReturnLogRow';
 import { ReturnTotals } from './ReturnTotals';
-
-function ReturnLogRow({ returnLog }: { returnLog: ReturnLog }) {
-  const { t } = useTranslation(['returns', 'common']);
-  const format = useFormat();
-  const { counts, createdAt, machineName, value } = returnLog;
-
-  return (
-    <ListRow
-      leading={<ContainerThumbnail counts={counts} size={44} />}
-      title={machineName ?? t('history.otherPoint')}
-      subtitle={joinTextParts(
-        format.date(createdAt),
-        t('common:containerCount', { count: getTotalCount(counts) }),
-      )}
-      trailing={
-        <AppText variant="bodyStrong" isTabular>
-          {format.money(value)}
-        </AppText>
-      }
-    />
-  );
-}
 
 export function ReturnHistoryScreen({
   navigation,
@@ -66,6 +39,7 @@ export function ReturnHistoryScreen({
         />
       }
     >
+      {items && <OfflineBanner />}
       <AsyncContent data={items} error={error} onRetry={retry}>
         {returnLogs =>
           returnLogs.length === 0 ? (

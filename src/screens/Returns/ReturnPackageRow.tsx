@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ContainerThumbnail } from '../../components/ContainerThumbnail';
 import { Icon } from '../../components/Icon';
-import { joinTextParts } from '../../libs/utils/text.utils';
 import { Touchable } from '../../components/Touchable';
 import { useFormat } from '../../libs/i18n';
-import { radius, spacing, useTheme } from '../../libs/theme';
+import { radius, spacing, useHasLargeText, useTheme } from '../../libs/theme';
+import { joinTextParts } from '../../libs/utils/text.utils';
 import type { MyPackage } from '../../store/myPackages.types';
 
 interface ReturnPackageRowProps {
@@ -24,6 +24,7 @@ export function ReturnPackageRow({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const format = useFormat();
+  const hasLargeText = useHasLargeText();
   const borderColor = isSelected ? colors.text : colors.card;
 
   return (
@@ -33,7 +34,9 @@ export function ReturnPackageRow({
       onPress={onToggle}
       style={[styles.row, { backgroundColor: colors.card, borderColor }]}
     >
-      <ContainerThumbnail counts={listing.counts} size={48} />
+      {!hasLargeText && (
+        <ContainerThumbnail counts={listing.counts} size={48} />
+      )}
       <View style={styles.texts}>
         <AppText variant="bodyStrong" isTabular>
           {format.money(listing.estValue)}

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { CountsSummary } from '../../components/CountsSummary';
-import { joinTextParts } from '../../libs/utils/text.utils';
 import { useProfile } from '../../libs/hooks/useProfile';
 import { useFormat } from '../../libs/i18n';
 import { spacing } from '../../libs/theme';
+import { joinTextParts } from '../../libs/utils/text.utils';
 
 export function ReturnTotals() {
   const { t } = useTranslation(['returns', 'common']);

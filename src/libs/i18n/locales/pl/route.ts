@@ -13,11 +13,14 @@ export const route = {
   stopNumber: 'Przystanek {{number}}',
   directionsTo: 'Prowadź do: {{place}}',
   late: 'Pieszo możesz nie zdążyć przed końcem rezerwacji.',
+  outsideHours: 'Dotrzesz poza godzinami odbioru.',
   machineReplaced: 'Trasa kończy się teraz w kolejnym punkcie: {{name}}.',
   noMachine:
     'Nie znamy w pobliżu działającego punktu, który przyjmuje te opakowania.',
+  machinesFailed: 'Nie udało się wczytać punktów zwrotu dla tej trasy.',
+  machinesOffline: 'Punkt zwrotu dodamy, gdy wróci internet.',
   browseMachines: 'Zobacz wszystkie punkty',
-  emptyTitle: 'Nie masz jeszcze trasy',
+  emptyTitle: 'Nic nie czeka na odbiór ani zwrot',
   emptyMessage:
     'Zarezerwuj do 3 paczek, a ułożymy je w najlepszej kolejności, z punktem zwrotu na końcu.',
   browsePackages: 'Przeglądaj paczki',
