@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import type { MapLayer } from '../../store/map/map.slice';
 import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
 import { IconButton } from '../IconButton';
 import { Sheet } from '../Sheet';
-import { spacing } from '../../libs/theme';
-import type { MapLayer } from '../../store/map/map.slice';
 import { MachineFilterFields } from './MachineFilterFields';
 import { PackageFilterFields } from './PackageFilterFields';
 import { useLayerFilters } from './useLayerFilters';
@@ -41,31 +40,16 @@ export function FilterButton({ layer, variant }: FilterButtonProps) {
         ) : (
           <MachineFilterFields />
         )}
-        <View style={styles.actions}>
+        <ButtonRow>
           <Button
             label={t('filters.clear')}
             variant="secondary"
             isDisabled={filterCount === 0}
             onPress={clearFilters}
-            style={styles.action}
           />
-          <Button
-            label={t('common:actions.done')}
-            onPress={closeSheet}
-            style={styles.action}
-          />
-        </View>
+          <Button label={t('common:actions.done')} onPress={closeSheet} />
+        </ButtonRow>
       </Sheet>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.sm,
-    marginTop: spacing.sm,
-  },
-  action: { flexGrow: 1 },
-});

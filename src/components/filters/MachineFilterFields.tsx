@@ -1,12 +1,12 @@
 import { machineKindSchema } from '@kapsel/domain/machines';
 import { useTranslation } from 'react-i18next';
-import { ChipGroup } from '../ChipGroup';
-import { SwitchRow } from '../SwitchRow';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
   machineFiltersChanged,
   selectMachineFilters,
 } from '../../store/map/map.slice';
+import { ChipGroup } from '../ChipGroup';
+import { SwitchRow } from '../SwitchRow';
 
 export function MachineFilterFields() {
   const { t } = useTranslation('map');

@@ -7,13 +7,13 @@ import {
   type PackageFilters,
 } from '@kapsel/domain/mapQuery';
 import { useTranslation } from 'react-i18next';
-import { ChipGroup } from '../ChipGroup';
 import { useFormat } from '../../libs/i18n';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
   packageFiltersChanged,
   selectPackageFilters,
 } from '../../store/map/map.slice';
+import { ChipGroup } from '../ChipGroup';
 
 const LIMIT_CHOICES = {
   maxDistanceMeters: [500, 1000, 2000, 5000],

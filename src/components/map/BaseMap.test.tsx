@@ -87,6 +87,6 @@ test.each([
 
     device.map.panTo(center, zoom);
 
-    expect(screen.queryByText(/Only main roads/) !== null).toBe(isExplained);
+    expect(screen.queryByText(/No street map/) !== null).toBe(isExplained);
   },
 );

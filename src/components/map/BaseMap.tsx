@@ -5,6 +5,7 @@ import { useDevice } from '../../device/DeviceContext';
 import type { MapViewProps, MapViewport } from '../../device/map/map.types';
 import { spacing, useTheme } from '../../libs/theme';
 import { MapCaption } from './MapCaption';
+import { NoStreetsNotice } from './NoStreetsNotice';
 import { isOutsideStreetCoverage } from './streetCoverage';
 import { TileInstallationStatus } from './TileInstallationStatus';
 import { useTileInstallation } from './useTileInstallation';
@@ -51,7 +52,7 @@ export function BaseMap({
             style={StyleSheet.absoluteFill}
           />
           <View style={[styles.captions, { bottom: attributionInset }]}>
-            {areStreetsMissing && <MapCaption text={t('noStreets')} />}
+            {areStreetsMissing && <NoStreetsNotice />}
             <MapCaption text={t('attribution')} />
           </View>
         </>

@@ -30,7 +30,7 @@ export function TileInstallationStatus({
       <View style={[cardStyle, styles.failureCard]}>
         <AppText
           role="alert"
-          variant="footnote"
+          variant="subhead"
           align="center"
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >

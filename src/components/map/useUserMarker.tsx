@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { UserLocationDot } from './UserLocationDot';
 import type { MapMarker } from '../../device/map/map.types';
 import { useAppSelector } from '../../store/hooks';
 import { selectPosition } from '../../store/location.slice';
+import { UserLocationDot } from './UserLocationDot';
 
 export function useUserMarker(): MapMarker | null {
   const { t } = useTranslation('map');

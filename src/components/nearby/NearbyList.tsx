@@ -4,18 +4,18 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useFormat } from '../../libs/i18n';
+import { spacing } from '../../libs/theme';
+import type { MapLayer } from '../../store/map/map.slice';
 import { AsyncContent } from '../AsyncContent';
 import { EmptyState } from '../EmptyState';
+import { FilterButton } from '../filters/FilterButton';
 import { Header } from '../Header';
 import { OfflineBanner } from '../OfflineBanner';
 import { Screen } from '../Screen';
 import { SectionTitle } from '../SectionTitle';
-import { useFormat } from '../../libs/i18n';
-import { spacing } from '../../libs/theme';
-import type { MapLayer } from '../../store/map/map.slice';
-import { FilterButton } from '../filters/FilterButton';
-import { useEmptyAreaContent } from './useEmptyAreaContent';
 import { NearbyListFooter } from './NearbyListFooter';
+import { useEmptyAreaContent } from './useEmptyAreaContent';
 import type { NearbySearch } from './useNearbyPins';
 
 interface NearbyListProps<Pin> {

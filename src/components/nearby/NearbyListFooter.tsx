@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { Button } from '../Button';
-import { Notice } from '../Notice';
 import { useErrorMessage, useFormat } from '../../libs/i18n';
 import { useTheme } from '../../libs/theme';
+import { Button } from '../Button';
+import { Notice } from '../Notice';
 import type { NearbySearch } from './useNearbyPins';
 
 export function NearbyListFooter({ search }: { search: NearbySearch }) {

@@ -27,7 +27,7 @@ interface NearbyOptions<Pin> {
   fixedRadiusMeters?: number | null;
   /** The search also covers the first radius around each of these. */
   coveredPoints?: readonly Coordinates[];
-  isUsable?: (pin: Pin) => boolean;
+  isUsable: (pin: Pin, origin: Coordinates) => boolean;
   now: number;
 }
 
@@ -51,7 +51,7 @@ export function useNearbyPins<Layer extends MapLayer>(
     getCoordinates,
     fixedRadiusMeters,
     coveredPoints = [],
-    isUsable = () => true,
+    isUsable,
     now,
   }: NearbyOptions<PinByLayer[Layer]>,
 ) {
@@ -84,15 +84,15 @@ export function useNearbyPins<Layer extends MapLayer>(
   const widerRadius = canWiden
     ? WIDER_RADII_METERS.find(radius => radius > radiusMeters)
     : undefined;
-  const usableCount = entries.filter(({ pin }) => isUsable(pin)).length;
-  if (widerRadius && usableCount < MIN_PIN_COUNT) {
+  const usableEntries = entries.filter(({ pin }) => isUsable(pin, origin));
+  if (widerRadius && usableEntries.length < MIN_PIN_COUNT) {
     setGrownRadius(widerRadius);
   }
 
   return {
     entries,
+    usableEntries,
     search: {
-      origin,
       isAroundUser: origin === position,
       radiusMeters,
       query,

@@ -5,12 +5,12 @@ import {
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { MachineRow } from '../../components/machines/MachineRow';
+import { NearbyList } from '../../components/nearby/NearbyList';
+import { useNearbyPins } from '../../components/nearby/useNearbyPins';
 import { useNow } from '../../libs/hooks/useNow';
 import type { RootScreenProps } from '../../navigation/routes.types';
 import { useAppSelector } from '../../store/hooks';
 import { selectMachineFilters } from '../../store/map/map.slice';
-import { NearbyList } from '../../components/nearby/NearbyList';
-import { useNearbyPins } from '../../components/nearby/useNearbyPins';
 
 export function MachineListScreen({
   navigation,
@@ -19,9 +19,10 @@ export function MachineListScreen({
   const { t } = useTranslation('map');
   const now = useNow();
   const filters = useAppSelector(selectMachineFilters);
-  const { entries, search } = useNearbyPins('machines', {
+  const { entries, usableEntries, search } = useNearbyPins('machines', {
     mapCenter: route.params.center,
     getCoordinates: getMachineCoordinates,
+    isUsable: machine => matchesMachineFilters(machine, filters, now),
     now,
   });
 
@@ -29,9 +30,7 @@ export function MachineListScreen({
     <NearbyList
       layer="machines"
       search={search}
-      entries={entries.filter(({ pin }) =>
-        matchesMachineFilters(pin, filters, now),
-      )}
+      entries={usableEntries}
       isFiltered={entries.length > 0}
       renderRow={({ pin, distanceMeters }) => (
         <MachineRow

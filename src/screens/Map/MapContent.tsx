@@ -53,7 +53,9 @@ export function MapContent({
   const heightBelowToolbar = height - insets.top - BUTTON_ROW_HEIGHT;
 
   // With large text the toolbar wraps into the buttons' column.
-  const buttonsHeight = BUTTON_ROW_HEIGHT * (hasLargeText ? 2 : 1);
+  const wrappedRowHeight = hasLargeText ? BUTTON_ROW_HEIGHT : 0;
+  const freeHeight = heightBelowToolbar - wrappedRowHeight - coveredHeight;
+  const isToolbarCovered = isSheetOpen && hasLargeText && freeHeight < 0;
 
   function selectPin(pinId: string, coordinates: Coordinates) {
     selection.selectPin(pinId);
@@ -77,19 +79,23 @@ export function MapContent({
         pointerEvents="box-none"
         style={[styles.header, { top: insets.top + spacing.sm }]}
       >
-        <MapToolbar
-          layer={layer}
-          onLayerChange={onLayerChange}
-          onOpenList={() => onOpenList(camera.center)}
-        />
-        <MapStatus layer={layer} view={view} />
+        {!isToolbarCovered && (
+          <MapToolbar
+            layer={layer}
+            onLayerChange={onLayerChange}
+            onOpenList={() => onOpenList(camera.center)}
+          />
+        )}
+        {!isSheetOpen && (
+          <MapStatus layer={layer} view={view} camera={camera} />
+        )}
       </View>
       <MapFooter
         layer={layer}
         view={view}
         camera={camera}
         sheetHeight={isSheetOpen ? sheetHeight : null}
-        hasRoomForButtons={heightBelowToolbar - coveredHeight >= buttonsHeight}
+        hasRoomForButtons={freeHeight >= BUTTON_ROW_HEIGHT}
         onCardHeightChange={setCardHeight}
         onCloseSheet={selection.clear}
       />

@@ -1,6 +1,7 @@
 import { type Coordinates, getDistanceMeters } from '@kapsel/domain/geo';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { NEIGHBORHOOD_ZOOM } from '../../components/map/zoomLevels';
+import { getPinCamera } from '../../components/map/streetCoverage';
+import { DISTRICT_ZOOM, TOWN_ZOOM } from '../../components/map/zoomLevels';
 import type {
   MapCamera,
   MapHandle,
@@ -10,12 +11,14 @@ import { useUserLocation } from '../../libs/hooks/useUserLocation';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { cameraMoved, selectCamera } from '../../store/map/map.slice';
 
-/** The widest whole zoom level at which a phone shows pins instead of counts. */
-const DISTRICT_ZOOM = 14;
 const ZOOM_IN_STEP = 2.5;
 const UNMOVED_TOLERANCE_METERS = 50;
 /** The band above the sheet, as fractions of the map's height from its top. */
-const UNCOVERED_BAND = { top: 0.22, middle: 0.32, bottom: 0.42 };
+const UNCOVERED_BAND = { top: 0.2, middle: 0.27, bottom: 0.34 };
+
+function getCityCamera(center: Coordinates): MapCamera {
+  return { center, zoom: Math.min(getPinCamera(center).zoom, DISTRICT_ZOOM) };
+}
 
 /** Starts where the map was last, and moves to the user's first fix or a newly chosen city. */
 export function useMapCamera() {
@@ -26,8 +29,8 @@ export function useMapCamera() {
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const [initialCamera] = useState<MapCamera>(() =>
     position
-      ? { center: position, zoom: NEIGHBORHOOD_ZOOM }
-      : (lastCamera ?? { center: referencePoint, zoom: DISTRICT_ZOOM }),
+      ? getPinCamera(position)
+      : (lastCamera ?? getCityCamera(referencePoint)),
   );
 
   const isAwaitingFixRef = useRef(position === null);
@@ -37,7 +40,7 @@ export function useMapCamera() {
       const offset = getDistanceMeters(viewport.center, initialCamera.center);
       // A late fix does not take the map away from where the user has moved it.
       if (offset < UNMOVED_TOLERANCE_METERS) {
-        mapRef.current?.moveTo({ center: position, zoom: NEIGHBORHOOD_ZOOM });
+        mapRef.current?.moveTo(getPinCamera(position));
       }
     }
   }, [position, viewport, initialCamera]);
@@ -46,7 +49,7 @@ export function useMapCamera() {
   useEffect(() => {
     if (city && city !== shownCityRef.current) {
       shownCityRef.current = city;
-      mapRef.current?.moveTo({ center: city.coordinates, zoom: DISTRICT_ZOOM });
+      mapRef.current?.moveTo(getCityCamera(city.coordinates));
     }
   }, [city]);
 
@@ -64,12 +67,16 @@ export function useMapCamera() {
   function centerOn(point: Coordinates) {
     mapRef.current?.moveTo({
       center: point,
-      zoom: Math.max(zoom, NEIGHBORHOOD_ZOOM),
+      zoom: Math.max(zoom, getPinCamera(point).zoom),
     });
   }
 
   function zoomInOn(point: Coordinates) {
     mapRef.current?.moveTo({ center: point, zoom: zoom + ZOOM_IN_STEP });
+  }
+
+  function zoomOutToTowns() {
+    mapRef.current?.moveTo({ center, zoom: TOWN_ZOOM });
   }
 
   function moveAboveSheet(point: Coordinates) {
@@ -93,6 +100,7 @@ export function useMapCamera() {
     handleViewportChange,
     centerOn,
     zoomInOn,
+    zoomOutToTowns,
     moveAboveSheet,
   };
 }

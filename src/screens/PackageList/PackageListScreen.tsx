@@ -1,13 +1,17 @@
 import { matchesPackageFilters, sortPackages } from '@kapsel/domain/mapQuery';
-import { getFuzzedCoordinates, isReservable } from '@kapsel/domain/packages';
+import {
+  getFuzzedCoordinates,
+  isReservable,
+  type PackageListing,
+} from '@kapsel/domain/packages';
+import { NearbyList } from '../../components/nearby/NearbyList';
+import { useNearbyPins } from '../../components/nearby/useNearbyPins';
 import { PackageRow } from '../../components/packages/PackageRow';
 import { useNow } from '../../libs/hooks/useNow';
 import type { RootScreenProps } from '../../navigation/routes.types';
 import { useIsGiverBlocked } from '../../store/blocks.hooks';
 import { useAppSelector } from '../../store/hooks';
 import { selectPackageFilters } from '../../store/map/map.slice';
-import { NearbyList } from '../../components/nearby/NearbyList';
-import { useNearbyPins } from '../../components/nearby/useNearbyPins';
 
 export function PackageListScreen({
   navigation,
@@ -16,25 +20,26 @@ export function PackageListScreen({
   const now = useNow();
   const filters = useAppSelector(selectPackageFilters);
   const isGiverBlocked = useIsGiverBlocked();
-  const { entries, search } = useNearbyPins('packages', {
+  const isOpen = (listing: PackageListing) =>
+    isReservable(listing, now) && !isGiverBlocked(listing);
+  const { entries, usableEntries, search } = useNearbyPins('packages', {
     mapCenter: route.params.center,
     getCoordinates: getFuzzedCoordinates,
     fixedRadiusMeters: filters.maxDistanceMeters,
+    isUsable: (listing, origin) =>
+      isOpen(listing) && matchesPackageFilters(listing, filters, origin),
     now,
   });
-  const openEntries = entries.filter(
-    ({ pin }) => isReservable(pin, now) && !isGiverBlocked(pin),
-  );
-  const matchingEntries = openEntries.filter(({ pin }) =>
-    matchesPackageFilters(pin, filters, search.origin),
-  );
 
   return (
     <NearbyList
       layer="packages"
       search={search}
-      entries={sortPackages(matchingEntries, filters.sortOrder)}
-      isFiltered={openEntries.length > 0 || filters.maxDistanceMeters !== null}
+      entries={sortPackages(usableEntries, filters.sortOrder)}
+      isFiltered={
+        filters.maxDistanceMeters !== null ||
+        entries.some(({ pin }) => isOpen(pin))
+      }
       renderRow={({ pin }) => (
         <PackageRow
           listing={pin}

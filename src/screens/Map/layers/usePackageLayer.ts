@@ -75,10 +75,12 @@ export function usePackageLayer({
   const selectedReservation = reservedListings.find(
     ({ id }) => id === selectedId,
   );
-  const selectedListing =
+  const storedListing =
     selectedId === null || selectedReservation
       ? undefined
       : query.pinsById[selectedId];
+  const selectedListing =
+    storedListing && !isGiverBlocked(storedListing) ? storedListing : undefined;
 
   const clusteredMarkers = useMarkers(
     shownPins.filter(({ id }) => id !== selectedId),

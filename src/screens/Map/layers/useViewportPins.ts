@@ -1,11 +1,14 @@
 import type { Coordinates } from '@kapsel/domain/geo';
 import {
   isInsideBounds,
+  listCells,
   padBounds,
   planViewportQuery,
   type QueryPlan,
 } from '@kapsel/domain/mapQuery';
 import { useMemo } from 'react';
+import { isOutsideStreetCoverage } from '../../../components/map/streetCoverage';
+import { MAIN_ROAD_ZOOM } from '../../../components/map/zoomLevels';
 import type { MapViewport } from '../../../device/map/map.types';
 import type { MapLayer, PinByLayer } from '../../../store/map/map.slice';
 import { useLayerQuery } from '../../../store/map/useLayerQuery';
@@ -14,6 +17,16 @@ import type { AreaContent } from './layer.types';
 /** Loaded pins this far outside the viewport are drawn, so that a pan reveals them at once. */
 const VIEWPORT_PADDING_RATIO = 0.3;
 const EMPTY_PLAN: QueryPlan = { mode: 'pins', cells: [] };
+/** The native maps report a requested zoom level only approximately. */
+const ZOOM_TOLERANCE = 0.25;
+
+/** Without streets the map is legible only in a wider view, so that view has pins too. */
+function planQuery(viewport: MapViewport): QueryPlan {
+  return isOutsideStreetCoverage(viewport) &&
+    viewport.zoom >= MAIN_ROAD_ZOOM - ZOOM_TOLERANCE
+    ? { mode: 'pins', cells: listCells(viewport.bounds, 5) }
+    : planViewportQuery(viewport.bounds);
+}
 
 /** Loads a layer for the viewport. `pins` is empty while the map shows counts. */
 export function useViewportPins<Layer extends MapLayer>(
@@ -24,7 +37,7 @@ export function useViewportPins<Layer extends MapLayer>(
 ) {
   type Pin = PinByLayer[Layer];
   const plan = useMemo(
-    () => (viewport ? planViewportQuery(viewport.bounds) : EMPTY_PLAN),
+    () => (viewport ? planQuery(viewport) : EMPTY_PLAN),
     [viewport],
   );
   const query = useLayerQuery(layer, plan, now);

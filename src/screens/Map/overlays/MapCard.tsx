@@ -7,6 +7,7 @@ import {
 } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { IconButton } from '../../../components/IconButton';
 import { Illustration } from '../../../components/Illustration';
 import type { Suggestion } from '../../../components/nearby/suggestion.types';
@@ -62,17 +63,12 @@ export function MapCard({
             </AppText>
           </View>
         </View>
-        <View style={styles.actions}>
-          <Button {...primaryAction} size="small" style={styles.action} />
+        <ButtonRow>
+          <Button {...primaryAction} size="small" />
           {secondaryAction && (
-            <Button
-              {...secondaryAction}
-              variant="secondary"
-              size="small"
-              style={styles.action}
-            />
+            <Button {...secondaryAction} variant="secondary" size="small" />
           )}
-        </View>
+        </ButtonRow>
         <IconButton
           icon="close"
           label={t('actions.close')}
@@ -88,8 +84,8 @@ export function MapCard({
 const styles = StyleSheet.create({
   card: {
     ...shadow.floating,
-    marginHorizontal: spacing.lg,
-    marginBottom: spacing.md,
+    marginHorizontal: spacing.sm,
+    marginBottom: spacing.sm,
     borderWidth: StyleSheet.hairlineWidth,
     borderRadius: radius.lg,
   },
@@ -97,7 +93,5 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1, gap: spacing.xxs },
   title: { marginRight: spacing.xl },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1 },
   closeButton: { position: 'absolute', top: spacing.xs, right: spacing.xs },
 });

@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
+import { useLayerFilters } from '../../../components/filters/useLayerFilters';
+import { isOutsideStreetCoverage } from '../../../components/map/streetCoverage';
 import { OfflineBanner } from '../../../components/OfflineBanner';
 import { useIsOnline } from '../../../libs/hooks/useIsOnline';
 import {
@@ -12,12 +14,13 @@ import {
   useTheme,
 } from '../../../libs/theme';
 import type { MapLayer } from '../../../store/map/map.slice';
-import { useLayerFilters } from '../../../components/filters/useLayerFilters';
 import type { LayerView } from '../layers/layer.types';
+import type { MapCameraControls } from '../useMapCamera';
 
 interface MapStatusProps {
   layer: MapLayer;
   view: LayerView;
+  camera: MapCameraControls;
 }
 
 function StatusPill({ text, isBusy }: { text: string; isBusy?: boolean }) {
@@ -40,7 +43,7 @@ function StatusPill({ text, isBusy }: { text: string; isBusy?: boolean }) {
 }
 
 /** Says why the map may be showing less than there is. */
-export function MapStatus({ layer, view }: MapStatusProps) {
+export function MapStatus({ layer, view, camera }: MapStatusProps) {
   const { t } = useTranslation('map');
   const isOnline = useIsOnline();
   const { filterCount } = useLayerFilters(layer);
@@ -73,7 +76,21 @@ export function MapStatus({ layer, view }: MapStatusProps) {
   if (mode === 'counts' && filterCount > 0) {
     return <StatusPill text={t('filters.zoomIn')} />;
   }
-  return query.isTruncated ? <StatusPill text={t('truncated')} /> : null;
+  if (query.isTruncated) {
+    return <StatusPill text={t('truncated')} />;
+  }
+  if (camera.viewport && isOutsideStreetCoverage(camera.viewport)) {
+    return (
+      <Chip
+        isFloating
+        icon="expand-outline"
+        label={t('showTowns')}
+        onPress={camera.zoomOutToTowns}
+        style={styles.centered}
+      />
+    );
+  }
+  return null;
 }
 
 const styles = StyleSheet.create({

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
+import { FilterButton } from '../../../components/filters/FilterButton';
 import { IconButton } from '../../../components/IconButton';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { spacing } from '../../../libs/theme';
 import type { MapLayer } from '../../../store/map/map.slice';
-import { FilterButton } from '../../../components/filters/FilterButton';
 
 const LAYERS = ['packages', 'machines'] as const;
 /** The width, at the default text size, that the List button needs for its label. */

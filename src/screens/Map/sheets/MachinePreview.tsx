@@ -1,22 +1,22 @@
 import { getDistanceMeters } from '@kapsel/domain/geo';
 import type { Machine } from '@kapsel/domain/machines';
-import { getMachineCoordinates } from '@kapsel/domain/mapQuery';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { Icon } from '../../../components/Icon';
 import { MachineStatusChip } from '../../../components/machines/MachineStatusChip';
 import { ReportStatusSheet } from '../../../components/machines/ReportStatusSheet';
 import { Notice } from '../../../components/Notice';
-import { joinTextParts } from '../../../libs/utils/text.utils';
 import { Touchable } from '../../../components/Touchable';
 import { useOpenDirections } from '../../../components/useOpenDirections';
 import { useIsOnline } from '../../../libs/hooks/useIsOnline';
 import { useFormat } from '../../../libs/i18n';
 import { spacing, useTheme } from '../../../libs/theme';
+import { joinTextParts } from '../../../libs/utils/text.utils';
 import { useAppSelector } from '../../../store/hooks';
 import { selectPosition } from '../../../store/location.slice';
 import { MachineStatusNote } from './MachineStatusNote';
@@ -79,21 +79,19 @@ export function MachinePreview({ machine, now }: MachinePreviewProps) {
       {!isOnline && (
         <Notice tone="warning" message={t('machines.reportOffline')} />
       )}
-      <View style={styles.actions}>
+      <ButtonRow>
         <Button
           label={t('machines.report')}
           isDisabled={!isOnline}
           onPress={() => setIsReporting(true)}
-          style={styles.action}
         />
         <Button
           label={t('navigation:directions')}
           variant="secondary"
           icon="navigate-outline"
-          onPress={() => openDirections(getMachineCoordinates(machine))}
-          style={styles.action}
+          onPress={() => openDirections(machine)}
         />
-      </View>
+      </ButtonRow>
       <ReportStatusSheet
         machine={machine}
         isOpen={isReporting}
@@ -104,7 +102,7 @@ export function MachinePreview({ machine, now }: MachinePreviewProps) {
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: spacing.xxs },
+  summary: { gap: spacing.xs },
   headline: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -116,6 +114,4 @@ const styles = StyleSheet.create({
   name: { flexShrink: 1 },
   details: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   detailsText: { flex: 1 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1 },
 });

@@ -2,6 +2,7 @@ export const map = {
   openDetails: 'Opens the details',
   loadFailed: "Couldn't load this area. Try again",
   truncated: 'There is more here than we can show at once',
+  showTowns: 'Show town names',
   offline: {
     cached: 'Showing the last saved pins.',
     empty: 'Nothing is saved for this area yet.',
@@ -59,8 +60,7 @@ export const map = {
     title: 'Where should we look?',
     message: {
       requestable: 'See what is closest to you, or choose a city.',
-      blocked:
-        'Location is turned off for Kapsel. Allow it in Settings, or choose a city.',
+      blocked: 'Allow location for Kapsel in Settings, or choose a city.',
       unavailable:
         "Location isn't available on this phone. Choose a city instead.",
       granted:

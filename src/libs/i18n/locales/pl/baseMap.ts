@@ -1,6 +1,6 @@
 export const baseMap = {
   attribution: '© autorzy OpenStreetMap, GUGiK',
-  noStreets: 'W tej okolicy widać tylko główne drogi',
+  noStreets: 'Nie mamy planu ulic tej okolicy',
   installing: 'Przygotowujemy mapę',
   installFailed:
     'Nie udało się przygotować mapy. Sprawdź, czy w telefonie jest wolne miejsce.',

@@ -1,9 +1,10 @@
 export const map = {
   openDetails: 'Otwiera szczegóły',
-  loadFailed: 'Błąd wczytywania. Spróbuj ponownie',
+  loadFailed: 'Nie wczytano. Spróbuj ponownie',
   truncated: 'Jest tu więcej, niż możemy pokazać naraz',
+  showTowns: 'Pokaż miejscowości',
   offline: {
-    cached: 'Pokazujemy ostatnio zapisane punkty.',
+    cached: 'Widzisz zapisane pinezki.',
     empty: 'Brak zapisanych danych dla tej okolicy.',
   },
   packages: {
@@ -52,7 +53,7 @@ export const map = {
     emptyMessage: 'Znasz sklep, który przyjmuje butelki? Dodaj go do mapy.',
     noMatchMessage:
       'Zmień je albo wyczyść, aby zobaczyć więcej punktów zwrotu.',
-    confirmations_one: '{{count}} osoba zgłosiła to {{age}}',
+    confirmations_one: 'Zgłosiła {{count}} osoba, {{age}}',
     confirmations_few: '{{count}} osoby potwierdziły, ostatnia {{age}}',
     confirmations_many: '{{count}} osób potwierdziło, ostatnia {{age}}',
     confirmations_other: '{{count}} osoby potwierdziły, ostatnia {{age}}',
@@ -71,8 +72,7 @@ export const map = {
     message: {
       requestable:
         'Dzięki lokalizacji zobaczysz, co jest najbliżej. Możesz też wybrać miasto.',
-      blocked:
-        'Kapsel nie ma dostępu do lokalizacji. Włącz go w Ustawieniach albo wybierz miasto.',
+      blocked: 'Zezwól na lokalizację w Ustawieniach albo wybierz miasto.',
       unavailable:
         'Lokalizacja jest niedostępna na tym telefonie. Wybierz miasto.',
       granted:
