@@ -1,16 +1,9 @@
 import type { ReactNode } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
-import { spacing, useHasLargeText } from '../libs/theme';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { spacing, useHasLargeText, useIsSmallWindow } from '../libs/theme';
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
 import { Illustration, type IllustrationName } from './Illustration';
-
-const SMALL_WINDOW_HEIGHT = 640;
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -29,7 +22,7 @@ export function EmptyState({
   secondaryAction,
   children,
 }: EmptyStateProps) {
-  const isSmallWindow = useWindowDimensions().height < SMALL_WINDOW_HEIGHT;
+  const isSmallWindow = useIsSmallWindow();
   const hasLargeText = useHasLargeText();
 
   return (

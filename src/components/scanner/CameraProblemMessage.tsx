@@ -1,13 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { spacing } from '../../libs/theme';
+import { StyleSheet, View } from 'react-native';
+import { spacing, useIsSmallWindow } from '../../libs/theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Illustration } from '../Illustration';
 import type { CameraProblem } from './useCameraAccess';
-
-/** In a lower window, the illustration would push the manual field out of view. */
-const MIN_ILLUSTRATED_WINDOW_HEIGHT = 700;
 
 interface CameraProblemMessageProps {
   problem: CameraProblem;
@@ -19,13 +16,11 @@ export function CameraProblemMessage({
   onResolve,
 }: CameraProblemMessageProps) {
   const { t } = useTranslation('scanner');
-  const { height } = useWindowDimensions();
+  const isSmallWindow = useIsSmallWindow();
 
   return (
     <View style={styles.message}>
-      {height >= MIN_ILLUSTRATED_WINDOW_HEIGHT && (
-        <Illustration name="camera" width={170} />
-      )}
+      {!isSmallWindow && <Illustration name="camera" width={170} />}
       <AppText role="heading" variant="heading" align="center">
         {t(`camera.${problem}.title`)}
       </AppText>

@@ -4,3 +4,4 @@ export * from './ThemeProvider';
 export * from './tones';
 export * from './typography';
 export * from './useHasLargeText';
+export * from './useIsSmallWindow';
