@@ -34,7 +34,7 @@ export function MapContent({
   const camera = useMapCamera();
   const selection = useMapSelection(layer);
   const [height, setHeight] = useState(useWindowDimensions().height);
-  const [sheetHeight, setSheetHeight] = useState(0);
+  const [sheetContentHeight, setSheetContentHeight] = useState(0);
   const [cardHeight, setCardHeight] = useState(0);
 
   const shownOptions = {
@@ -49,8 +49,9 @@ export function MapContent({
   const view = hasPackages ? packages : machines;
 
   const isSheetOpen = selection.pinId !== null;
-  const coveredHeight = isSheetOpen ? sheetHeight : cardHeight;
   const heightBelowToolbar = height - insets.top - BUTTON_ROW_HEIGHT;
+  const sheetHeight = Math.min(sheetContentHeight, heightBelowToolbar);
+  const coveredHeight = isSheetOpen ? sheetHeight : cardHeight;
 
   // With large text the toolbar wraps into the buttons' column.
   const wrappedRowHeight = hasLargeText ? BUTTON_ROW_HEIGHT : 0;
@@ -77,15 +78,17 @@ export function MapContent({
       />
       <View
         pointerEvents="box-none"
-        style={[styles.header, { top: insets.top + spacing.sm }]}
+        style={[
+          styles.header,
+          { top: insets.top + spacing.sm },
+          isToolbarCovered && styles.hidden,
+        ]}
       >
-        {!isToolbarCovered && (
-          <MapToolbar
-            layer={layer}
-            onLayerChange={onLayerChange}
-            onOpenList={() => onOpenList(camera.center)}
-          />
-        )}
+        <MapToolbar
+          layer={layer}
+          onLayerChange={onLayerChange}
+          onOpenList={() => onOpenList(camera.center)}
+        />
         {!isSheetOpen && (
           <MapStatus layer={layer} view={view} camera={camera} />
         )}
@@ -106,7 +109,7 @@ export function MapContent({
         selection={selection}
         now={now}
         maxHeight={heightBelowToolbar}
-        onHeightChange={setSheetHeight}
+        onHeightChange={setSheetContentHeight}
         onSelectPin={selectPin}
       />
     </View>
@@ -121,4 +124,5 @@ const styles = StyleSheet.create({
     right: spacing.lg,
     gap: spacing.sm,
   },
+  hidden: { display: 'none' },
 });

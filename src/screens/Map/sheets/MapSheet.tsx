@@ -10,6 +10,7 @@ const HANDLE_HEIGHT = 20;
 
 interface MapSheetProps {
   maxHeight: number;
+  /** Reports the height of the whole content, which may exceed `maxHeight`. */
   onHeightChange(height: number): void;
   onClose(): void;
   children: ReactNode;
@@ -52,7 +53,7 @@ export function MapSheet({
         <View
           onAccessibilityEscape={onClose}
           onLayout={({ nativeEvent: { layout } }) =>
-            onHeightChange(Math.min(layout.height + HANDLE_HEIGHT, maxHeight))
+            onHeightChange(layout.height + HANDLE_HEIGHT)
           }
           style={styles.content}
         >

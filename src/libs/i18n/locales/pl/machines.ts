@@ -4,7 +4,7 @@ export const machines = {
     full: 'Pełny',
     out_of_order: 'Awaria',
     unknown: 'Stan nieznany',
-    unverified: 'Niepotwierdzony',
+    unverified: 'Niesprawdzony',
   },
   lastKnown: 'Ostatnio: {{status}}',
   kind: { rvm: 'automat', manual: 'zwrot przy kasie' },
