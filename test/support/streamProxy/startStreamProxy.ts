@@ -1,10 +1,11 @@
 import {
-  Client,
+  type ClientReadableStream,
   credentials,
-  type MethodDefinition,
+  makeClientConstructor,
   Server,
   ServerCredentials,
   type ServerDuplexStream,
+  type ServerWritableStream,
   type ServiceError,
   status,
 } from '@grpc/grpc-js';
@@ -18,6 +19,10 @@ import { createCreationOrderer } from './orderCreations';
 const FIRESTORE_SERVICE = fromJSON(protos, { longs: String })[
   'google.firestore.v1.Firestore'
 ] as ServiceDefinition;
+const FirestoreClient = makeClientConstructor(FIRESTORE_SERVICE, 'Firestore');
+
+type FirestoreClient = InstanceType<typeof FirestoreClient>;
+type DuplexCall = ServerDuplexStream<object, object>;
 
 /**
  * The emulator sometimes interleaves the bytes of two responses, which reads as
@@ -29,19 +34,11 @@ function toClientError({ code, details }: ServiceError) {
   return { code: isCorrupted ? status.UNAVAILABLE : code, details };
 }
 
-function forwardStream(
-  emulator: Client,
-  method: MethodDefinition<object, object>,
-  call: ServerDuplexStream<object, object>,
+function forwardResponses(
+  upstream: ClientReadableStream<object>,
+  call: ServerWritableStream<object, object> | DuplexCall,
   mapResponse = (response: object) => response,
 ): void {
-  const upstream = emulator.makeBidiStreamRequest(
-    method.path,
-    method.requestSerialize,
-    method.responseDeserialize,
-    call.metadata,
-  );
-  call.pipe(upstream);
   call.on('cancelled', () => upstream.cancel());
   upstream.on('data', response => call.write(mapResponse(response)));
   upstream.on('end', () => call.end());
@@ -50,29 +47,36 @@ function forwardStream(
   );
 }
 
+function createHandlers(emulator: FirestoreClient) {
+  return {
+    Listen(call: DuplexCall) {
+      const upstream = call.pipe(emulator.Listen(call.metadata));
+      forwardResponses(upstream, call, createCreationOrderer());
+    },
+    Write(call: DuplexCall) {
+      forwardResponses(call.pipe(emulator.Write(call.metadata)), call);
+    },
+    RunAggregationQuery(call: ServerWritableStream<object, object>) {
+      const { request, metadata } = call;
+      forwardResponses(emulator.RunAggregationQuery(request, metadata), call);
+    },
+  };
+}
+
 /**
- * Stands between the test phones and the Firestore emulator, and corrects the
- * two streams that the client SDK uses. Returns the proxy's port.
+ * Forwards the methods that the app uses to the Firestore emulator, and corrects
+ * their response streams. Returns the proxy's port.
  */
 export async function startStreamProxy(
   emulatorPort: number,
   addCleanup: AddCleanup,
 ): Promise<number> {
-  const emulator = new Client(
+  const emulator = new FirestoreClient(
     `${LOOPBACK_HOST}:${emulatorPort}`,
     credentials.createInsecure(),
   );
-  const { Listen, Write } = FIRESTORE_SERVICE;
   const server = new Server();
-  server.addService(
-    { Listen, Write },
-    {
-      Listen: (call: ServerDuplexStream<object, object>) =>
-        forwardStream(emulator, Listen, call, createCreationOrderer()),
-      Write: (call: ServerDuplexStream<object, object>) =>
-        forwardStream(emulator, Write, call),
-    },
-  );
+  server.addService(FIRESTORE_SERVICE, createHandlers(emulator));
   const port = await promisify(server.bindAsync).call(
     server,
     `${LOOPBACK_HOST}:0`,
