@@ -16,7 +16,7 @@ const { server } = fixture;
 
 beforeEach(async () => {
   spyOnErrorLog();
-  await fixture.reset();
+  await fixture.restoreFixture();
 });
 
 async function readSettledChanges() {
@@ -31,7 +31,7 @@ async function expectRetryToRepairEachCrash(action) {
   const expectedChanges = await readSettledChanges();
 
   for (let lastStep = 1; lastStep <= stepCount; lastStep += 1) {
-    await fixture.reset();
+    await fixture.restoreFixture();
     await runWithCrash(server, action, lastStep);
     await action();
 
@@ -66,7 +66,7 @@ test('a crash after any write step of requestSignInCode delays the code by one r
   const stepCount = await countWriteSteps(server, requestCode);
 
   for (let lastStep = 1; lastStep <= stepCount; lastStep += 1) {
-    await fixture.reset();
+    await fixture.restoreFixture();
     await runWithCrash(server, requestCode, lastStep);
     server.clock.advance(SIGN_IN_CODE_RESEND_DELAY_MS);
 
@@ -79,7 +79,7 @@ test.each(['reservePackage', 'sendMessage'])(
   async name => {
     await fixture.callExample(name);
     const expectedChanges = await fixture.readChanges();
-    await fixture.reset();
+    await fixture.restoreFixture();
     server.pushGateway.send.mockRejectedValueOnce(
       new Error('Gateway is down.'),
     );

@@ -8,10 +8,10 @@ const fixture = setUpFixture();
 const { server } = fixture;
 
 async function expectOverlapToEqualOneRun(action) {
-  await fixture.reset();
+  await fixture.restoreFixture();
   await action();
   const expectedChanges = await fixture.readChanges();
-  await fixture.reset();
+  await fixture.restoreFixture();
 
   // The emulator may fail the delivery that loses the locks, instead of repeating it.
   await Promise.allSettled([action(), action()]);

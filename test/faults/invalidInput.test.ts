@@ -51,7 +51,7 @@ test('every callable has an example', () => {
 });
 
 describe.each(CALLABLE_NAMES)('%s', name => {
-  beforeEach(fixture.reset);
+  beforeEach(fixture.restoreFixture);
 
   test('refuses each invalid field without a write', async () => {
     const mutations = Object.values(INVALID_VALUES).flatMap(getReplacements =>
@@ -83,7 +83,7 @@ describe.each(CALLABLE_NAMES)('%s', name => {
         error => untypedFailures.push(`${label}: ${error}`),
       );
       if (outcome === 'ok') {
-        await fixture.reset();
+        await fixture.restoreFixture();
       }
     }
 

@@ -51,7 +51,7 @@ function setUseCount(name, useCount, userId = fixture.getCallerId(name)) {
     .set({ useCount });
 }
 
-beforeEach(fixture.reset);
+beforeEach(fixture.restoreFixture);
 
 describe.each(Object.entries(BUSY_DAY_CALL_COUNTS))('%s', (name, callCount) => {
   test(`allows more than ${callCount} calls a day`, async () => {

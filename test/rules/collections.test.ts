@@ -93,17 +93,17 @@ describe.each([...READABLE_DOCUMENTS, ...SERVER_ONLY_DOCUMENTS])(
     const filters = filter ? [filter] : [];
     beforeEach(() => seed(path, data));
 
-    it(`permits get to [${get}]`, async () => {
+    test(`permits get to [${get}]`, async () => {
       expect(await getPermittedRoles(getDocument(path))).toEqual(get);
     });
 
-    it(`permits list to [${list}]`, async () => {
+    test(`permits list to [${list}]`, async () => {
       const operation = listDocuments(dirname(path), ...filters);
 
       expect(await getPermittedRoles(operation)).toEqual(list);
     });
 
-    it.each([
+    test.each([
       ['create', setDocument(`${dirname(path)}/new`, data)],
       ['update', updateDocument(path, { status: 'changed' })],
       ['delete', deleteDocument(path)],
@@ -118,7 +118,7 @@ describe.each(READABLE_DOCUMENTS.filter(({ list }) => list))(
   ({ path, filter }) => {
     const filters = filter ? [filter] : [];
 
-    it.each([
+    test.each([
       ['no limit', []],
       ['a limit of 1,001', [limit(1001)]],
     ])('is denied with %s', async (_name, limits) => {
@@ -129,14 +129,14 @@ describe.each(READABLE_DOCUMENTS.filter(({ list }) => list))(
   },
 );
 
-it.each(READABLE_DOCUMENTS.filter(({ filter }) => filter))(
+test.each(READABLE_DOCUMENTS.filter(({ filter }) => filter))(
   'denies a query for $path without its filter',
   async ({ path }) => {
     expect(await getPermittedRoles(listDocuments(dirname(path)))).toEqual([]);
   },
 );
 
-it.each(['users', 'alertSubscriptions'])(
+test.each(['users', 'alertSubscriptions'])(
   'denies a query for %s even by the own id',
   async path => {
     const operation = listDocuments(path, where(documentId(), '==', 'owner'));
@@ -145,7 +145,7 @@ it.each(['users', 'alertSubscriptions'])(
   },
 );
 
-it.each(['private', 'reservations', 'notifications', 'blocks', 'outbox'])(
+test.each(['private', 'reservations', 'notifications', 'blocks', 'outbox'])(
   'denies a collection group query on %s',
   async collectionId => {
     const operation = firestore =>

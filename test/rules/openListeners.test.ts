@@ -24,7 +24,7 @@ async function openListener(user, path) {
   return listener;
 }
 
-it.each(['details', 'photo'])(
+test.each(['details', 'photo'])(
   "does not send the giver's edit of %s to a timed-out collector",
   async documentId => {
     const { giver, collector, packageId } =
@@ -36,7 +36,7 @@ it.each(['details', 'photo'])(
     server.clock.advance(3 * HOUR_MS);
 
     const newPhoto = await buildPhotoBase64(64, 64);
-    await packages.edit(
+    await packages.editPackage(
       giver,
       packageId,
       { note: 'behind the shed' },
@@ -53,11 +53,11 @@ it.each(['details', 'photo'])(
   },
 );
 
-it("keeps a second collector's listener open from open to reserved", async () => {
+test("keeps a second collector's listener open from open to reserved", async () => {
   const { collector, stranger, packageId } = await packages.createOpenPackage();
   const listener = await openListener(stranger, `packages/${packageId}`);
 
-  await packages.reserve(collector, packageId);
+  await packages.reservePackage(collector, packageId);
 
   await waitUntil(
     'a second snapshot',

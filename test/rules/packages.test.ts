@@ -6,13 +6,13 @@ import { setUpRules, SIGNED_IN_ROLES } from './setUpRules';
 const { seed, getPermittedRoles } = setUpRules();
 
 describe('a listing', () => {
-  it('that does not exist reads as missing', async () => {
+  test('that does not exist reads as missing', async () => {
     expect(await getPermittedRoles(getDocument('packages/unknown'))).toEqual(
       SIGNED_IN_ROLES,
     );
   });
 
-  it('that is no longer listed stays readable by id', async () => {
+  test('that is no longer listed stays readable by id', async () => {
     await seed('packages/closed', {
       giverId: 'owner',
       hidden: false,
@@ -24,7 +24,7 @@ describe('a listing', () => {
     );
   });
 
-  it('that is hidden is readable by its parties only', async () => {
+  test('that is hidden is readable by its parties only', async () => {
     await seed('packages/hidden', {
       giverId: 'owner',
       hidden: true,
@@ -41,7 +41,7 @@ describe('a listing', () => {
 });
 
 describe('a query for listings', () => {
-  it('by giverId is permitted to that giver only', async () => {
+  test('by giverId is permitted to that giver only', async () => {
     const operation = listDocuments(
       'packages',
       where('giverId', '==', 'owner'),
@@ -50,7 +50,7 @@ describe('a query for listings', () => {
     expect(await getPermittedRoles(operation)).toEqual(['owner']);
   });
 
-  it.each([
+  test.each([
     ['listed', false],
     ['hidden', true],
     ['hidden', false],
@@ -62,7 +62,7 @@ describe('a query for listings', () => {
   });
 });
 
-it('denies a query for private documents even to their giver', async () => {
+test('denies a query for private documents even to their giver', async () => {
   const operation = listDocuments(
     'packages/id/private',
     where('giverId', '==', 'owner'),
@@ -74,7 +74,7 @@ it('denies a query for private documents even to their giver', async () => {
 describe.each(['details', 'photo'])('private/%s', documentId => {
   const path = `packages/id/private/${documentId}`;
 
-  it.each([
+  test.each([
     ['without a reservation', null, 0, ['owner']],
     ['during a reservation', 'collector', HOUR_MS, ['owner', 'collector']],
     ['after an unswept timeout', 'collector', -MINUTE_MS, ['owner']],

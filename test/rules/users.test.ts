@@ -9,7 +9,7 @@ describe('a profile', () => {
   const getWriters = changes =>
     getPermittedRoles(updateDocument('users/owner', changes));
 
-  it.each([
+  test.each([
     { language: 'pl' },
     { language: 'en' },
     { isEmailFallbackEnabled: false },
@@ -18,7 +18,7 @@ describe('a profile', () => {
     expect(await getWriters(changes)).toEqual(['owner']);
   });
 
-  it.each([
+  test.each([
     { isModerator: true },
     { accountType: 'business' },
     { status: 'suspended' },
@@ -33,7 +33,7 @@ describe('a profile', () => {
     expect(await getWriters(changes)).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['an unknown language', { language: 'de' }],
     ['a removed language', { language: deleteField() }],
     ['a switch that is not a boolean', { isEmailFallbackEnabled: 'yes' }],
@@ -47,7 +47,7 @@ describe('a profile', () => {
     expect(await getWriters(changes)).toEqual([]);
   });
 
-  it('denies a write while the account is being deleted', async () => {
+  test('denies a write while the account is being deleted', async () => {
     await seed('users/owner', { status: 'deleting' });
 
     expect(await getWriters({ language: 'pl' })).toEqual([]);
@@ -65,18 +65,18 @@ describe('a notification', () => {
     }),
   );
 
-  it('lets only its owner write readAt', async () => {
+  test('lets only its owner write readAt', async () => {
     expect(await getWriters({ readAt: Date.now() })).toEqual(['owner']);
   });
 
-  it.each([{ readAt: 'now' }, { readAt: 1, kind: 'package_hidden' }])(
+  test.each([{ readAt: 'now' }, { readAt: 1, kind: 'package_hidden' }])(
     'denies %j',
     async changes => {
       expect(await getWriters(changes)).toEqual([]);
     },
   );
 
-  it('denies a write while the account is being deleted', async () => {
+  test('denies a write while the account is being deleted', async () => {
     await seed('users/owner', { status: 'deleting' });
 
     expect(await getWriters({ readAt: 1 })).toEqual([]);

@@ -37,35 +37,37 @@ async function createUsers(server: TestServer) {
 }
 
 /** Each package is named after its state. Returns the id of the running reservation. */
-async function createPackages(call: CallByName): Promise<string> {
+async function createPackages(callByName: CallByName): Promise<string> {
   for (const packageId of ['open', 'reserved', 'pickedUp', 'flagged']) {
-    await call('postPackage', 'giver', {
+    await callByName('postPackage', 'giver', {
       ...buildPostRequest({}, START_TIME),
       packageId,
     });
   }
-  await call('reservePackage', 'collector', { packageId: 'pickedUp' });
-  await call('markPickedUp', 'collector', { packageId: 'pickedUp' });
-  await call('reservePackage', 'stranger', { packageId: 'flagged' });
-  await call('reportPackageMissing', 'stranger', { packageId: 'flagged' });
-  const { details } = (await call('reservePackage', 'collector', {
+  await callByName('reservePackage', 'collector', { packageId: 'pickedUp' });
+  await callByName('markPickedUp', 'collector', { packageId: 'pickedUp' });
+  await callByName('reservePackage', 'stranger', { packageId: 'flagged' });
+  await callByName('reportPackageMissing', 'stranger', {
+    packageId: 'flagged',
+  });
+  const { details } = (await callByName('reservePackage', 'collector', {
     packageId: 'reserved',
   })) as PackageReply;
   return details.reservationId;
 }
 
-async function createCommunityData(server: TestServer, call: CallByName) {
-  await call('addMachine', 'giver', {
+async function createCommunityData(server: TestServer, callByName: CallByName) {
+  await callByName('addMachine', 'giver', {
     machineId: 'machine',
     form: buildMachineForm(),
     isDistinct: true,
   });
-  await call('suggestProduct', 'giver', { product: SUGGESTED_PRODUCT });
-  await call('saveProduct', 'moderator', {
+  await callByName('suggestProduct', 'giver', { product: SUGGESTED_PRODUCT });
+  await callByName('saveProduct', 'moderator', {
     product: VERIFIED_PRODUCT,
     isNew: true,
   });
-  await call('saveAlertSubscription', 'stranger', buildAlertSettings());
+  await callByName('saveAlertSubscription', 'stranger', buildAlertSettings());
   await server.firestore
     .doc('inspectorates/14')
     .set({ ...INSPECTORATE_FORM, id: 14, voivodeship: 'mazowieckie' });
@@ -73,10 +75,10 @@ async function createCommunityData(server: TestServer, call: CallByName) {
 
 async function requestProof(
   server: TestServer,
-  call: CallByName,
+  callByName: CallByName,
   email: string,
 ) {
-  const { challengeId } = (await call('requestSignInCode', null, {
+  const { challengeId } = (await callByName('requestSignInCode', null, {
     email,
     language: 'en',
   })) as { challengeId: string };
@@ -87,18 +89,18 @@ async function requestProof(
 /** Stores everything that the examples refer to. */
 export async function createFixture(
   server: TestServer,
-  call: CallByName,
+  callByName: CallByName,
 ): Promise<GeneratedValues> {
   await createUsers(server);
-  const reservationId = await createPackages(call);
-  await createCommunityData(server, call);
+  const reservationId = await createPackages(callByName);
+  await createCommunityData(server, callByName);
   const caseId = getCaseId({ type: 'package', id: 'flagged' });
   const flagCase = await server.firestore.doc(`flagCases/${caseId}`).get();
   return {
     reservationId,
     caseRevision: flagCase.get('revision'),
     suggestedAt: START_TIME,
-    giverProof: await requestProof(server, call, 'giver@example.com'),
-    visitorProof: await requestProof(server, call, 'visitor@example.com'),
+    giverProof: await requestProof(server, callByName, 'giver@example.com'),
+    visitorProof: await requestProof(server, callByName, 'visitor@example.com'),
   };
 }

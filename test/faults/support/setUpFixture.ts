@@ -43,7 +43,7 @@ export function setUpFixture() {
   let fixtureDocuments: RawDocument[];
   let examples: ReturnType<typeof listExamples>;
 
-  const call: CallByName = (name, callerId, request) =>
+  const callByName: CallByName = (name, callerId, request) =>
     server.call(
       CALLABLES.get(name),
       callerId ? { id: callerId } : null,
@@ -60,26 +60,27 @@ export function setUpFixture() {
     );
   }
 
-  async function reset() {
+  async function restoreFixture() {
     resetFakes();
     await restoreDatabase(server, fixtureDocuments);
   }
 
   beforeAll(async () => {
     resetFakes();
-    examples = listExamples(await createFixture(server, call));
+    examples = listExamples(await createFixture(server, callByName));
     fixtureDocuments = await dumpDatabase(server);
   });
 
   return {
     server,
-    reset,
+    restoreFixture,
+    callByName,
     getExampleNames: () => Object.keys(examples).sort(),
     getCallerId: (name: string) => examples[name][0],
     getRequest: (name: string) => examples[name][1],
-    callExample: (name: string) => call(name, ...examples[name]),
+    callExample: (name: string) => callByName(name, ...examples[name]),
     callWith: (name: string, request: unknown) =>
-      call(name, examples[name][0], request),
+      callByName(name, examples[name][0], request),
 
     /** How the database differs from the fixture. Generated ids are masked. */
     async readChanges() {

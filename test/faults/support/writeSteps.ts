@@ -3,7 +3,7 @@ import type { TestServer } from '../../support/functions/setUpServer';
 
 /**
  * Runs `action` and counts its write steps: commits, transactions and new Auth
- * users. After step `lastStep`, the process counts as dead: that step takes
+ * users. After step `lastStep`, the process counts as crashed: that step takes
  * effect, but its result and every later step are an error.
  */
 export async function runWithCrash(
@@ -20,12 +20,12 @@ export async function runWithCrash(
       ...args
     ) {
       if (stepCount >= lastStep) {
-        throw new Error('The process is dead.');
+        throw new Error('The process has crashed.');
       }
       const step = ++stepCount;
       const result = await runStep.apply(this, args);
       if (step >= lastStep) {
-        throw new Error(`The process died after write step ${step}.`);
+        throw new Error(`The process crashed after write step ${step}.`);
       }
       return result;
     });

@@ -73,23 +73,23 @@ async function recordPackages(
   const packages = createPackageActions(server);
   const photoBase64 = await buildPhotoBase64();
   const ids = {
-    open: await packages.post(user, USER_FORM, photoBase64),
-    reservedByNeighbor: await packages.post(user, USER_FORM),
-    given: await packages.post(user, USER_FORM),
-    reservedByUser: await packages.post(neighbor, NEIGHBOR_FORM),
-    collected: await packages.post(neighbor, NEIGHBOR_FORM),
-    released: await packages.post(neighbor, NEIGHBOR_FORM),
+    open: await packages.postPackage(user, USER_FORM, photoBase64),
+    reservedByNeighbor: await packages.postPackage(user, USER_FORM),
+    given: await packages.postPackage(user, USER_FORM),
+    reservedByUser: await packages.postPackage(neighbor, NEIGHBOR_FORM),
+    collected: await packages.postPackage(neighbor, NEIGHBOR_FORM),
+    released: await packages.postPackage(neighbor, NEIGHBOR_FORM),
   };
   await sendNearbyAlerts(server.getContext(), ids.released);
-  await packages.reserve(neighbor, ids.reservedByNeighbor);
-  await packages.reserve(neighbor, ids.given);
+  await packages.reservePackage(neighbor, ids.reservedByNeighbor);
+  await packages.reservePackage(neighbor, ids.given);
   await packages.markPickedUp(neighbor, ids.given);
-  await packages.reserve(user, ids.collected);
+  await packages.reservePackage(user, ids.collected);
   await packages.markPickedUp(user, ids.collected);
-  await packages.reserve(user, ids.released);
+  await packages.reservePackage(user, ids.released);
   await packages.cancelReservation(user, ids.released);
 
-  const { details } = await packages.reserve(user, ids.reservedByUser);
+  const { details } = await packages.reservePackage(user, ids.reservedByUser);
   for (const [sender, text] of [
     [user, USER_DATA.message],
     [neighbor, NEIGHBOR_DATA.message],
@@ -109,10 +109,10 @@ async function recordMutualBlock(server: TestServer, user: Profile) {
   const blockedUser = await server.createUser({
     displayName: NEIGHBOR_DATA.displayName,
   });
-  const packageId = await packages.post(blockedUser, NEIGHBOR_FORM);
-  await packages.reserve(user, packageId);
-  await packages.block(blockedUser, packageId);
-  await packages.block(user, packageId);
+  const packageId = await packages.postPackage(blockedUser, NEIGHBOR_FORM);
+  await packages.reservePackage(user, packageId);
+  await packages.blockUser(blockedUser, packageId);
+  await packages.blockUser(user, packageId);
   return blockedUser;
 }
 

@@ -186,14 +186,14 @@ describe('races', () => {
       const proof = await account.requestProof(user);
 
       await Promise.allSettled([
-        packages.reserve(scenario.collector, scenario.packageId),
+        packages.reservePackage(scenario.collector, scenario.packageId),
         server
           .call(deleteAccountCallable, user, proof)
           .then(() => account.runFirstPass(user)),
       ]);
       await account.runFinalPass();
 
-      const { listing } = await packages.readStored(scenario.packageId);
+      const { listing } = await packages.readStoredPackage(scenario.packageId);
       expect(listing.status).toBe(expectedStatus);
       expect(await findTraces(server, [user.id, user.displayName])).toEqual([]);
     },

@@ -117,7 +117,9 @@ test('the photo is deleted', async () => {
 
   await account.deleteCompletely(user);
 
-  expect((await packages.readStored(packageIds.open)).photo).toBeUndefined();
+  expect(
+    (await packages.readStoredPackage(packageIds.open)).photo,
+  ).toBeUndefined();
 });
 
 test("another business's report is unchanged", async () => {

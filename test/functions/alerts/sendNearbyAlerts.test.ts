@@ -59,7 +59,7 @@ function createSubscribers(count, settings = {}) {
 }
 
 async function postAndAlert() {
-  const packageId = await actions.post(giver);
+  const packageId = await actions.postPackage(giver);
   await sendNearbyAlerts(server.getContext(), packageId);
   return packageId;
 }
@@ -123,12 +123,13 @@ test('a block in either direction prevents the alert', async () => {
 test.each([
   [
     'is already reserved',
-    async packageId => actions.reserve(await server.createUser(), packageId),
+    async packageId =>
+      actions.reservePackage(await server.createUser(), packageId),
   ],
   ['is over an hour old', async () => server.clock.advance(HOUR_MS + 1)],
 ])('a package that %s alerts nobody', async (_description, changePackage) => {
   const subscriber = await createSubscriber();
-  const packageId = await actions.post(giver);
+  const packageId = await actions.postPackage(giver);
   await changePackage(packageId);
 
   await sendNearbyAlerts(server.getContext(), packageId);
@@ -152,7 +153,7 @@ test('the daily cap holds until the next day', async () => {
 
 test('an event delivered three times notifies once and counts once', async () => {
   const subscriber = await createSubscriber({ dailyCap: 3 });
-  const [repeatedId, nextId] = await actions.postMany(giver, 2);
+  const [repeatedId, nextId] = await actions.postPackages(giver, 2);
   const pushGateway = createInboxPushGateway(
     server.firestore,
     server.clock.now,
@@ -180,7 +181,7 @@ test('more subscribers than one page holds are all alerted', async () => {
 
 test('reads do not grow with subscribers who do not match', async () => {
   await createSubscribers(2);
-  const [firstId, secondId] = await actions.postMany(giver, 2);
+  const [firstId, secondId] = await actions.postPackages(giver, 2);
   const countReads = packageId =>
     countDocumentReads(() => sendNearbyAlerts(server.getContext(), packageId));
   const readCount = await countReads(firstId);

@@ -12,6 +12,7 @@ import {
 } from '../../../functions/src/auth/signInLimits';
 import { verifySignInCodeCallable } from '../../../functions/src/auth/verifySignInCode';
 import { setUpServer } from '../../support/functions/setUpServer';
+import { getOutcome } from '../packages/getOutcome';
 
 const server = setUpServer();
 const EMAIL = 'ola@example.com';
@@ -38,15 +39,8 @@ async function signIn(email) {
   return JSON.parse(claims.toString()).uid;
 }
 
-function withWrongCode({ challengeId, code }) {
+function buildWrongProof({ challengeId, code }) {
   return { challengeId, code: code === '000000' ? '000001' : '000000' };
-}
-
-function getFailureCode(promise) {
-  return promise.then(
-    () => null,
-    error => error.failure.code,
-  );
 }
 
 function startNextHour() {
@@ -90,7 +84,7 @@ describe('requestSignInCode', () => {
       server.clock.advance(SIGN_IN_CODE_RESEND_DELAY_MS);
     }
 
-    expect(await getFailureCode(requestCode())).toBe('rate_limited');
+    expect(await getOutcome(requestCode())).toBe('rate_limited');
   });
 
   test('limits the codes an hour for one IP address', async () => {
@@ -98,13 +92,13 @@ describe('requestSignInCode', () => {
       await requestCode(`user${index}@example.com`);
     }
 
-    expect(await getFailureCode(requestCode())).toBe('rate_limited');
+    expect(await getOutcome(requestCode())).toBe('rate_limited');
   });
 
   test('refuses an email that would add a recipient', async () => {
     const email = 'ola@example.com\nBcc: other@example.com';
 
-    expect(await getFailureCode(requestCode(email))).toBe('invalid_input');
+    expect(await getOutcome(requestCode(email))).toBe('invalid_input');
   });
 });
 
@@ -130,35 +124,33 @@ describe('verifySignInCode', () => {
     const proof = await requestCode();
     await verifyCode(proof);
 
-    expect(await getFailureCode(verifyCode(proof))).toBe('code_expired');
+    expect(await getOutcome(verifyCode(proof))).toBe('code_expired');
   });
 
   test('refuses a code after its lifetime', async () => {
     const proof = await requestCode();
     server.clock.advance(SIGN_IN_CODE_LIFETIME_MS);
 
-    expect(await getFailureCode(verifyCode(proof))).toBe('code_expired');
+    expect(await getOutcome(verifyCode(proof))).toBe('code_expired');
   });
 
   test('refuses the right code after five wrong ones', async () => {
     const proof = await requestCode();
     for (let index = 0; index < SIGN_IN_CODE_MAX_ATTEMPTS; index++) {
-      await getFailureCode(verifyCode(withWrongCode(proof)));
+      await getOutcome(verifyCode(buildWrongProof(proof)));
     }
 
-    expect(await getFailureCode(verifyCode(proof))).toBe(
-      'code_attempts_exceeded',
-    );
+    expect(await getOutcome(verifyCode(proof))).toBe('code_attempts_exceeded');
   });
 
   test('checks at most five of 50 parallel guesses', async () => {
-    const guess = withWrongCode(await requestCode());
+    const guess = buildWrongProof(await requestCode());
 
-    const failureCodes = await Promise.all(
-      Array.from({ length: 50 }, () => getFailureCode(verifyCode(guess))),
+    const outcomes = await Promise.all(
+      Array.from({ length: 50 }, () => getOutcome(verifyCode(guess))),
     );
 
-    const checkedCodes = failureCodes.filter(code => code === 'code_invalid');
+    const checkedCodes = outcomes.filter(code => code === 'code_invalid');
     expect(checkedCodes.length).toBeLessThanOrEqual(SIGN_IN_CODE_MAX_ATTEMPTS);
   });
 });

@@ -15,23 +15,24 @@ beforeEach(async () => {
   ({ packageId, ...users } = await packages.createReservedPackage());
 });
 
-const block = (caller, id = packageId) => packages.block(caller, id);
-const unblock = (caller, blocked) =>
+const blockOtherParty = (caller, id = packageId) =>
+  packages.blockUser(caller, id);
+const unblockUser = (caller, blocked) =>
   server.call(unblockUserCallable, caller, { blockId: blocked.id });
 const readBlockedNames = async user =>
   (await getBlocksRef(server.firestore, user.id).get()).docs.map(
     snapshot => snapshot.data().displayName,
   );
 const reserveAgain = () =>
-  getOutcome(packages.reserve(users.collector, packageId));
+  getOutcome(packages.reservePackage(users.collector, packageId));
 
 describe.each([
   ['giver', 'collector', 'package_cancelled'],
   ['collector', 'giver', 'reservation_cancelled'],
 ])('a block by the %s', (role, otherRole, notificationKind) => {
-  it('is listed once, for the blocker only', async () => {
-    await block(users[role]);
-    await block(users[role]);
+  test('is listed once, for the blocker only', async () => {
+    await blockOtherParty(users[role]);
+    await blockOtherParty(users[role]);
 
     expect(await readBlockedNames(users[role])).toEqual([
       users[otherRole].displayName,
@@ -39,49 +40,51 @@ describe.each([
     expect(await readBlockedNames(users[otherRole])).toEqual([]);
   });
 
-  it('reopens the package and notifies the other party', async () => {
-    await block(users[role]);
+  test('reopens the package and notifies the other party', async () => {
+    await blockOtherParty(users[role]);
 
-    expect((await packages.readStored(packageId)).listing.status).toBe('open');
+    expect((await packages.readStoredPackage(packageId)).listing.status).toBe(
+      'open',
+    );
     expect(packages.getNotifiedKinds(users[otherRole])).toContain(
       notificationKind,
     );
   });
 
-  it('is not a no-show for the collector', async () => {
-    await block(users[role]);
+  test('is not a no-show for the collector', async () => {
+    await blockOtherParty(users[role]);
     server.clock.advance(4 * HOUR_MS);
 
-    const otherId = await packages.post(users.stranger);
-    const { details } = await packages.reserve(users.collector, otherId);
+    const otherId = await packages.postPackage(users.stranger);
+    const { details } = await packages.reservePackage(users.collector, otherId);
 
     expect(details.collector.reliability.recentNoShowCount).toBe(0);
   });
 
-  it('is possible after a timeout', async () => {
+  test('is possible after a timeout', async () => {
     server.clock.advance(4 * HOUR_MS);
 
-    expect((await block(users[role])).id).toBe(users[otherRole].id);
+    expect((await blockOtherParty(users[role])).id).toBe(users[otherRole].id);
   });
 
-  it('refuses reservations until the blocker lifts it', async () => {
-    await block(users[role]);
+  test('refuses reservations until the blocker lifts it', async () => {
+    await blockOtherParty(users[role]);
 
-    await unblock(users[otherRole], users[role]);
+    await unblockUser(users[otherRole], users[role]);
     expect(await reserveAgain()).toBe('package_unavailable');
 
-    await unblock(users[role], users[otherRole]);
+    await unblockUser(users[role], users[otherRole]);
     expect(await reserveAgain()).toBe('ok');
   });
 });
 
-it('ends reservations in both directions and no others', async () => {
+test('ends reservations in both directions and no others', async () => {
   const { giver, collector, stranger } = users;
-  await packages.reserve(giver, await packages.post(collector));
-  const unrelatedId = await packages.post(stranger);
-  await packages.reserve(collector, unrelatedId);
+  await packages.reservePackage(giver, await packages.postPackage(collector));
+  const unrelatedId = await packages.postPackage(stranger);
+  await packages.reservePackage(collector, unrelatedId);
 
-  await block(giver);
+  await blockOtherParty(giver);
 
   expect(await packages.readReservations(giver)).toEqual([]);
   expect(await packages.readReservations(collector)).toMatchObject([
@@ -89,36 +92,44 @@ it('ends reservations in both directions and no others', async () => {
   ]);
 });
 
-it('lets an earlier collector block the giver after a new reservation', async () => {
+test('lets an earlier collector block the giver after a new reservation', async () => {
   await packages.cancelReservation(users.collector, packageId);
-  await packages.reserve(users.stranger, packageId);
+  await packages.reservePackage(users.stranger, packageId);
 
-  expect((await block(users.collector)).id).toBe(users.giver.id);
+  expect((await blockOtherParty(users.collector)).id).toBe(users.giver.id);
 });
 
-it("does not apply a giver's retry to the next collector", async () => {
-  const { details } = await packages.readStored(packageId);
-  await packages.block(users.giver, packageId, details.reservationId);
-  await packages.reserve(users.stranger, packageId);
+test("does not apply a giver's retry to the next collector", async () => {
+  const { details } = await packages.readStoredPackage(packageId);
+  await packages.blockUser(users.giver, packageId, details.reservationId);
+  await packages.reservePackage(users.stranger, packageId);
 
-  const retry = packages.block(users.giver, packageId, details.reservationId);
+  const retry = packages.blockUser(
+    users.giver,
+    packageId,
+    details.reservationId,
+  );
 
   expect(await getOutcome(retry)).toBe('not_found');
   expect(await packages.readReservations(users.stranger)).toHaveLength(1);
 });
 
-it('refuses a user who is not a party', async () => {
-  expect(await getOutcome(block(users.stranger))).toBe('permission_denied');
+test('refuses a user who is not a party', async () => {
+  expect(await getOutcome(blockOtherParty(users.stranger))).toBe(
+    'permission_denied',
+  );
 });
 
-it('refuses a giver whose package nobody has reserved', async () => {
-  const openId = await packages.post(users.giver);
+test('refuses a giver whose package nobody has reserved', async () => {
+  const openId = await packages.postPackage(users.giver);
 
-  expect(await getOutcome(block(users.giver, openId))).toBe('not_found');
+  expect(await getOutcome(blockOtherParty(users.giver, openId))).toBe(
+    'not_found',
+  );
 });
 
-it("removes a deleted user from other users' lists", async () => {
-  await block(users.giver);
+test("removes a deleted user from other users' lists", async () => {
+  await blockOtherParty(users.giver);
 
   await deleteBlocksOfUser(server.firestore, users.collector.id);
 

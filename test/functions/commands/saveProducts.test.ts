@@ -61,7 +61,11 @@ describe.each([
 ])("a moderator's %s", (_action, contract, input, expectedName) => {
   beforeEach(async () => {
     await importProducts([product]);
-    await actions.moderate(await actions.createModerator(), contract, input);
+    await actions.callOperation(
+      await actions.createModerator(),
+      contract,
+      input,
+    );
   });
 
   test('survives the next import', async () => {

@@ -16,7 +16,7 @@ describe('a package', () => {
   test('is hidden by the third flag, and its giver is told', async () => {
     const { packageId, giver } = await actions.createFlaggedPackage(3);
 
-    const { listing } = await actions.readStored(packageId);
+    const { listing } = await actions.readStoredPackage(packageId);
     expect(listing).toMatchObject({ hidden: true, listed: false });
     expect(actions.getNotifiedKinds(giver)).toEqual(['package_hidden']);
   });
@@ -27,7 +27,9 @@ describe('a package', () => {
       [1, 2, 3].map(() => server.createUser()),
     );
 
-    await Promise.all(flaggers.map(flagger => actions.flag(flagger, target)));
+    await Promise.all(
+      flaggers.map(flagger => actions.flagContent(flagger, target)),
+    );
 
     expect(await actions.isHidden(packageId)).toBe(true);
     expect(actions.getNotifiedKinds(giver)).toEqual(['package_hidden']);
@@ -37,8 +39,8 @@ describe('a package', () => {
     const { target, stranger } = await actions.createFlaggedPackage(0);
 
     const replies = await Promise.all([
-      actions.flag(stranger, target),
-      actions.flag(stranger, target),
+      actions.flagContent(stranger, target),
+      actions.flagContent(stranger, target),
     ]);
 
     expect(replies.map(reply => reply.outcome).sort()).toEqual([
@@ -51,10 +53,14 @@ describe('a package', () => {
   test('is not hidden again by flags that were resolved', async () => {
     const { packageId, target, flaggers } =
       await actions.createFlaggedPackage(3);
-    await actions.decide(await actions.createModerator(), target, 'restore');
+    await actions.decideCase(
+      await actions.createModerator(),
+      target,
+      'restore',
+    );
 
     for (const flagger of flaggers) {
-      await actions.flag(flagger, target);
+      await actions.flagContent(flagger, target);
     }
     await actions.flagAsNewUsers(target, 2);
 
@@ -64,7 +70,9 @@ describe('a package', () => {
   test('cannot be flagged by its giver', async () => {
     const { target, giver } = await actions.createFlaggedPackage(0);
 
-    expect(await getOutcome(actions.flag(giver, target))).toBe('own_content');
+    expect(await getOutcome(actions.flagContent(giver, target))).toBe(
+      'own_content',
+    );
   });
 
   test.each(['missing', 'wrong_status'])(
@@ -72,7 +80,7 @@ describe('a package', () => {
     async reason => {
       const { target, stranger } = await actions.createFlaggedPackage(0);
 
-      const call = actions.flag(stranger, target, { reason });
+      const call = actions.flagContent(stranger, target, { reason });
 
       expect(await getOutcome(call)).toBe('invalid_input');
     },
@@ -83,7 +91,7 @@ describe('the stored flag', () => {
   test('has the note, and neither the location nor the photo', async () => {
     const { packageId } = await actions.createFlaggedPackage(1);
 
-    const { details } = await actions.readStored(packageId);
+    const { details } = await actions.readStoredPackage(packageId);
     const flags = await actions.readCollection('flags');
     const storedText = JSON.stringify([
       flags,
@@ -115,7 +123,9 @@ describe('the stored flag', () => {
 test('the 21st flag of a day is refused', async () => {
   const user = await server.createUser();
   const flagUnknownReport = () =>
-    getOutcome(actions.flag(user, { type: 'machine_report', id: 'unknown' }));
+    getOutcome(
+      actions.flagContent(user, { type: 'machine_report', id: 'unknown' }),
+    );
   for (let index = 0; index < 20; index += 1) {
     expect(await flagUnknownReport()).toBe('not_found');
   }
@@ -137,7 +147,7 @@ describe('a missing package', () => {
 
   test('is hidden when that flag is the third', async () => {
     const { packageId, collector } = await actions.createFlaggedPackage(2);
-    await actions.reserve(collector, packageId);
+    await actions.reservePackage(collector, packageId);
 
     await actions.reportMissing(collector, packageId);
 
@@ -155,7 +165,7 @@ describe('a doubted pickup', () => {
   test('concerns the collector', async () => {
     const { giver, collector, target } = await createPickup();
 
-    await actions.flag(giver, target);
+    await actions.flagContent(giver, target);
 
     expect(await actions.readCollection('flagCases')).toMatchObject([
       { authorId: collector.id, content: { type: 'pickup' } },
@@ -166,7 +176,7 @@ describe('a doubted pickup', () => {
     const { giver, packageId, target } = await createPickup();
     await actions.flagAsNewUsers({ type: 'package', id: packageId }, 2);
 
-    await actions.flag(giver, target);
+    await actions.flagContent(giver, target);
 
     expect(await actions.isHidden(packageId)).toBe(false);
   });
@@ -174,7 +184,7 @@ describe('a doubted pickup', () => {
   test('can be flagged only by the giver', async () => {
     const { stranger, target } = await createPickup();
 
-    expect(await getOutcome(actions.flag(stranger, target))).toBe(
+    expect(await getOutcome(actions.flagContent(stranger, target))).toBe(
       'permission_denied',
     );
   });
@@ -183,7 +193,9 @@ describe('a doubted pickup', () => {
     const { giver, packageId, target } = await createPickup();
     await actions.confirmHandover(giver, packageId);
 
-    expect(await getOutcome(actions.flag(giver, target))).toBe('invalid_input');
+    expect(await getOutcome(actions.flagContent(giver, target))).toBe(
+      'invalid_input',
+    );
   });
 });
 
@@ -192,5 +204,7 @@ test('a machine report cannot be flagged by its author', async () => {
   const machine = await actions.createMachine();
   const target = await actions.reportStatus(reporter, machine.id, 'full');
 
-  expect(await getOutcome(actions.flag(reporter, target))).toBe('own_content');
+  expect(await getOutcome(actions.flagContent(reporter, target))).toBe(
+    'own_content',
+  );
 });

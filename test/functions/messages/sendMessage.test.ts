@@ -10,6 +10,7 @@ import { getMessagesRef } from '../../../functions/src/messages/messagesRef';
 import { sendMessageCallable } from '../../../functions/src/messages/sendMessage';
 import { deleteMessagesOfUser } from '../../../functions/src/messages/deleteMessagesOfUser';
 import { setUpServer } from '../../support/functions/setUpServer';
+import { spyOnErrorLog } from '../../support/functions/spyOnErrorLog';
 import { createPackageActions } from '../packages/packageActions';
 
 const server = setUpServer();
@@ -20,8 +21,9 @@ const TEXT = 'Intercom code 4711';
 async function createThread() {
   const scenario = await actions.createReservedPackage();
   const { packageId } = scenario;
-  const { reservationId } = (await actions.readStored(packageId)).details;
-  const sendAs = (sender, overrides = {}) =>
+  const { reservationId } = (await actions.readStoredPackage(packageId))
+    .details;
+  const sendMessage = (sender, overrides = {}) =>
     server.call(sendMessageCallable, sender, {
       messageId: randomUUID(),
       packageId,
@@ -29,7 +31,7 @@ async function createThread() {
       content: { type: 'text', text: TEXT },
       ...overrides,
     });
-  return { ...scenario, reservationId, sendAs };
+  return { ...scenario, reservationId, sendMessage };
 }
 
 async function readMessages() {
@@ -48,9 +50,9 @@ function expectRefusal(call, code) {
 }
 
 test('a message is stored for the two parties and expires after 30 days', async () => {
-  const { giver, collector, reservationId, sendAs } = await createThread();
+  const { giver, collector, reservationId, sendMessage } = await createThread();
 
-  await sendAs(collector);
+  await sendMessage(collector);
 
   const [message] = await readMessages();
   expect(message).toMatchObject({
@@ -63,9 +65,9 @@ test('a message is stored for the two parties and expires after 30 days', async 
 });
 
 test('only the recipient is notified, without the text', async () => {
-  const { giver, collector, packageId, sendAs } = await createThread();
+  const { giver, collector, packageId, sendMessage } = await createThread();
 
-  await sendAs(giver);
+  await sendMessage(giver);
 
   expect(getMessagePayloads(giver)).toEqual([]);
   expect(getMessagePayloads(collector)).toEqual([
@@ -80,38 +82,39 @@ test('only the recipient is notified, without the text', async () => {
 });
 
 test('a retry has one effect', async () => {
-  const { giver, collector, sendAs } = await createThread();
+  const { giver, collector, sendMessage } = await createThread();
 
-  await sendAs(collector, { messageId: 'retried' });
-  await sendAs(collector, { messageId: 'retried' });
+  await sendMessage(collector, { messageId: 'retried' });
+  await sendMessage(collector, { messageId: 'retried' });
 
   expect(await readMessages()).toHaveLength(1);
   expect(getMessagePayloads(giver)).toHaveLength(1);
 });
 
 test("another sender's messageId is refused", async () => {
-  const { collector, stranger, sendAs } = await createThread();
-  await sendAs(collector, { messageId: 'taken' });
+  const { collector, stranger, sendMessage } = await createThread();
+  await sendMessage(collector, { messageId: 'taken' });
 
   await expectRefusal(
-    sendAs(stranger, { messageId: 'taken' }),
+    sendMessage(stranger, { messageId: 'taken' }),
     'invalid_input',
   );
 });
 
 test('a failing PushGateway does not fail the message', async () => {
-  const { collector, sendAs } = await createThread();
+  const { collector, sendMessage } = await createThread();
+  spyOnErrorLog();
   server.pushGateway.send.mockRejectedValue(new Error('The gateway is down.'));
 
-  await sendAs(collector);
+  await sendMessage(collector);
 
   expect(await readMessages()).toHaveLength(1);
 });
 
 test('a user who is not a party is refused', async () => {
-  const { stranger, sendAs } = await createThread();
+  const { stranger, sendMessage } = await createThread();
 
-  await expectRefusal(sendAs(stranger), 'permission_denied');
+  await expectRefusal(sendMessage(stranger), 'permission_denied');
 });
 
 test.each(['giver', 'collector'])(
@@ -123,7 +126,7 @@ test.each(['giver', 'collector'])(
       .doc(id)
       .set({ id, displayName, createdAt: server.clock.now });
 
-    await expectRefusal(thread.sendAs(thread[role]), 'permission_denied');
+    await expectRefusal(thread.sendMessage(thread[role]), 'permission_denied');
   },
 );
 
@@ -143,16 +146,19 @@ test.each([
 
   await endReservation(thread);
 
-  await expectRefusal(thread.sendAs(thread.collector), 'reservation_ended');
+  await expectRefusal(
+    thread.sendMessage(thread.collector),
+    'reservation_ended',
+  );
 });
 
 test('a late message for an earlier collector does not reach the next one', async () => {
-  const { giver, collector, stranger, packageId, sendAs } =
+  const { giver, collector, stranger, packageId, sendMessage } =
     await createThread();
   await actions.cancelReservation(collector, packageId);
-  await actions.reserve(stranger, packageId);
+  await actions.reservePackage(stranger, packageId);
 
-  await expectRefusal(sendAs(giver), 'reservation_ended');
+  await expectRefusal(sendMessage(giver), 'reservation_ended');
 });
 
 test.each([
@@ -177,8 +183,8 @@ test.each([
 });
 
 test('a message past the daily quota is refused', async () => {
-  const { collector, sendAs } = await createThread();
-  await sendAs(collector);
+  const { collector, sendMessage } = await createThread();
+  await sendMessage(collector);
   const { docs } = await server.firestore
     .collection(`users/${collector.id}/quotas`)
     .get();
@@ -186,14 +192,14 @@ test('a message past the daily quota is refused', async () => {
     .find(({ id }) => id.startsWith('sendMessage'))
     .ref.update({ useCount: DAILY_MESSAGE_LIMIT });
 
-  await expectRefusal(sendAs(collector), 'rate_limited');
+  await expectRefusal(sendMessage(collector), 'rate_limited');
 });
 
 test("deletion removes the user's threads and no other", async () => {
   const [deleted, kept] = [await createThread(), await createThread()];
-  await deleted.sendAs(deleted.collector);
-  await deleted.sendAs(deleted.giver);
-  await kept.sendAs(kept.giver);
+  await deleted.sendMessage(deleted.collector);
+  await deleted.sendMessage(deleted.giver);
+  await kept.sendMessage(kept.giver);
 
   await deleteMessagesOfUser(server.firestore, deleted.collector.id);
 

@@ -33,7 +33,9 @@ test.each([
   const caller = fields && (await server.createUser(fields));
 
   for (const contract of CONTRACTS) {
-    const outcome = await getOutcome(actions.moderate(caller, contract, {}));
+    const outcome = await getOutcome(
+      actions.callOperation(caller, contract, {}),
+    );
     expect([contract.name, outcome]).toEqual([contract.name, code]);
   }
 });
@@ -42,7 +44,11 @@ test('a revoked role takes effect at the next call', async () => {
   const moderator = await actions.createModerator();
   const getCounts = () =>
     getOutcome(
-      actions.moderate(moderator, moderationDomain.getQueueCountsContract, {}),
+      actions.callOperation(
+        moderator,
+        moderationDomain.getQueueCountsContract,
+        {},
+      ),
     );
   expect(await getCounts()).toBe('ok');
 
@@ -54,7 +60,7 @@ test('a revoked role takes effect at the next call', async () => {
 });
 
 test('an unknown operation is refused', async () => {
-  const call = actions.moderate(
+  const call = actions.callOperation(
     await actions.createModerator(),
     { name: 'grantRole' },
     {},

@@ -19,32 +19,36 @@ beforeEach(async () => {
   moderator = await actions.createModerator();
 });
 
-const suspend = user =>
-  actions.moderate(moderator, suspendAccountContract, {
+const suspendUser = user =>
+  actions.callOperation(moderator, suspendAccountContract, {
     userId: user.id,
     reason: 'Fake packages',
   });
-const reinstate = user =>
-  actions.moderate(moderator, reinstateAccountContract, { userId: user.id });
+const reinstateUser = user =>
+  actions.callOperation(moderator, reinstateAccountContract, {
+    userId: user.id,
+  });
 
 describe('suspension', () => {
   test('stops the user from posting until they are reinstated', async () => {
     const user = await server.createUser();
 
-    await suspend(user);
-    expect(await getOutcome(actions.post(user))).toBe('account_suspended');
+    await suspendUser(user);
+    expect(await getOutcome(actions.postPackage(user))).toBe(
+      'account_suspended',
+    );
 
-    await reinstate(user);
-    expect(await getOutcome(actions.post(user))).toBe('ok');
+    await reinstateUser(user);
+    expect(await getOutcome(actions.postPackage(user))).toBe('ok');
   });
 
   test("cancels a giver's reserved package and tells the collector", async () => {
     const { giver, collector, packageId } =
       await actions.createReservedPackage();
 
-    await suspend(giver);
+    await suspendUser(giver);
 
-    expect((await actions.readStored(packageId)).listing.status).toBe(
+    expect((await actions.readStoredPackage(packageId)).listing.status).toBe(
       'cancelled',
     );
     expect(actions.getNotifiedKinds(collector)).toEqual(['package_cancelled']);
@@ -54,9 +58,9 @@ describe('suspension', () => {
     const { giver, collector, packageId } =
       await actions.createReservedPackage();
 
-    await suspend(collector);
+    await suspendUser(collector);
 
-    const { listing, details } = await actions.readStored(packageId);
+    const { listing, details } = await actions.readStoredPackage(packageId);
     expect([listing.status, details.collectorId]).toEqual(['open', null]);
     expect(actions.getNotifiedKinds(giver)).toContain('reservation_cancelled');
   });
@@ -64,10 +68,10 @@ describe('suspension', () => {
   test('is logged once when retried', async () => {
     const user = await server.createUser();
 
-    await suspend(user);
-    await suspend(user);
+    await suspendUser(user);
+    await suspendUser(user);
 
-    const details = await actions.moderate(moderator, getAccountContract, {
+    const details = await actions.callOperation(moderator, getAccountContract, {
       userId: user.id,
     });
     expect(details.actions).toMatchObject([
@@ -76,25 +80,25 @@ describe('suspension', () => {
   });
 
   test('of oneself is refused', async () => {
-    expect(await getOutcome(suspend(moderator))).toBe('own_content');
+    expect(await getOutcome(suspendUser(moderator))).toBe('own_content');
   });
 
   test('of another moderator is refused', async () => {
     const colleague = await actions.createModerator('Igor');
 
-    expect(await getOutcome(suspend(colleague))).toBe('permission_denied');
+    expect(await getOutcome(suspendUser(colleague))).toBe('permission_denied');
   });
 });
 
 test('reinstating cannot revive an account that is being deleted', async () => {
   const user = await server.createUser({ status: 'deleting' });
 
-  expect(await getOutcome(reinstate(user))).toBe('not_found');
+  expect(await getOutcome(reinstateUser(user))).toBe('not_found');
 });
 
 describe('the account list', () => {
   async function listAccountIds(email) {
-    const page = await actions.moderate(moderator, listAccountsContract, {
+    const page = await actions.callOperation(moderator, listAccountsContract, {
       email,
       cursor: null,
     });
@@ -116,13 +120,17 @@ describe('the account list', () => {
 
 test('the log names who did what, newest first', async () => {
   const { giver, target } = await actions.createFlaggedPackage(1);
-  await actions.decide(moderator, target, 'hide');
+  await actions.decideCase(moderator, target, 'hide');
   server.clock.advance(MINUTE_MS);
-  await suspend(giver);
+  await suspendUser(giver);
 
-  const { items } = await actions.moderate(moderator, listActionsContract, {
-    cursor: null,
-  });
+  const { items } = await actions.callOperation(
+    moderator,
+    listActionsContract,
+    {
+      cursor: null,
+    },
+  );
 
   expect(items).toMatchObject([
     { kind: 'account_suspended', subject: { displayName: 'Ola' } },
@@ -135,9 +143,9 @@ test.each(['giver', 'flagger', 'moderator'])(
   async role => {
     const { giver, packageId, target, flaggers } =
       await actions.createFlaggedPackage(1);
-    const { note } = (await actions.readStored(packageId)).details;
-    await actions.decide(moderator, target, 'hide');
-    await suspend(giver);
+    const { note } = (await actions.readStoredPackage(packageId)).details;
+    await actions.decideCase(moderator, target, 'hide');
+    await suspendUser(giver);
     const [userId, ...texts] = {
       giver: [giver.id, note, 'Fake packages'],
       flagger: [flaggers[0].id, 'Looks wrong'],

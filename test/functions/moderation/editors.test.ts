@@ -31,7 +31,7 @@ describe('machines', () => {
       await actions.createMachine({ name, lat: coordinates.lat + offset });
     }
 
-    const { machines } = await actions.moderate(
+    const { machines } = await actions.callOperation(
       moderator,
       findMachinesContract,
       { coordinates },
@@ -49,7 +49,7 @@ describe('machines', () => {
   test('keep their status when corrected', async () => {
     const { id: machineId } = await actions.createMachine({ status: 'full' });
 
-    await actions.moderate(moderator, saveMachineContract, {
+    await actions.callOperation(moderator, saveMachineContract, {
       machineId,
       form: buildMachineForm({ name: 'Market Solec' }),
     });
@@ -63,7 +63,9 @@ describe('machines', () => {
   test('leave a tombstone when removed', async () => {
     const { id: machineId, name, lat, lng } = await actions.createMachine();
 
-    await actions.moderate(moderator, removeMachineContract, { machineId });
+    await actions.callOperation(moderator, removeMachineContract, {
+      machineId,
+    });
 
     expect(await actions.readCollection('machines')).toEqual([]);
     expect(await actions.readDocument(`machineRemovals/${machineId}`)).toEqual({
@@ -76,9 +78,11 @@ describe('machines', () => {
 
   test('are not revived by a correction after their removal', async () => {
     const { id: machineId } = await actions.createMachine();
-    await actions.moderate(moderator, removeMachineContract, { machineId });
+    await actions.callOperation(moderator, removeMachineContract, {
+      machineId,
+    });
 
-    const call = actions.moderate(moderator, saveMachineContract, {
+    const call = actions.callOperation(moderator, saveMachineContract, {
       machineId,
       form: buildMachineForm(),
     });
@@ -97,7 +101,7 @@ describe('an inspectorate', () => {
     emailVerified: false,
   };
   const saveOffice = (fields, inspectorateId = office.id) =>
-    actions.moderate(moderator, saveInspectorateContract, {
+    actions.callOperation(moderator, saveInspectorateContract, {
       inspectorateId,
       form: { ...office, ...fields },
     });

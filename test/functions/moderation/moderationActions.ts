@@ -11,7 +11,10 @@ import {
   getCaseId,
 } from '@kapsel/domain/flags';
 import type { ReportStatus } from '@kapsel/domain/machines';
-import { decideCaseContract } from '@kapsel/domain/moderation';
+import {
+  decideCaseContract,
+  listCasesContract,
+} from '@kapsel/domain/moderation';
 import { flagContentCallable } from '../../../functions/src/flags/flagContent';
 import { reportMachineStatusCallable } from '../../../functions/src/machines/reportMachineStatus';
 import { moderateCallable } from '../../../functions/src/moderation/moderate';
@@ -28,7 +31,7 @@ export function createModerationActions(server: TestServer) {
     ...packageActions,
     createModerator: (displayName = 'Marta') =>
       server.createUser({ displayName, isModerator: true }),
-    moderate: <Contract extends CallableContract>(
+    callOperation: <Contract extends CallableContract>(
       caller: User | null,
       { name }: Contract,
       input: RequestOf<Contract>,
@@ -37,21 +40,32 @@ export function createModerationActions(server: TestServer) {
         operation: name,
         input,
       }) as Promise<ResponseOf<Contract>>,
+    async listTargetIds(moderator: User, filter: 'queued' | 'hidden') {
+      const page = await actions.callOperation(moderator, listCasesContract, {
+        filter,
+        cursor: null,
+      });
+      return page.items.map(flagCase => flagCase.content.id);
+    },
     readRevision: async (target: FlagTarget): Promise<number> =>
       (await actions.readDocument(`flagCases/${getCaseId(target)}`))?.revision,
     /** `revision` defaults to the stored one. */
-    decide: async (
+    decideCase: async (
       caller: User,
       target: FlagTarget,
       decision: CaseDecision,
       revision?: number,
     ) =>
-      actions.moderate(caller, decideCaseContract, {
+      actions.callOperation(caller, decideCaseContract, {
         target,
         decision,
         revision: revision ?? (await actions.readRevision(target)),
       }),
-    flag: (caller: User, target: FlagTarget, form: Partial<FlagForm> = {}) =>
+    flagContent: (
+      caller: User,
+      target: FlagTarget,
+      form: Partial<FlagForm> = {},
+    ) =>
       server.call(flagContentCallable, caller, {
         target,
         form: { reason: 'other', comment: 'Looks wrong', ...form },
@@ -61,7 +75,7 @@ export function createModerationActions(server: TestServer) {
       const flaggers: User[] = [];
       while (flaggers.length < userCount) {
         const flagger = await server.createUser();
-        await actions.flag(flagger, target);
+        await actions.flagContent(flagger, target);
         flaggers.push(flagger);
       }
       return flaggers;
@@ -91,7 +105,7 @@ export function createModerationActions(server: TestServer) {
       return { type: 'machine_report', id: reportId } as FlagTarget;
     },
     isHidden: async (packageId: string) =>
-      (await packageActions.readStored(packageId)).listing?.hidden,
+      (await packageActions.readStoredPackage(packageId)).listing?.hidden,
     readDocument: async (path: string) =>
       (await server.firestore.doc(path).get()).data(),
     async readCollection(name: string) {

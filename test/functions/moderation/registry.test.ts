@@ -31,12 +31,12 @@ async function suggestProduct(author?) {
   return { product, barcode: product.barcode, suggestedAt: server.clock.now };
 }
 
-const approve = (caller, suggestion) =>
-  actions.moderate(caller, approveSuggestionContract, suggestion);
-const reject = (caller, suggestion) =>
-  actions.moderate(caller, rejectSuggestionContract, suggestion);
+const approveSuggestion = (caller, suggestion) =>
+  actions.callOperation(caller, approveSuggestionContract, suggestion);
+const rejectSuggestion = (caller, suggestion) =>
+  actions.callOperation(caller, rejectSuggestionContract, suggestion);
 const saveProduct = (product, isNew) =>
-  actions.moderate(moderator, saveProductContract, { product, isNew });
+  actions.callOperation(moderator, saveProductContract, { product, isNew });
 const readProduct = barcode =>
   actions.readDocument(`depositProducts/${barcode}`);
 
@@ -44,7 +44,7 @@ describe('a suggestion', () => {
   test('is approved with corrections', async () => {
     const { product, barcode, suggestedAt } = await suggestProduct();
 
-    await approve(moderator, {
+    await approveSuggestion(moderator, {
       product: { ...product, volumeMl: 500 },
       suggestedAt,
     });
@@ -59,7 +59,7 @@ describe('a suggestion', () => {
   test('leaves the registry when rejected', async () => {
     const suggestion = await suggestProduct();
 
-    await reject(moderator, suggestion);
+    await rejectSuggestion(moderator, suggestion);
 
     expect(await readProduct(suggestion.barcode)).toBeUndefined();
   });
@@ -69,8 +69,8 @@ describe('a suggestion', () => {
     const colleague = await actions.createModerator('Igor');
 
     const [approveOutcome, rejectOutcome] = await Promise.all([
-      getOutcome(approve(moderator, suggestion)),
-      getOutcome(reject(colleague, suggestion)),
+      getOutcome(approveSuggestion(moderator, suggestion)),
+      getOutcome(rejectSuggestion(colleague, suggestion)),
     ]);
 
     expect([approveOutcome, rejectOutcome].sort()).toEqual([
@@ -84,7 +84,7 @@ describe('a suggestion', () => {
 
   test('is not affected by a retried rejection of an earlier one', async () => {
     const earlier = await suggestProduct();
-    await reject(moderator, earlier);
+    await rejectSuggestion(moderator, earlier);
     server.clock.advance(1);
     await server.call(
       suggestProductCallable,
@@ -92,13 +92,13 @@ describe('a suggestion', () => {
       earlier,
     );
 
-    await reject(moderator, earlier);
+    await rejectSuggestion(moderator, earlier);
 
     expect(await actions.readCollection('productSuggestions')).toHaveLength(1);
   });
 
   test.each([
-    ['the queue', suggestion => approve(moderator, suggestion)],
+    ['the queue', suggestion => approveSuggestion(moderator, suggestion)],
     ['the registry editor', ({ product }) => saveProduct(product, false)],
   ])('cannot be approved by its author in %s', async (_screen, approveOwn) => {
     const suggestion = await suggestProduct(moderator);
@@ -113,9 +113,9 @@ test('paging skips no suggestion of equal age when one is decided in between', a
     await suggestProduct(author);
   }
   const listPage = cursor =>
-    actions.moderate(moderator, listSuggestionsContract, { cursor });
+    actions.callOperation(moderator, listSuggestionsContract, { cursor });
   const firstPage = await listPage(null);
-  await approve(moderator, {
+  await approveSuggestion(moderator, {
     ...firstPage.items.at(-1),
     suggestedAt: server.clock.now,
   });
@@ -145,10 +145,14 @@ describe('the registry editor', () => {
       true,
     );
 
-    const page = await actions.moderate(moderator, searchProductsContract, {
-      text,
-      cursor: null,
-    });
+    const page = await actions.callOperation(
+      moderator,
+      searchProductsContract,
+      {
+        text,
+        cursor: null,
+      },
+    );
 
     expect(page.items.map(product => product.name)).toEqual(names);
   });
@@ -181,7 +185,7 @@ describe('the registry editor', () => {
   test('does not revive a removed product by editing it', async () => {
     const product = buildProductInput();
     await saveProduct(product, true);
-    await actions.moderate(moderator, deleteProductContract, product);
+    await actions.callOperation(moderator, deleteProductContract, product);
 
     expect(await getOutcome(saveProduct(product, false))).toBe('not_found');
     expect(await readProduct(product.barcode)).toBeUndefined();

@@ -20,27 +20,27 @@ beforeEach(async () => {
 });
 
 describe('pickup', () => {
-  it('by the collector notifies the giver', async () => {
+  test('by the collector notifies the giver', async () => {
     const { listing } = await packages.markPickedUp(collector, packageId);
 
     expect(listing).toMatchObject({ status: 'picked_up', listed: false });
     expect(packages.getNotifiedKinds(giver)).toEqual(['package_picked_up']);
   });
 
-  it('by the giver notifies the collector', async () => {
+  test('by the giver notifies the collector', async () => {
     const { listing } = await packages.confirmHandover(giver, packageId);
 
     expect(listing.status).toBe('picked_up');
     expect(packages.getNotifiedKinds(collector)).toEqual(['package_picked_up']);
   });
 
-  it("extends the collector's access to the completion deadline", async () => {
+  test("extends the collector's access to the completion deadline", async () => {
     const { details } = await packages.markPickedUp(collector, packageId);
 
     expect(details.reservedUntil).toBe(server.clock.now + 72 * HOUR_MS);
   });
 
-  it('moves each counter once when both parties confirm it twice', async () => {
+  test('moves each counter once when both parties confirm it twice', async () => {
     for (let round = 0; round < 2; round += 1) {
       await packages.markPickedUp(collector, packageId);
       await packages.confirmHandover(giver, packageId);
@@ -50,7 +50,7 @@ describe('pickup', () => {
     expect((await packages.readProfile(collector)).collectedCount).toBe(1);
   });
 
-  it('gives no details to a retry after completion', async () => {
+  test('gives no details to a retry after completion', async () => {
     await packages.markPickedUp(collector, packageId);
     server.clock.advance(72 * HOUR_MS);
 
@@ -62,7 +62,7 @@ describe('pickup', () => {
 });
 
 describe('cancelling the reservation', () => {
-  it("reopens the package and ends the collector's access", async () => {
+  test("reopens the package and ends the collector's access", async () => {
     expect(
       await packages.cancelReservation(collector, packageId),
     ).toMatchObject({
@@ -72,16 +72,16 @@ describe('cancelling the reservation', () => {
     expect(await packages.readReservations(collector)).toEqual([]);
   });
 
-  it('notifies the giver once, also after a retry', async () => {
+  test('notifies the giver once, also after a retry', async () => {
     await packages.cancelReservation(collector, packageId);
     await packages.cancelReservation(collector, packageId);
 
     expect(packages.getNotifiedKinds(giver)).toEqual(['reservation_cancelled']);
   });
 
-  it("leaves the next collector's reservation intact on a late retry", async () => {
+  test("leaves the next collector's reservation intact on a late retry", async () => {
     await packages.cancelReservation(collector, packageId);
-    await packages.reserve(stranger, packageId);
+    await packages.reservePackage(stranger, packageId);
 
     expect(
       await packages.cancelReservation(collector, packageId),
@@ -93,58 +93,58 @@ describe('cancelling the reservation', () => {
 });
 
 describe('cancelling the package', () => {
-  it('notifies the collector once and ends their access', async () => {
-    await packages.cancel(giver, packageId);
-    await packages.cancel(giver, packageId);
+  test('notifies the collector once and ends their access', async () => {
+    await packages.cancelPackage(giver, packageId);
+    await packages.cancelPackage(giver, packageId);
 
     expect(packages.getNotifiedKinds(collector)).toEqual(['package_cancelled']);
-    expect(await packages.readStored(packageId)).toMatchObject({
+    expect(await packages.readStoredPackage(packageId)).toMatchObject({
       listing: { status: 'cancelled', listed: false },
       details: { collectorId: null },
     });
   });
 
-  it('succeeds when the PushGateway fails', async () => {
+  test('succeeds when the PushGateway fails', async () => {
     spyOnErrorLog();
     server.pushGateway.send.mockRejectedValue(new Error('Gateway is down.'));
 
-    const { listing } = await packages.cancel(giver, packageId);
+    const { listing } = await packages.cancelPackage(giver, packageId);
 
     expect(listing.status).toBe('cancelled');
   });
 
-  it('is refused when the giver saw an open package', async () => {
-    expect(await getOutcome(packages.cancel(giver, packageId, 'open'))).toBe(
-      'package_not_editable',
-    );
+  test('is refused when the giver saw an open package', async () => {
+    expect(
+      await getOutcome(packages.cancelPackage(giver, packageId, 'open')),
+    ).toBe('package_not_editable');
   });
 });
 
 describe('a missing package', () => {
-  it('reopens with a warning for the next collector', async () => {
+  test('reopens with a warning for the next collector', async () => {
     expect(await packages.reportMissing(collector, packageId)).toMatchObject({
       listing: { status: 'open', missingReportedAt: server.clock.now },
       details: null,
     });
   });
 
-  it('notifies the giver once, also after a retry', async () => {
+  test('notifies the giver once, also after a retry', async () => {
     await packages.reportMissing(collector, packageId);
     await packages.reportMissing(collector, packageId);
 
     expect(packages.getNotifiedKinds(giver)).toEqual(['package_missing']);
   });
 
-  it('is not a no-show', async () => {
+  test('is not a no-show', async () => {
     await packages.reportMissing(collector, packageId);
     server.clock.advance(4 * HOUR_MS);
 
-    const { details } = await packages.reserve(collector, packageId);
+    const { details } = await packages.reservePackage(collector, packageId);
 
     expect(details.collector.reliability.recentNoShowCount).toBe(0);
   });
 
-  it('loses its warning when the giver confirms it', async () => {
+  test('loses its warning when the giver confirms it', async () => {
     await packages.reportMissing(collector, packageId);
 
     const { listing } = await packages.confirmPresent(giver, packageId);
@@ -160,7 +160,7 @@ const correctCounts = (caller, id) =>
   });
 
 describe('corrected counts', () => {
-  it("reach the listing and the collector's copy", async () => {
+  test("reach the listing and the collector's copy", async () => {
     await packages.markPickedUp(collector, packageId);
 
     const { listing } = await correctCounts(giver, packageId);
@@ -172,9 +172,9 @@ describe('corrected counts', () => {
   });
 });
 
-it.each([
-  ['edit', packages.edit, 'permission_denied'],
-  ['cancel', packages.cancel, 'permission_denied'],
+test.each([
+  ['edit', packages.editPackage, 'permission_denied'],
+  ['cancel', packages.cancelPackage, 'permission_denied'],
   ['confirmHandover', packages.confirmHandover, 'permission_denied'],
   ['confirmPresent', packages.confirmPresent, 'permission_denied'],
   ['correctCounts', correctCounts, 'permission_denied'],

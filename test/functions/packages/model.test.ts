@@ -25,14 +25,14 @@ const USER_COUNT = 3;
 // Steps choose among the newest packages, most of which are still on offer.
 const CANDIDATE_COUNT = 8;
 const ACTION_WEIGHTS = {
-  post: 4,
-  reserve: 15,
+  postPackage: 4,
+  reservePackage: 15,
   cancelReservation: 1,
   reportMissing: 1,
   markPickedUp: 2,
   confirmHandover: 1,
-  cancel: 1,
-  edit: 1,
+  cancelPackage: 1,
+  editPackage: 1,
   toggleHidden: 1,
   advanceClock: 2,
   sweep: 1,
@@ -57,7 +57,7 @@ let refusalCodes;
 
 async function postPackage(giver) {
   items.unshift({
-    id: await packages.post(giver, {}, await buildPhotoBase64()),
+    id: await packages.postPackage(giver, {}, await buildPhotoBase64()),
     giverId: giver.id,
     status: 'open',
     hidden: false,
@@ -68,7 +68,11 @@ async function postPackage(giver) {
 }
 
 function chooseCaller({ action, userIndex, isByParty }, item) {
-  const isGiverAction = ['confirmHandover', 'cancel', 'edit'].includes(action);
+  const isGiverAction = [
+    'confirmHandover',
+    'cancelPackage',
+    'editPackage',
+  ].includes(action);
   const partyId = isGiverAction ? item.giverId : item.collectorId;
   return isByParty && partyId ? { id: partyId } : users[userIndex];
 }
@@ -95,7 +99,7 @@ async function callTransition(action, caller, item) {
 async function runStep(step) {
   const item = items[step.packageIndex];
   switch (step.action) {
-    case 'post':
+    case 'postPackage':
       return postPackage(users[step.isByParty ? 0 : step.userIndex]);
     case 'sweep':
       return runSweep(server.getContext());
@@ -158,7 +162,7 @@ function checkUser(database, { id }) {
   expect(new Set(sentIds).size).toBe(sentIds.length);
 }
 
-it.each([1, 2])(
+test.each([1, 2])(
   'matches the model after every random step, with seed %i',
   async seed => {
     users = await Promise.all(

@@ -31,7 +31,7 @@ export function createPackageActions(server: TestServer) {
 
   const actions = {
     /** Returns the new package's id. */
-    async post(
+    async postPackage(
       giver: User,
       form: Partial<PackageForm> = {},
       photoBase64: string | null = null,
@@ -43,14 +43,14 @@ export function createPackageActions(server: TestServer) {
       });
       return request.packageId;
     },
-    async postMany(giver: User, packageCount: number) {
+    async postPackages(giver: User, packageCount: number) {
       const packageIds: string[] = [];
       while (packageIds.length < packageCount) {
-        packageIds.push(await actions.post(giver));
+        packageIds.push(await actions.postPackage(giver));
       }
       return packageIds;
     },
-    edit: (
+    editPackage: (
       giver: User,
       packageId: string,
       form: Partial<PackageForm> = {},
@@ -61,13 +61,13 @@ export function createPackageActions(server: TestServer) {
         form: buildPackageForm(form, server.clock.now),
         photoBase64,
       }),
-    cancel: (
+    cancelPackage: (
       giver: User,
       packageId: string,
       expectedStatus: 'open' | 'reserved' = 'reserved',
     ) =>
       server.call(cancelPackageCallable, giver, { packageId, expectedStatus }),
-    reserve: createTransitionCall(reservePackageCallable),
+    reservePackage: createTransitionCall(reservePackageCallable),
     cancelReservation: createTransitionCall(cancelReservationCallable),
     markPickedUp: createTransitionCall(markPickedUpCallable),
     confirmHandover: createTransitionCall(confirmHandoverCallable),
@@ -75,8 +75,8 @@ export function createPackageActions(server: TestServer) {
     confirmPresent: createTransitionCall(confirmPackagePresentCallable),
 
     /** `reservationId` defaults to the package's latest reservation. */
-    async block(caller: User, packageId: string, reservationId?: string) {
-      const { details } = await actions.readStored(packageId);
+    async blockUser(caller: User, packageId: string, reservationId?: string) {
+      const { details } = await actions.readStoredPackage(packageId);
       return server.call(blockUserCallable, caller, {
         packageId,
         reservationId: reservationId ?? details?.lastReservationId ?? null,
@@ -88,16 +88,16 @@ export function createPackageActions(server: TestServer) {
         server.createUser({ displayName: 'Bartek' }),
         server.createUser({ displayName: 'Celina' }),
       ]);
-      const packageId = await actions.post(giver, {}, photoBase64);
+      const packageId = await actions.postPackage(giver, {}, photoBase64);
       return { giver, collector, stranger, packageId };
     },
     async createReservedPackage(photoBase64: string | null = null) {
       const scenario = await actions.createOpenPackage(photoBase64);
-      await actions.reserve(scenario.collector, scenario.packageId);
+      await actions.reservePackage(scenario.collector, scenario.packageId);
       return scenario;
     },
 
-    async readStored(packageId: string) {
+    async readStoredPackage(packageId: string) {
       const refs = getPackageRefs(server.firestore, packageId);
       const [listing, details, photo, record] = await Promise.all([
         refs.listing.get(),

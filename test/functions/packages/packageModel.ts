@@ -15,13 +15,13 @@ export interface ModelPackage {
 }
 
 export type ModelAction =
-  | 'reserve'
+  | 'reservePackage'
   | 'cancelReservation'
   | 'reportMissing'
   | 'markPickedUp'
   | 'confirmHandover'
-  | 'cancel'
-  | 'edit';
+  | 'cancelPackage'
+  | 'editPackage';
 
 export function advanceModel(item: ModelPackage, now: number): void {
   if (item.status === 'reserved' && now >= item.deadline) {
@@ -62,7 +62,7 @@ export function getExpectedChanges(
   const isHolder = isReserved && item.collectorId === userId;
   const pickup = { status: 'picked_up', deadline: now + 72 * HOUR_MS };
   switch (action) {
-    case 'reserve':
+    case 'reservePackage':
       return isOpen &&
         !isGiver &&
         !item.hidden &&
@@ -80,11 +80,11 @@ export function getExpectedChanges(
       return isHolder ? pickup : null;
     case 'confirmHandover':
       return isGiver && isReserved ? pickup : null;
-    case 'cancel':
+    case 'cancelPackage':
       return isGiver && (isOpen || isReserved)
         ? { status: 'cancelled', collectorId: null }
         : null;
-    case 'edit':
+    case 'editPackage':
       return isGiver && isOpen ? { availableUntil: now + 48 * HOUR_MS } : null;
   }
 }

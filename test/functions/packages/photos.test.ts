@@ -14,7 +14,7 @@ const packages = createPackageActions(server);
 const encodeBuffer = buffer => encodePhoto(buffer.toString('base64'));
 
 describe('encoding', () => {
-  it('stores a JPEG with orientation 6 and GPS tags upright, with no metadata', async () => {
+  test('stores a JPEG with orientation 6 and GPS tags upright, with no metadata', async () => {
     const upload = await createImage(80, 40)
       .withMetadata({ orientation: 6 })
       .withExifMerge({ IFD3: { GPSLatitude: '52/1 14/1 22/1' } })
@@ -26,7 +26,7 @@ describe('encoding', () => {
       upload.toString('base64'),
     );
 
-    const { photo } = await packages.readStored(packageId);
+    const { photo } = await packages.readStoredPackage(packageId);
     const { width, height, exif, icc, xmp } = await sharp(
       photo.jpeg,
     ).metadata();
@@ -36,7 +36,7 @@ describe('encoding', () => {
     });
   });
 
-  it('scales the longer side down to 1600 px', async () => {
+  test('scales the longer side down to 1600 px', async () => {
     const jpeg = await encodePhoto(await buildPhotoBase64(3200, 800));
 
     expect(await sharp(jpeg).metadata()).toMatchObject({
@@ -45,7 +45,7 @@ describe('encoding', () => {
     });
   });
 
-  it('fits an image of pure noise into 700 KB', async () => {
+  test('fits an image of pure noise into 700 KB', async () => {
     const raw = { width: 1600, height: 1600, channels: 3 };
     const upload = await sharp(randomBytes(1600 * 1600 * 3), { raw })
       .jpeg({ quality: 90 })
@@ -54,7 +54,7 @@ describe('encoding', () => {
     expect((await encodeBuffer(upload)).length).toBeLessThanOrEqual(700_000);
   });
 
-  it('refuses huge dimensions from the header alone', async () => {
+  test('refuses huge dimensions from the header alone', async () => {
     const png = await createImage(8, 8).png().toBuffer();
     // The IHDR chunk: width, height and the checksum over bytes 12 to 28.
     png.writeUInt32BE(30_000, 16);
@@ -67,7 +67,7 @@ describe('encoding', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['text', Buffer.from('not an image')],
     ['an empty file', Buffer.alloc(0)],
     ['a file over 5 MB', Buffer.alloc(5 * 1024 * 1024 + 1)],
@@ -78,61 +78,68 @@ describe('encoding', () => {
 });
 
 describe('the photo document', () => {
-  it('is kept by an edit that omits the photo', async () => {
+  test('is kept by an edit that omits the photo', async () => {
     const { giver, packageId } = await packages.createOpenPackage(
       await buildPhotoBase64(),
     );
-    const { photo } = await packages.readStored(packageId);
+    const { photo } = await packages.readStoredPackage(packageId);
 
-    const { details } = await packages.edit(giver, packageId);
+    const { details } = await packages.editPackage(giver, packageId);
 
     expect(details.photoPath).toBe(`packages/${packageId}/private/photo`);
-    expect((await packages.readStored(packageId)).photo).toEqual(photo);
+    expect((await packages.readStoredPackage(packageId)).photo).toEqual(photo);
   });
 
-  it('is replaced by an edit with a new photo', async () => {
+  test('is replaced by an edit with a new photo', async () => {
     const { giver, packageId } = await packages.createOpenPackage(
       await buildPhotoBase64(),
     );
 
-    await packages.edit(giver, packageId, {}, await buildPhotoBase64(64, 64));
+    await packages.editPackage(
+      giver,
+      packageId,
+      {},
+      await buildPhotoBase64(64, 64),
+    );
 
-    const { photo } = await packages.readStored(packageId);
+    const { photo } = await packages.readStoredPackage(packageId);
     expect((await sharp(photo.jpeg).metadata()).width).toBe(64);
   });
 
-  it('is deleted by an edit with a null photo', async () => {
+  test('is deleted by an edit with a null photo', async () => {
     const { giver, packageId } = await packages.createOpenPackage(
       await buildPhotoBase64(),
     );
 
-    await packages.edit(giver, packageId, {}, null);
+    await packages.editPackage(giver, packageId, {}, null);
 
-    expect(await packages.readStored(packageId)).toMatchObject({
+    expect(await packages.readStoredPackage(packageId)).toMatchObject({
       listing: { hasPhoto: false },
       details: { photoPath: null },
       photo: undefined,
     });
   });
 
-  it('grants the collector access until the reservation ends', async () => {
+  test('grants the collector access until the reservation ends', async () => {
     const { collector, packageId } = await packages.createReservedPackage(
       await buildPhotoBase64(),
     );
 
-    expect((await packages.readStored(packageId)).photo).toMatchObject({
+    expect((await packages.readStoredPackage(packageId)).photo).toMatchObject({
       collectorId: collector.id,
       reservedUntil: server.clock.now + 3 * HOUR_MS,
     });
   });
 
-  it('drops a collector who cancels', async () => {
+  test('drops a collector who cancels', async () => {
     const { collector, packageId } = await packages.createReservedPackage(
       await buildPhotoBase64(),
     );
 
     await packages.cancelReservation(collector, packageId);
 
-    expect((await packages.readStored(packageId)).photo.collectorId).toBeNull();
+    expect(
+      (await packages.readStoredPackage(packageId)).photo.collectorId,
+    ).toBeNull();
   });
 });

@@ -10,7 +10,7 @@ import { createPackageActions } from './packageActions';
 const server = setUpServer();
 const packages = createPackageActions(server);
 
-const race = (...calls) => Promise.all(calls.map(getOutcome));
+const getOutcomes = (...calls) => Promise.all(calls.map(getOutcome));
 const countOutcome = (outcomes, expected) =>
   outcomes.filter(outcome => outcome === expected).length;
 
@@ -19,17 +19,19 @@ async function deleteAccount(user) {
   await detachUserFromPackages(server.getContext(), user.id);
 }
 
-it('gives a package to one of 50 collectors, in each of 20 rounds', async () => {
+test('gives a package to one of 50 collectors, in each of 20 rounds', async () => {
   const giver = await server.createUser();
   const collectors = await Promise.all(
     Array.from({ length: 50 }, () => server.createUser()),
   );
 
   for (let round = 0; round < 20; round += 1) {
-    const packageId = await packages.post(giver);
+    const packageId = await packages.postPackage(giver);
 
-    const outcomes = await race(
-      ...collectors.map(collector => packages.reserve(collector, packageId)),
+    const outcomes = await getOutcomes(
+      ...collectors.map(collector =>
+        packages.reservePackage(collector, packageId),
+      ),
     );
 
     expect(countOutcome(outcomes, 'ok')).toBe(1);
@@ -39,12 +41,14 @@ it('gives a package to one of 50 collectors, in each of 20 rounds', async () => 
   }
 }, 240_000);
 
-it('gives one collector exactly 3 of 10 packages requested at once', async () => {
+test('gives one collector exactly 3 of 10 packages requested at once', async () => {
   const collector = await server.createUser();
-  const packageIds = await packages.postMany(await server.createUser(), 10);
+  const packageIds = await packages.postPackages(await server.createUser(), 10);
 
-  const outcomes = await race(
-    ...packageIds.map(packageId => packages.reserve(collector, packageId)),
+  const outcomes = await getOutcomes(
+    ...packageIds.map(packageId =>
+      packages.reservePackage(collector, packageId),
+    ),
   );
 
   expect(countOutcome(outcomes, 'ok')).toBe(3);
@@ -52,7 +56,7 @@ it('gives one collector exactly 3 of 10 packages requested at once', async () =>
   expect(await packages.readReservations(collector)).toHaveLength(3);
 });
 
-it('counts one pickup when both parties confirm at once', async () => {
+test('counts one pickup when both parties confirm at once', async () => {
   const { giver, collector, packageId } =
     await packages.createReservedPackage();
 
@@ -66,29 +70,31 @@ it('counts one pickup when both parties confirm at once', async () => {
 });
 
 describe('reserve racing', () => {
-  it('an edit gives the collector the stored note', async () => {
+  test('an edit gives the collector the stored note', async () => {
     const { giver, collector, packageId } = await packages.createOpenPackage();
 
     const [reply, editOutcome] = await Promise.all([
-      packages.reserve(collector, packageId),
-      getOutcome(packages.edit(giver, packageId, { note: 'behind the shed' })),
+      packages.reservePackage(collector, packageId),
+      getOutcome(
+        packages.editPackage(giver, packageId, { note: 'behind the shed' }),
+      ),
     ]);
 
     expect([
       ['ok', 'behind the shed'],
       ['package_not_editable', 'two bags by the gate'],
     ]).toContainEqual([editOutcome, reply.details.note]);
-    expect((await packages.readStored(packageId)).details).toEqual(
+    expect((await packages.readStoredPackage(packageId)).details).toEqual(
       reply.details,
     );
   });
 
-  it('a delete lets exactly one succeed', async () => {
+  test('a delete lets exactly one succeed', async () => {
     const { giver, collector, packageId } = await packages.createOpenPackage();
 
-    const outcomes = await race(
-      packages.reserve(collector, packageId),
-      packages.cancel(giver, packageId, 'open'),
+    const outcomes = await getOutcomes(
+      packages.reservePackage(collector, packageId),
+      packages.cancelPackage(giver, packageId, 'open'),
     );
 
     expect([
@@ -97,62 +103,64 @@ describe('reserve racing', () => {
     ]).toContainEqual(outcomes);
   });
 
-  it('the sweep keeps the new reservation and notifies the timeout once', async () => {
+  test('the sweep keeps the new reservation and notifies the timeout once', async () => {
     const { collector, stranger, packageId } =
       await packages.createReservedPackage();
     server.clock.advance(3 * HOUR_MS);
 
     await Promise.all([
-      packages.reserve(stranger, packageId),
+      packages.reservePackage(stranger, packageId),
       runSweep(server.getContext()),
     ]);
 
-    const { details } = await packages.readStored(packageId);
+    const { details } = await packages.readStoredPackage(packageId);
     expect(details.collectorId).toBe(stranger.id);
     expect(packages.getNotifiedKinds(collector)).toEqual([
       'reservation_timed_out',
     ]);
   });
 
-  it('hiding leaves the package hidden', async () => {
+  test('hiding leaves the package hidden', async () => {
     const { collector, packageId } = await packages.createOpenPackage();
 
-    const [outcome] = await race(
-      packages.reserve(collector, packageId),
+    const [outcome] = await getOutcomes(
+      packages.reservePackage(collector, packageId),
       updatePackage(server.getContext(), packageId, state =>
         setPackageHidden(state, true, server.clock.now),
       ),
     );
 
-    expect((await packages.readStored(packageId)).listing).toMatchObject({
-      hidden: true,
-      listed: false,
-      status: outcome === 'ok' ? 'reserved' : 'open',
-    });
+    expect((await packages.readStoredPackage(packageId)).listing).toMatchObject(
+      {
+        hidden: true,
+        listed: false,
+        status: outcome === 'ok' ? 'reserved' : 'open',
+      },
+    );
   });
 
-  it('a block leaves no reservation between the two', async () => {
+  test('a block leaves no reservation between the two', async () => {
     const { giver, collector, packageId } =
       await packages.createReservedPackage();
-    const secondId = await packages.post(giver);
-    const { details } = await packages.readStored(packageId);
+    const secondId = await packages.postPackage(giver);
+    const { details } = await packages.readStoredPackage(packageId);
 
-    await race(
-      packages.reserve(collector, secondId),
-      packages.block(giver, packageId, details.reservationId),
+    await getOutcomes(
+      packages.reservePackage(collector, secondId),
+      packages.blockUser(giver, packageId, details.reservationId),
     );
 
     expect(await packages.readReservations(collector)).toEqual([]);
   });
 
-  it.each(['giver', 'collector'])(
+  test.each(['giver', 'collector'])(
     "the deletion of the %s's account leaves no reservation",
     async role => {
       const scenario = await packages.createOpenPackage();
       const { collector, packageId } = scenario;
 
-      await race(
-        packages.reserve(collector, packageId),
+      await getOutcomes(
+        packages.reservePackage(collector, packageId),
         deleteAccount(scenario[role]),
       );
 

@@ -13,7 +13,7 @@ test('a reservation that commits during an unlocked read leaves that read with a
       const snapshots = [];
       for (const ref of refs) {
         snapshots.push(await ref.get());
-        await packages.reserve(collector, packageId);
+        await packages.reservePackage(collector, packageId);
       }
       return snapshots;
     },

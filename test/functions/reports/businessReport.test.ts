@@ -149,10 +149,10 @@ describe('a pickup that the giver disputes', () => {
     server.clock.set(PICKED_UP_AT);
     const business = await createBusiness();
     const collector = await server.createUser();
-    const packageId = await actions.post(business);
-    await actions.reserve(collector, packageId);
+    const packageId = await actions.postPackage(business);
+    await actions.reservePackage(collector, packageId);
     await actions.markPickedUp(collector, packageId);
-    await actions.flag(business, { type: 'pickup', id: packageId });
+    await actions.flagContent(business, { type: 'pickup', id: packageId });
     server.clock.advance(73 * HOUR_MS);
     return { business, packageId };
   }

@@ -25,19 +25,29 @@ async function createPickedUpPackage() {
 }
 
 async function readStatus(packageId) {
-  return (await packages.readStored(packageId)).listing.status;
+  return (await packages.readStoredPackage(packageId)).listing.status;
 }
 
 test('one return completes several packages', async () => {
   const { giver, collector, packageId } = await createPickedUpPackage();
-  const secondId = await packages.post(giver);
-  await packages.reserve(collector, secondId);
+  const secondId = await packages.postPackage(giver);
+  await packages.reservePackage(collector, secondId);
   await packages.markPickedUp(collector, secondId);
 
   await logReturn(collector, [packageId, secondId]);
 
   expect(await readStatus(packageId)).toBe('completed');
   expect(await readStatus(secondId)).toBe('completed');
+});
+
+test("a return marks the collector's copy of the package", async () => {
+  const { collector, packageId } = await createPickedUpPackage();
+
+  await logReturn(collector, [packageId]);
+
+  expect(await packages.readReservations(collector)).toMatchObject([
+    { listing: { status: 'completed' }, returnLogId: 'log-1' },
+  ]);
 });
 
 test('a return of own containers adds to the totals', async () => {

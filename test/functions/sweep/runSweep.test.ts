@@ -14,11 +14,11 @@ import { createPackageActions } from '../packages/packageActions';
 const server = setUpServer();
 const packages = createPackageActions(server);
 
-const sweep = () => runSweep(server.getContext());
+const sweepPackages = () => runSweep(server.getContext());
 
-function sweepAfter(durationMs) {
+function sweepPackagesAfter(durationMs) {
   server.clock.advance(durationMs);
-  return sweep();
+  return sweepPackages();
 }
 
 function storeOpenPackages(packageCount) {
@@ -30,29 +30,29 @@ function storeOpenPackages(packageCount) {
 }
 
 describe('a reservation', () => {
-  it('is kept until its deadline', async () => {
+  test('is kept until its deadline', async () => {
     await packages.createReservedPackage();
 
-    expect((await sweepAfter(3 * HOUR_MS - 1)).sweptCount).toBe(0);
+    expect((await sweepPackagesAfter(3 * HOUR_MS - 1)).sweptCount).toBe(0);
   });
 
-  it('is released after 3 h', async () => {
+  test('is released after 3 h', async () => {
     const { collector, packageId } = await packages.createReservedPackage();
 
-    await sweepAfter(3 * HOUR_MS);
+    await sweepPackagesAfter(3 * HOUR_MS);
 
-    expect(await packages.readStored(packageId)).toMatchObject({
+    expect(await packages.readStoredPackage(packageId)).toMatchObject({
       listing: { status: 'open', reservedUntil: 0 },
       details: { collectorId: null },
     });
     expect(await packages.readReservations(collector)).toEqual([]);
   });
 
-  it('is notified to each party once when the sweep is delivered twice', async () => {
+  test('is notified to each party once when the sweep is delivered twice', async () => {
     const { giver, collector } = await packages.createReservedPackage();
     server.clock.advance(3 * HOUR_MS);
 
-    await Promise.all([sweep(), sweep()]);
+    await Promise.all([sweepPackages(), sweepPackages()]);
 
     expect(packages.getNotifiedKinds(collector)).toEqual([
       'reservation_timed_out',
@@ -64,63 +64,63 @@ describe('a reservation', () => {
   });
 });
 
-it('expires an open package and notifies the giver', async () => {
+test('expires an open package and notifies the giver', async () => {
   const { giver, packageId } = await packages.createOpenPackage();
 
-  await sweepAfter(48 * HOUR_MS);
+  await sweepPackagesAfter(48 * HOUR_MS);
 
-  const { listing } = await packages.readStored(packageId);
+  const { listing } = await packages.readStoredPackage(packageId);
   expect(listing).toMatchObject({ status: 'expired', listed: false });
   expect(packages.getNotifiedKinds(giver)).toEqual(['package_expired']);
 });
 
-it('completes a package 72 h after pickup, with no returned value', async () => {
+test('completes a package 72 h after pickup, with no returned value', async () => {
   const { collector, packageId } = await packages.createReservedPackage();
   await packages.markPickedUp(collector, packageId);
   const completedAt = server.clock.now + 72 * HOUR_MS;
 
-  await sweepAfter(5 * DAY_MS);
+  await sweepPackagesAfter(5 * DAY_MS);
 
-  expect(await packages.readStored(packageId)).toMatchObject({
+  expect(await packages.readStoredPackage(packageId)).toMatchObject({
     listing: { status: 'completed', completedAt },
     details: { collectorId: null },
   });
   expect((await packages.readProfile(collector)).returnedValue).toBe(0);
 });
 
-it('deletes the photo 30 days after the package closes', async () => {
+test('deletes the photo 30 days after the package closes', async () => {
   const { giver, packageId } = await packages.createOpenPackage(
     await buildPhotoBase64(),
   );
-  await packages.cancel(giver, packageId);
+  await packages.cancelPackage(giver, packageId);
 
-  await sweepAfter(30 * DAY_MS - 1);
-  expect((await packages.readStored(packageId)).photo).toBeDefined();
+  await sweepPackagesAfter(30 * DAY_MS - 1);
+  expect((await packages.readStoredPackage(packageId)).photo).toBeDefined();
 
-  await sweepAfter(1);
-  expect(await packages.readStored(packageId)).toMatchObject({
+  await sweepPackagesAfter(1);
+  expect(await packages.readStoredPackage(packageId)).toMatchObject({
     listing: { hasPhoto: false },
     photo: undefined,
     record: { dueAt: null },
   });
 });
 
-it('sweeps more than one page', async () => {
+test('sweeps more than one page', async () => {
   await storeOpenPackages(SWEEP_PAGE_SIZE + 5);
 
-  expect(await sweepAfter(48 * HOUR_MS)).toEqual({
+  expect(await sweepPackagesAfter(48 * HOUR_MS)).toEqual({
     sweptCount: SWEEP_PAGE_SIZE + 5,
     failedCount: 0,
   });
 });
 
-it('reads no package that is not due', async () => {
+test('reads no package that is not due', async () => {
   await storeOpenPackages(20);
 
-  expect(await countDocumentReads(sweep)).toBe(1);
+  expect(await countDocumentReads(sweepPackages)).toBe(1);
 });
 
-it('continues past a full page of failing packages', async () => {
+test('continues past a full page of failing packages', async () => {
   const logError = spyOnErrorLog();
   const batch = server.firestore.batch();
   for (let index = 0; index < SWEEP_PAGE_SIZE; index += 1) {
@@ -131,19 +131,21 @@ it('continues past a full page of failing packages', async () => {
   await batch.commit();
   await storeOpenPackages(1);
 
-  expect(await sweepAfter(48 * HOUR_MS)).toEqual({
+  expect(await sweepPackagesAfter(48 * HOUR_MS)).toEqual({
     sweptCount: 1,
     failedCount: SWEEP_PAGE_SIZE,
   });
   expect(logError).toHaveBeenCalledTimes(SWEEP_PAGE_SIZE);
 });
 
-it('persists changes when the PushGateway fails', async () => {
+test('persists changes when the PushGateway fails', async () => {
   const { packageId } = await packages.createOpenPackage();
   spyOnErrorLog();
   server.pushGateway.send.mockRejectedValue(new Error('Gateway is down.'));
 
-  await sweepAfter(48 * HOUR_MS);
+  await sweepPackagesAfter(48 * HOUR_MS);
 
-  expect((await packages.readStored(packageId)).listing.status).toBe('expired');
+  expect((await packages.readStoredPackage(packageId)).listing.status).toBe(
+    'expired',
+  );
 });

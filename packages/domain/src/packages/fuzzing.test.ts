@@ -1,21 +1,16 @@
 import fc from 'fast-check';
+import { moveNorth } from '../../../../test/factories/buildMapPins';
 import { getDistanceMeters } from '../geo';
 import { getPublicPoint } from './fuzzing';
 
 const PARAMETERS = { seed: 150, numRuns: 2000 };
-const METER_IN_LATITUDE_DEGREES = 1 / 111_195;
 
 const pointInPoland = fc.record({
   lat: fc.integer({ min: 49e6, max: 55e6 }).map(value => value / 1e6),
   lng: fc.integer({ min: 14e6, max: 24.2e6 }).map(value => value / 1e6),
 });
 
-const moveNorth = (point, meters) => ({
-  ...point,
-  lat: point.lat + meters * METER_IN_LATITUDE_DEGREES,
-});
-
-it('is within 150 m of the exact point, whatever the earlier points', () => {
+test('is within 150 m of the exact point, whatever the earlier points', () => {
   fc.assert(
     fc.property(
       pointInPoland,
@@ -32,7 +27,7 @@ it('is within 150 m of the exact point, whatever the earlier points', () => {
   );
 });
 
-it('is the same for every point of a cell', () => {
+test('is the same for every point of a cell', () => {
   fc.assert(
     fc.property(
       pointInPoland,
@@ -50,17 +45,17 @@ it('is the same for every point of a cell', () => {
 describe('with an earlier public point', () => {
   const center = getPublicPoint({ lat: 52.2394, lng: 21.0259 }, []);
 
-  it('reuses it 149 m away, in the next cell', () => {
+  test('reuses it 149 m away, in the next cell', () => {
     expect(getPublicPoint(moveNorth(center, 149), [center])).toEqual(center);
   });
 
-  it('does not reuse it 151 m away', () => {
+  test('does not reuse it 151 m away', () => {
     expect(getPublicPoint(moveNorth(center, 151), [center])).not.toEqual(
       center,
     );
   });
 
-  it('prefers the first earlier point to a nearer one', () => {
+  test('prefers the first earlier point to a nearer one', () => {
     const earlierPoints = [center, moveNorth(center, 200)];
 
     expect(getPublicPoint(moveNorth(center, 140), earlierPoints)).toEqual(

@@ -27,7 +27,7 @@ function getRefusal(history) {
 }
 
 describe('the next reservation', () => {
-  it.each([
+  test.each([
     ['2 active reservations', buildEntries(2, 'pending', 0)],
     ['3 that have just timed out', buildEntries(3, 'pending', 3 * HOUR_MS)],
     ['5 cancellations', buildEntries(5, 'cancelled_by_collector')],
@@ -42,13 +42,13 @@ describe('the next reservation', () => {
     expect(getRefusal(history)).toBeNull();
   });
 
-  it('is refused with 3 active reservations', () => {
+  test('is refused with 3 active reservations', () => {
     expect(getRefusal(buildEntries(3, 'pending', 3 * HOUR_MS - 1))).toEqual({
       code: 'reservation_limit',
     });
   });
 
-  it.each([
+  test.each([
     ['6 cancellations', buildEntries(6, 'cancelled_by_collector')],
     ['6 timeouts', buildEntries(6, 'pending')],
     ['6 missing reports', buildEntries(6, 'reported_missing')],
@@ -68,7 +68,7 @@ describe('the next reservation', () => {
   });
 });
 
-it.each([
+test.each([
   ['an active reservation', 'pending', 3 * HOUR_MS - 1, 0],
   ['a timeout', 'pending', 3 * HOUR_MS, 1],
   ['a timeout 30 days ago', 'pending', 3 * HOUR_MS + 30 * DAY_MS, 0],
@@ -80,7 +80,7 @@ it.each([
   );
 });
 
-it('prunes everything but the last 24 h and recent no-shows', () => {
+test('prunes everything but the last 24 h and recent no-shows', () => {
   const kept = [
     ...buildEntries(1, 'picked_up'),
     ...buildEntries(1, 'pending', 9 * DAY_MS),

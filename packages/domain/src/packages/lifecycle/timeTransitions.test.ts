@@ -24,7 +24,7 @@ function buildStates(availableHours) {
   };
 }
 
-it.each([
+test.each([
   ['open', 48, 48 * HOUR_MS - 1, 'open'],
   ['open', 48, 48 * HOUR_MS, 'expired'],
   ['reserved', 48, 3 * HOUR_MS - 1, 'reserved'],
@@ -44,7 +44,7 @@ it.each([
   },
 );
 
-it('reports both the timeout and the expiry after a long pause', () => {
+test('reports both the timeout and the expiry after a long pause', () => {
   const { reserved } = buildStates(48);
 
   const events = getPackageEvents(
@@ -72,7 +72,7 @@ describe('for any package and time', () => {
     .oneof(fc.nat(10), fc.nat(100), fc.nat(40 * 24))
     .map(hours => START + hours * HOUR_MS);
 
-  it('agrees with the status that the app derives', () => {
+  test('agrees with the status that the app derives', () => {
     fc.assert(
       fc.property(anyState, anyTime, (state, now) => {
         expect(applyElapsedTime(state, now).listing.status).toBe(
@@ -83,7 +83,7 @@ describe('for any package and time', () => {
     );
   });
 
-  it('does not depend on an earlier sweep', () => {
+  test('does not depend on an earlier sweep', () => {
     fc.assert(
       fc.property(
         anyState,
@@ -101,7 +101,7 @@ describe('for any package and time', () => {
     );
   });
 
-  it('keeps collectorId exactly as long as the collector has access', () => {
+  test('keeps collectorId exactly as long as the collector has access', () => {
     fc.assert(
       fc.property(anyState, anyTime, (state, now) => {
         expect(applyElapsedTime(state, now).details.collectorId !== null).toBe(

@@ -22,11 +22,11 @@ import { applyElapsedTime } from './timeTransitions';
 
 const NOW = 100 * DAY_MS;
 
-const reserve = (state, collectorId = 'collector') =>
+const applyReservation = (state, collectorId = 'collector') =>
   reservePackage(state, buildReservationRequest({ collectorId }), NOW);
 
 const open = buildPackageState({}, NOW);
-const reserved = reserve(open);
+const reserved = applyReservation(open);
 const pickedUp = markPickedUp(reserved, 'collector', NOW);
 const STATES = [
   open,
@@ -57,11 +57,11 @@ const DENIED = 'permission_denied';
 // Columns: open, reserved, picked_up, completed, cancelled, expired.
 // prettier-ignore
 const TRANSITIONS = [
-  ['reserve', state => reserve(state),
+  ['reserve', state => applyReservation(state),
     ['reserved', 'reserved', UNAVAILABLE, UNAVAILABLE, UNAVAILABLE, UNAVAILABLE]],
-  ['reserve by a second collector', state => reserve(state, 'other'),
+  ['reserve by a second collector', state => applyReservation(state, 'other'),
     ['reserved', 'already_reserved', UNAVAILABLE, UNAVAILABLE, UNAVAILABLE, UNAVAILABLE]],
-  ['reserve while hidden', state => reserve(setPackageHidden(state, true, NOW), 'other'),
+  ['reserve while hidden', state => applyReservation(setPackageHidden(state, true, NOW), 'other'),
     [UNAVAILABLE, UNAVAILABLE, UNAVAILABLE, UNAVAILABLE, UNAVAILABLE, UNAVAILABLE]],
   ['cancelReservation', state => cancelReservation(state, 'collector', NOW),
     [ENDED, 'open', ENDED, ENDED, ENDED, ENDED]],
@@ -85,13 +85,13 @@ const TRANSITIONS = [
     ['open', 'reserved', 'picked_up', NOT_EDITABLE, NOT_EDITABLE, NOT_EDITABLE]],
 ];
 
-it.each(TRANSITIONS)('%s from each status', (_name, transition, expected) => {
+test.each(TRANSITIONS)('%s from each status', (_name, transition, expected) => {
   expect(STATES.map(state => getResult(() => transition(state)))).toEqual(
     expected,
   );
 });
 
-it.each([
+test.each([
   ['now', 0, 'availability_invalid'],
   ['in 1 ms', 1, 'open'],
   ['in 7 days and 10 min', 7 * DAY_MS + 10 * MINUTE_MS, 'open'],
@@ -104,8 +104,8 @@ it.each([
   );
 });
 
-it('expires a package whose reservation is cancelled past availableUntil', () => {
-  const state = reserve(
+test('expires a package whose reservation is cancelled past availableUntil', () => {
+  const state = applyReservation(
     buildPackageState({ availableUntil: NOW + HOUR_MS }, NOW),
   );
 
@@ -114,7 +114,7 @@ it('expires a package whose reservation is cancelled past availableUntil', () =>
   expect(listing.status).toBe('expired');
 });
 
-it('accepts one return log for a package', () => {
+test('accepts one return log for a package', () => {
   const returned = completeByReturn(pickedUp, 'collector', 'first', NOW);
   const logReturn = returnLogId =>
     getResult(() => completeByReturn(returned, 'collector', returnLogId, NOW));
@@ -123,7 +123,7 @@ it('accepts one return log for a package', () => {
   expect(logReturn('second')).toBe('package_already_returned');
 });
 
-it("records the giver's confirmation without moving the pickup time", () => {
+test("records the giver's confirmation without moving the pickup time", () => {
   expect(confirmHandover(pickedUp, 'giver', NOW + HOUR_MS)).toMatchObject({
     listing: { pickedUpAt: NOW },
     details: { isHandoverConfirmed: true },
@@ -131,7 +131,7 @@ it("records the giver's confirmation without moving the pickup time", () => {
   });
 });
 
-it('lists a restored package only if it is still on offer', () => {
+test('lists a restored package only if it is still on offer', () => {
   const restoredStates = STATES.map(state =>
     setPackageHidden(setPackageHidden(state, true, NOW), false, NOW),
   );
@@ -143,7 +143,7 @@ it('lists a restored package only if it is still on offer', () => {
   ).toEqual(['open', 'reserved']);
 });
 
-it('advances updatedAt for a call that started before the last change', () => {
+test('advances updatedAt for a call that started before the last change', () => {
   const { listing } = cancelReservation(reserved, 'collector', NOW - 500);
 
   expect(listing.updatedAt).toBeGreaterThan(reserved.listing.updatedAt);
