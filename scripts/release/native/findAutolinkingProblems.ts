@@ -1,6 +1,7 @@
 import { getNodeScriptOutput } from '../runNodeScript';
 
 const EXPO_AUTOLINKING = 'node_modules/expo/bin/autolinking';
+const EXPO_MODULES = ['expo-image', 'expo-image-manipulator'];
 
 interface ReactNativeConfig {
   dependencies: Record<string, { platforms: Record<string, object | null> }>;
@@ -15,7 +16,7 @@ function getLinkedPackages(configJson: string, platform: string): string[] {
 
 /**
  * Gradle and CocoaPods link what Expo's autolinking resolves. That must cover
- * every native package that React Native's CLI finds, and expo-image.
+ * every native package that React Native's CLI finds, and the Expo modules.
  */
 export function findAutolinkingProblems(): string[] {
   const cliConfig = getNodeScriptOutput('node_modules/react-native/cli.js', [
@@ -37,7 +38,7 @@ export function findAutolinkingProblems(): string[] {
       ...modules.map(({ packageName }) => packageName),
     ];
 
-    return [...getLinkedPackages(cliConfig, platform), 'expo-image']
+    return [...getLinkedPackages(cliConfig, platform), ...EXPO_MODULES]
       .filter(name => !linkedPackages.includes(name))
       .map(name => `${name} is not autolinked on ${platform}`);
   });
