@@ -1,91 +1,66 @@
-import {
-  type ClientReadableStream,
-  credentials,
-  makeClientConstructor,
-  Server,
-  ServerCredentials,
-  type ServerDuplexStream,
-  type ServerWritableStream,
-  type ServiceError,
-  status,
-} from '@grpc/grpc-js';
-import { fromJSON, type ServiceDefinition } from '@grpc/proto-loader';
-import protos from '@google-cloud/firestore/build/protos/v1.json';
-import { promisify } from 'node:util';
-import { LOOPBACK_HOST } from '../../../dev/environment/ports';
+import http2, {
+  type ClientHttp2Session,
+  type IncomingHttpHeaders,
+  type ServerHttp2Stream,
+} from 'node:http2';
+import { LOOPBACK_HOST, startListening } from '../../../dev/environment/ports';
 import type { AddCleanup } from '../../../scripts/shared/runCommand';
-import { createCreationOrderer } from './orderCreations';
+import { correctListenStream, LISTEN_METHOD } from './correctListenStream';
 
-const FIRESTORE_SERVICE = fromJSON(protos, { longs: String })[
-  'google.firestore.v1.Firestore'
-] as ServiceDefinition;
-const FirestoreClient = makeClientConstructor(FIRESTORE_SERVICE, 'Firestore');
+/** The SDK reconnects at once after this status. */
+const GRPC_UNAVAILABLE = 14;
 
-type FirestoreClient = InstanceType<typeof FirestoreClient>;
-type DuplexCall = ServerDuplexStream<object, object>;
-
-/**
- * The emulator sometimes interleaves the bytes of two responses, which reads as
- * an oversized message (firebase/firebase-tools#8654). The SDK waits a minute
- * after `RESOURCE_EXHAUSTED`, but reconnects at once after `UNAVAILABLE`.
- */
-function toClientError({ code, details }: ServiceError) {
-  const isCorrupted = code === status.RESOURCE_EXHAUSTED;
-  return { code: isCorrupted ? status.UNAVAILABLE : code, details };
-}
-
-function forwardResponses(
-  upstream: ClientReadableStream<object>,
-  call: ServerWritableStream<object, object> | DuplexCall,
-  mapResponse = (response: object) => response,
-): void {
-  call.on('cancelled', () => upstream.cancel());
-  upstream.on('data', response => call.write(mapResponse(response)));
-  upstream.on('end', () => call.end());
-  upstream.on('error', error =>
-    call.emit('error', toClientError(error as ServiceError)),
+async function forwardCall(
+  emulator: ClientHttp2Session,
+  call: ServerHttp2Stream,
+  headers: IncomingHttpHeaders,
+): Promise<void> {
+  const upstream = call.pipe(emulator.request(headers));
+  let trailers = {};
+  // An immediate refusal carries its status in the headers.
+  for (const event of ['response', 'trailers']) {
+    upstream.on(event, ({ 'grpc-status': code, 'grpc-message': message }) => {
+      trailers = { 'grpc-status': code, 'grpc-message': message };
+    });
+  }
+  call.on('wantTrailers', () => call.sendTrailers(trailers));
+  // The emulator never answers a commit that notifies a cancelled stream, so a
+  // call is always half-closed and read to its end.
+  call.on('close', () => upstream.end());
+  call.on('error', () => upstream.end());
+  call.respond(
+    { 'content-type': 'application/grpc' },
+    { waitForTrailers: true },
   );
-}
 
-function createHandlers(emulator: FirestoreClient) {
-  return {
-    Listen(call: DuplexCall) {
-      const upstream = call.pipe(emulator.Listen(call.metadata));
-      forwardResponses(upstream, call, createCreationOrderer());
-    },
-    Write(call: DuplexCall) {
-      forwardResponses(call.pipe(emulator.Write(call.metadata)), call);
-    },
-    RunAggregationQuery(call: ServerWritableStream<object, object>) {
-      const { request, metadata } = call;
-      forwardResponses(emulator.RunAggregationQuery(request, metadata), call);
-    },
-  };
+  const chunks = upstream.iterator({ destroyOnReturn: false });
+  const isListen = headers[':path'] === LISTEN_METHOD.path;
+  try {
+    for await (const chunk of isListen ? correctListenStream(chunks) : chunks) {
+      call.write(chunk);
+    }
+  } catch (error) {
+    trailers = { 'grpc-status': GRPC_UNAVAILABLE, 'grpc-message': `${error}` };
+    call.unpipe(upstream);
+    upstream.end().resume();
+  }
+  call.end();
 }
 
 /**
- * Forwards the methods that the app uses to the Firestore emulator, and corrects
- * their response streams. Returns the proxy's port.
+ * Forwards the test phones' gRPC calls to the Firestore emulator, and corrects
+ * its Listen streams. Returns the proxy's port.
  */
-export async function startStreamProxy(
+export function startStreamProxy(
   emulatorPort: number,
   addCleanup: AddCleanup,
 ): Promise<number> {
-  const emulator = new FirestoreClient(
-    `${LOOPBACK_HOST}:${emulatorPort}`,
-    credentials.createInsecure(),
-  );
-  const server = new Server();
-  server.addService(FIRESTORE_SERVICE, createHandlers(emulator));
-  const port = await promisify(server.bindAsync).call(
-    server,
-    `${LOOPBACK_HOST}:0`,
-    ServerCredentials.createInsecure(),
-  );
-  server.start();
+  const emulator = http2.connect(`http://${LOOPBACK_HOST}:${emulatorPort}`);
+  const server = http2.createServer();
+  server.on('stream', (call, headers) => forwardCall(emulator, call, headers));
   addCleanup(() => {
-    server.forceShutdown();
-    emulator.close();
+    server.close();
+    emulator.destroy();
   });
-  return port;
+  return startListening(server, 0);
 }
