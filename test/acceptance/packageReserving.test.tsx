@@ -32,7 +32,7 @@ test('acceptance check 2: Reserve reveals the exact pin and notifies the giver',
   const { giver, packageId, position, coordinates } = await createOpenPackage();
   const giverPhone = await renderApp({ user: giver });
   const phone = await renderApp({ position });
-  await pressButton(phone, /^Package, 9(\.00)?\sPLN/);
+  clickElement(await phone.findByTestId(`map-marker-${packageId}`));
 
   await pressButton(phone, RESERVE_LABEL);
 
@@ -113,7 +113,7 @@ describe('with no sweep, 3 h 1 min after a reservation', () => {
     const { packageId, position } = await createTimedOutReservation();
     const phone = await renderApp({ position });
 
-    await pressButton(phone, /^Package, 9(\.00)?\sPLN/);
+    clickElement(await phone.findByTestId(`map-marker-${packageId}`));
 
     expect(await phone.findByText('Open')).toBeOnTheScreen();
     expect(await getStoredListing(packageId)).toMatchObject({

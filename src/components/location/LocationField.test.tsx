@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import {
   createRefusal,
@@ -61,6 +61,15 @@ test.each([
 ])('explains what to do %s', async (_situation, options, expectedText) => {
   renderField(options);
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('shows progress until a poor GPS fix has its address', async () => {
+  geocoding.reverseGeocode.mockReturnValue(new Promise(() => {}));
+  renderField({ position: { ...HOME, accuracyMeters: 300 } });
+
+  await waitFor(() => expect(geocoding.reverseGeocode).toHaveBeenCalled());
+
+  expect(screen.getByText('Finding your location…')).toBeOnTheScreen();
 });
 
 test('does not take a position outside Poland', async () => {

@@ -8,7 +8,8 @@ import { Button } from '../Button';
 import { DiscardSheet } from '../DiscardSheet';
 import { FullScreenModal } from '../FullScreenModal';
 import { Header } from '../Header';
-import { CITY_ZOOM, STREET_ZOOM } from '../map/zoomLevels';
+import { getPinCamera } from '../map/streetCoverage';
+import { CITY_ZOOM } from '../map/zoomLevels';
 import { Screen } from '../Screen';
 import { PinAddressForm } from './PinAddressForm';
 import { PinMap } from './PinMap';
@@ -91,7 +92,7 @@ function LocationPicker({
       >
         <PinMap
           pin={pin}
-          initialZoom={isPinSet ? STREET_ZOOM : CITY_ZOOM}
+          initialZoom={isPinSet ? getPinCamera(pin).zoom : CITY_ZOOM}
           isSearchOpen={isSearchOpen}
           onSearchOpenChange={setIsSearchOpen}
           onPinChange={changePin}

@@ -2,7 +2,7 @@ import { addressLabelSchema } from '@kapsel/domain/geocoding';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useValidationMessage } from '../../libs/i18n';
-import { useHasLargeText } from '../../libs/theme';
+import { MAX_BAR_FONT_SCALE, useHasLargeText } from '../../libs/theme';
 import { Button } from '../Button';
 import { TextField } from '../TextField';
 import { useAnnouncement } from '../useAnnouncement';
@@ -68,7 +68,10 @@ export function PinAddressForm({
             : getValidationMessage(validationKey)
         }
         autoCorrect={false}
+        multiline
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         enterKeyHint="done"
+        submitBehavior="blurAndSubmit"
       />
       {status === 'error' && (
         <Button

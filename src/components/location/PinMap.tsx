@@ -3,12 +3,17 @@ import type { Place } from '@kapsel/domain/geocoding';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { MapHandle, MapViewport } from '../../device/map/map.types';
+import type {
+  MapCamera,
+  MapHandle,
+  MapViewport,
+} from '../../device/map/map.types';
 import { spacing } from '../../libs/theme';
 import { BaseMap } from '../map/BaseMap';
+import { getPinCamera } from '../map/streetCoverage';
 import { useTileInstallation } from '../map/useTileInstallation';
 import { useUserMarker } from '../map/useUserMarker';
-import { CITY_ZOOM, STREET_ZOOM } from '../map/zoomLevels';
+import { CITY_ZOOM } from '../map/zoomLevels';
 import { AddressSearchModal } from './AddressSearchModal';
 import { CenterPin } from './CenterPin';
 import { getMetersPerPoint } from './mapScale.utils';
@@ -39,9 +44,9 @@ export function PinMap({
   const isMapInstalled = useTileInstallation().state.status === 'installed';
   const mapRef = useRef<MapHandle>(null);
 
-  function movePin(center: Coordinates, zoom: number) {
-    onPinChange(center);
-    mapRef.current?.moveTo({ center, zoom });
+  function movePin(camera: MapCamera) {
+    onPinChange(camera.center);
+    mapRef.current?.moveTo(camera);
   }
 
   function followViewport({ center, zoom }: MapViewport) {
@@ -51,11 +56,12 @@ export function PinMap({
     }
   }
 
-  function selectPlace(place: Place) {
+  function selectPlace({ kind, coordinates }: Place) {
     onSearchOpenChange(false);
     movePin(
-      place.coordinates,
-      place.kind === 'locality' ? CITY_ZOOM : STREET_ZOOM,
+      kind === 'locality'
+        ? { center: coordinates, zoom: CITY_ZOOM }
+        : getPinCamera(coordinates),
     );
   }
 
@@ -75,7 +81,7 @@ export function PinMap({
         style={styles.search}
       />
       <MyLocationButton
-        onLocate={center => movePin(center, STREET_ZOOM)}
+        onLocate={center => movePin(getPinCamera(center))}
         style={styles.myLocation}
       />
       <AddressSearchModal

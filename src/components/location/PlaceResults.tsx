@@ -5,9 +5,9 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { spacing } from '../../libs/theme';
 import { EmptyState } from '../EmptyState';
 import { ErrorState } from '../ErrorState';
+import { RowListSkeleton } from '../RowListSkeleton';
 import { SectionTitle } from '../SectionTitle';
 import { useAnnouncement } from '../useAnnouncement';
-import { PlaceListSkeleton } from './PlaceListSkeleton';
 import { PlaceRow } from './PlaceRow';
 import type { PlaceSearchResult } from './usePlaceSearch';
 
@@ -47,7 +47,7 @@ export function PlaceResults({
     );
   }
   if (isSearching) {
-    return <PlaceListSkeleton />;
+    return <RowListSkeleton />;
   }
   if (error) {
     return <ErrorState error={error} onRetry={retry} />;

@@ -72,7 +72,9 @@ export function useAutomaticLocation(
       return hasPermission ? 'noFix' : 'noPermission';
     }
     const isAtFix =
-      fix && fix.lat === coordinates?.lat && fix.lng === coordinates.lng;
+      fix &&
+      fix.lat === value?.coordinates.lat &&
+      fix.lng === value.coordinates.lng;
     return isAtFix && fix.accuracyMeters > MAX_PRECISE_ACCURACY_METERS
       ? 'imprecise'
       : null;

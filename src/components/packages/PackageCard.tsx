@@ -2,7 +2,7 @@ import type { PackageListing } from '@kapsel/domain/packages';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormat } from '../../libs/i18n';
-import { spacing } from '../../libs/theme';
+import { spacing, useHasLargeText } from '../../libs/theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { ContainerThumbnail } from '../ContainerThumbnail';
@@ -33,12 +33,18 @@ export function PackageCard({
   onPress,
 }: PackageCardProps) {
   const format = useFormat();
+  const hasLargeText = useHasLargeText();
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
 
   return (
     <Card style={styles.card}>
       <Touchable onPress={() => onPress()} style={styles.row}>
-        <ContainerThumbnail counts={listing.counts} size={isNarrow ? 44 : 68} />
+        {!hasLargeText && (
+          <ContainerThumbnail
+            counts={listing.counts}
+            size={isNarrow ? 44 : 68}
+          />
+        )}
         <View style={styles.texts}>
           <View style={styles.headline}>
             <AppText variant="heading" isTabular>

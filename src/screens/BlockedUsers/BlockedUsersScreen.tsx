@@ -7,6 +7,7 @@ import { AsyncContent } from '../../components/AsyncContent';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { OfflineBanner } from '../../components/OfflineBanner';
+import { RowListSkeleton } from '../../components/RowListSkeleton';
 import { Screen } from '../../components/Screen';
 import { useProfile } from '../../libs/hooks/useProfile';
 import { useSubscription } from '../../libs/hooks/useSubscription';
@@ -58,7 +59,12 @@ export function BlockedUsersScreen({
       }
     >
       {data && <OfflineBanner />}
-      <AsyncContent data={data} error={error} onRetry={retry}>
+      <AsyncContent
+        data={data}
+        error={error}
+        onRetry={retry}
+        skeleton={<RowListSkeleton />}
+      >
         {renderBlocks}
       </AsyncContent>
     </Screen>

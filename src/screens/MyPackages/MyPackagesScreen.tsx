@@ -18,10 +18,11 @@ export function MyPackagesScreen({
 }: TabScreenProps<'MyPackages'>) {
   const { t } = useTranslation('packages');
   const now = useNow();
-  const { packages: posted = [] } = useMyPackages('giver');
-  const { packages: reserved = [] } = useMyPackages('collector');
+  const { packages: posted } = useMyPackages('giver');
+  const { packages: reserved } = useMyPackages('collector');
   const segment =
-    route.params?.segment ?? getDefaultSegment(posted, reserved, now);
+    route.params?.segment ??
+    getDefaultSegment(posted ?? [], reserved ?? [], now);
 
   return (
     <Screen
@@ -39,7 +40,7 @@ export function MyPackagesScreen({
         value={segment}
         onChange={value => navigation.setParams({ segment: value })}
       />
-      <OfflineBanner />
+      {(segment === 'posted' ? posted : reserved) && <OfflineBanner />}
       <MyPackageList
         key={segment}
         role={segment === 'posted' ? 'giver' : 'collector'}

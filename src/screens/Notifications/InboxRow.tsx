@@ -9,6 +9,7 @@ import {
   radius,
   sizes,
   spacing,
+  useHasLargeText,
   useTheme,
 } from '../../libs/theme';
 import { formatNotification } from '../../libs/utils/notification.utils';
@@ -24,6 +25,7 @@ interface InboxRowProps {
 export function InboxRow({ entry, now, onPress }: InboxRowProps) {
   const { t } = useTranslation('notifications');
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const format = useFormat();
   const { latest, notifications } = entry;
   const text = formatNotification(latest, useLanguage());
@@ -42,9 +44,11 @@ export function InboxRow({ entry, now, onPress }: InboxRowProps) {
       onPress={onPress}
       style={[styles.row, { borderBottomColor: colors.border }]}
     >
-      <View style={[styles.icon, { backgroundColor: background }]}>
-        <Icon name={icon} color={foreground} />
-      </View>
+      {!hasLargeText && (
+        <View style={[styles.icon, { backgroundColor: background }]}>
+          <Icon name={icon} color={foreground} />
+        </View>
+      )}
       <View style={styles.texts}>
         <AppText variant={isUnread ? 'bodyStrong' : 'body'}>{title}</AppText>
         <AppText variant="subhead" tone={isUnread ? 'default' : 'muted'}>

@@ -4,6 +4,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { OfflineBanner } from '../../components/OfflineBanner';
+import { RowListSkeleton } from '../../components/RowListSkeleton';
 import { Screen } from '../../components/Screen';
 import { usePagedSubscription } from '../../libs/hooks/usePagedSubscription';
 import { useProfile } from '../../libs/hooks/useProfile';
@@ -36,7 +37,12 @@ export function InboxScreen({ navigation }: RootScreenProps<'Inbox'>) {
       }
     >
       {items && <OfflineBanner />}
-      <AsyncContent data={items} error={error} onRetry={retry}>
+      <AsyncContent
+        data={items}
+        error={error}
+        onRetry={retry}
+        skeleton={<RowListSkeleton />}
+      >
         {notifications =>
           notifications.length > 0 ? (
             <InboxList notifications={notifications} onEndReached={loadMore} />

@@ -8,7 +8,7 @@ import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { StoredPhoto } from '../../components/packages/StoredPhoto';
 import { useOpenDirections } from '../../components/useOpenDirections';
-import { spacing } from '../../libs/theme';
+import { spacing, useHasLargeText } from '../../libs/theme';
 import { useUnreadMessageCount } from '../../store/notifications.hooks';
 
 interface AddressCardProps {
@@ -61,11 +61,12 @@ export function AddressCard({
   isCollector,
 }: AddressCardProps) {
   const { t } = useTranslation('packages');
+  const hasLargeText = useHasLargeText();
 
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
-        <View style={styles.texts}>
+      <View style={hasLargeText ? styles.column : styles.row}>
+        <View style={[styles.texts, !hasLargeText && styles.fill]}>
           <AppText variant="subheadStrong" selectable>
             {details.addressLabel}
           </AppText>
@@ -90,5 +91,7 @@ export function AddressCard({
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: 14 },
   row: { flexDirection: 'row', gap: spacing.md },
-  texts: { flex: 1, gap: spacing.xs },
+  column: { alignItems: 'flex-start', gap: spacing.md },
+  texts: { gap: spacing.xs },
+  fill: { flex: 1 },
 });

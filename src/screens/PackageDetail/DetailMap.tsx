@@ -4,9 +4,11 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BaseMap } from '../../components/map/BaseMap';
 import { LocationPin } from '../../components/map/LocationPin';
-import { getLegibleCamera } from '../../components/map/streetCoverage';
+import {
+  getLegibleCamera,
+  getPinCamera,
+} from '../../components/map/streetCoverage';
 import { useUserMarker } from '../../components/map/useUserMarker';
-import { NEIGHBORHOOD_ZOOM } from '../../components/map/zoomLevels';
 import type { MapMarker } from '../../device/map/map.types';
 import { radius, useTheme } from '../../libs/theme';
 
@@ -46,9 +48,7 @@ export function DetailMap({ lat, lng, isExact }: DetailMapProps) {
     <BaseMap
       // A new point needs a new `initialCamera`.
       key={`${lat},${lng}`}
-      initialCamera={
-        isExact ? getLegibleCamera(center) : { center, zoom: NEIGHBORHOOD_ZOOM }
-      }
+      initialCamera={isExact ? getLegibleCamera(center) : getPinCamera(center)}
       isInteractive
       markers={markers}
       circle={isExact ? undefined : area}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { IconButton } from '../../components/IconButton';
-import { spacing, useTheme } from '../../libs/theme';
+import { spacing, useHasLargeText, useTheme } from '../../libs/theme';
 import { joinTextParts } from '../../libs/utils/text.utils';
 import { ActionRunner } from './ActionRunner';
 import { useBlockAction } from './usePackageActions';
@@ -47,11 +47,12 @@ export function PartyRow({
 }: PartyRowProps) {
   const { t } = useTranslation('packages');
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const blockAction = useBlockAction(packageId, reservationId, name);
 
   return (
     <View style={styles.row}>
-      <Avatar name={name} />
+      {!hasLargeText && <Avatar name={name} />}
       <View accessible style={styles.texts}>
         <AppText variant="subheadStrong">{name}</AppText>
         {reliability ? (

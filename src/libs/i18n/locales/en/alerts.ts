@@ -1,6 +1,6 @@
 export const alerts = {
   title: 'Nearby alerts',
-  intro: 'Hear about a new package as soon as someone in your area posts it.',
+  intro: 'Get an alert when someone in your area posts a package.',
   active: 'Alerts are on',
   offline: 'Connect to change your alerts.',
   area: 'Your area',

@@ -180,7 +180,7 @@ export const packages = {
     title: 'Blocked users',
     explanation:
       'There are no reservations, messages or alerts between you and these people.',
-    blockedOn: 'Blocked on {{date}}',
+    blockedOn: 'Since {{date}}',
     unblock: 'Unblock',
     unblockName: 'Unblock {{name}}',
     unblocked: 'Unblocked',

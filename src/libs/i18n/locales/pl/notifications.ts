@@ -29,7 +29,7 @@ export const notifications = {
   permission: {
     title: 'Powiadomienia są wyłączone',
     requestable: 'Włącz je, aby wiedzieć o rezerwacjach i wiadomościach.',
-    blocked: 'Zezwól na nie aplikacji Kapsel w Ustawieniach.',
+    blocked: 'Włącz je dla Kapsla w Ustawieniach telefonu.',
     turnOn: 'Włącz',
   },
   settings: {
@@ -38,7 +38,7 @@ export const notifications = {
     emailHint:
       'Rezerwacje, anulowania i wiadomości nieprzeczytane przez 2 minuty wyślemy na {{email}}.',
     deliveryHint:
-      'Gdy Kapsel jest zamknięty, powiadomienia w telefonie mogą się spóźnić lub nie dotrzeć. E-mail nie zależy od aplikacji.',
+      'Gdy aplikacja jest zamknięta, powiadomienia mogą się spóźnić lub nie dotrzeć. E-mail wyślemy także wtedy.',
     mutedHint: 'To, co wyłączysz, nadal znajdziesz na liście powiadomień.',
     nearbyAlerts: 'Alerty z okolicy',
     nearbyAlertsHint: 'Obszar, minimalna wartość i godziny ciszy',

@@ -194,6 +194,6 @@ export const packages = {
     unblocked: 'Odblokowano',
     emptyTitle: 'Nikogo nie blokujesz',
     emptyMessage:
-      'Jeśli przy odbiorze coś pójdzie nie tak, zablokujesz drugą osobę na ekranie paczki.',
+      'Jeśli przy odbiorze coś pójdzie nie tak, możesz zablokować drugą osobę na ekranie paczki.',
   },
 };

@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, spacing } from '../../libs/theme';
-import { Skeleton } from '../Skeleton';
-import { SkeletonGroup } from '../SkeletonGroup';
+import { radius, spacing } from '../libs/theme';
+import { Skeleton } from './Skeleton';
+import { SkeletonGroup } from './SkeletonGroup';
 
 const TITLE_WIDTHS = ['55%', '40%', '65%', '45%'] as const;
 
-export function PlaceListSkeleton() {
+/** For a list of plain rows, each with a round icon or avatar. */
+export function RowListSkeleton() {
   return (
     <SkeletonGroup style={styles.list}>
       {TITLE_WIDTHS.map(width => (
