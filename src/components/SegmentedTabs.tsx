@@ -30,7 +30,11 @@ export function SegmentedTabs<Value extends string | number>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.tab, !hasManyTabs && styles.equalTab]}
+            style={[
+              styles.tab,
+              !hasManyTabs && styles.equalTab,
+              !option.label.includes(' ') && styles.singleWordTab,
+            ]}
           >
             <AppText
               variant={isSelected ? 'subheadStrong' : 'subhead'}
@@ -64,5 +68,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     padding: spacing.xs,
   },
+  // A narrower tab would break the word.
+  singleWordTab: { flexShrink: 0 },
   indicator: { position: 'absolute', left: 0, right: 0, bottom: -1, height: 3 },
 });
