@@ -8,7 +8,7 @@ import { toFailure } from '../services/failure.service';
 import { syncProducts } from '../services/products/syncProducts';
 
 export const SYNC_DELAY_MS = 5 * SECOND_MS;
-export const MIN_SYNC_INTERVAL_MS = 30 * MINUTE_MS;
+const MIN_SYNC_INTERVAL_MS = 30 * MINUTE_MS;
 
 /**
  * Syncs the registry shortly after start-up, a reconnection or a return to the

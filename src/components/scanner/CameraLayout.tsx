@@ -27,6 +27,8 @@ interface CameraLayoutProps {
   isPaused?: boolean;
   /** Gives most of the height to the camera instead of the panel. */
   isPanelLow?: boolean;
+  /** A change scrolls the panel back to its top. */
+  contentKey?: string | null;
   /** The tab bar applies the bottom safe area inset itself. */
   hasTabBar?: boolean;
   footer?: ReactNode;
@@ -41,6 +43,7 @@ export function CameraLayout({
   onClose,
   isPaused = false,
   isPanelLow = false,
+  contentKey,
   hasTabBar = false,
   footer,
   children,
@@ -90,16 +93,15 @@ export function CameraLayout({
           !hasTabBar && { paddingBottom: insets.bottom },
         ]}
       >
-        {/* The key resets the scroll position when the panel changes its role. */}
         <ScrollView
-          key={isPanelLow ? 'low' : 'high'}
+          key={contentKey}
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}
         >
           {children}
         </ScrollView>
         {footer ? (
-          <View style={styles.footer}>
+          <View style={[styles.footer, { borderTopColor: colors.border }]}>
             <FontScaleLimitContext value={MAX_BAR_FONT_SCALE}>
               {footer}
             </FontScaleLimitContext>
@@ -128,5 +130,9 @@ const styles = StyleSheet.create({
   },
   lowPanel: { maxHeight: '40%' },
   content: { gap: spacing.md, padding: spacing.lg },
-  footer: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  footer: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+  },
 });

@@ -1,13 +1,13 @@
 import { getMaterialDeposit } from '@kapsel/domain/products';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../libs/i18n';
 import { SwitchRow } from '../SwitchRow';
 import type { ProductFormControl } from './useProductForm';
+import { useProductTexts } from './useProductTexts';
 
 export function DepositMarkField({ control }: { control: ProductFormControl }) {
   const { t } = useTranslation('scanner');
-  const format = useFormat();
+  const { formatDeposit } = useProductTexts();
   const material = useWatch({ control, name: 'material' });
   const { field } = useController({
     control,
@@ -25,9 +25,7 @@ export function DepositMarkField({ control }: { control: ProductFormControl }) {
     if (!field.value) {
       return t('form.noDeposit');
     }
-    return deposit
-      ? t('form.deposit', { amount: format.money(deposit) })
-      : t('form.markHint');
+    return deposit ? formatDeposit(deposit) : t('form.markHint');
   }
 
   return (

@@ -28,19 +28,9 @@ export function ProductFields({ control }: { control: ProductFormControl }) {
         label={t('form.name')}
         placeholder={t('form.namePlaceholder')}
       />
-      <FormTextField
-        control={control}
-        name="volumeMl"
-        label={t('form.volume')}
-        placeholder={t('form.volumePlaceholder')}
-        keyboardType="number-pad"
-      />
-      <DepositMarkField control={control} />
+      {/* The required volume comes last, so that nobody submits without seeing these. */}
       <View style={styles.field}>
         <AppText variant="subheadStrong">{t('form.material')}</AppText>
-        <FieldError
-          message={getValidationMessage(material.fieldState.error?.message)}
-        />
         <OptionList
           label={t('form.material')}
           value={material.field.value}
@@ -50,7 +40,18 @@ export function ProductFields({ control }: { control: ProductFormControl }) {
             label: t(`materials.${value}`),
           }))}
         />
+        <FieldError
+          message={getValidationMessage(material.fieldState.error?.message)}
+        />
       </View>
+      <DepositMarkField control={control} />
+      <FormTextField
+        control={control}
+        name="volumeMl"
+        label={t('form.volume')}
+        placeholder={t('form.volumePlaceholder')}
+        keyboardType="number-pad"
+      />
     </>
   );
 }

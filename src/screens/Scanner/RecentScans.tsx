@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ListRow } from '../../components/ListRow';
-import { joinTextParts } from '../../libs/utils/text.utils';
 import { ProductThumbnail } from '../../components/scanner/ProductThumbnail';
+import { useProductTexts } from '../../components/scanner/useProductTexts';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useFormat } from '../../libs/i18n';
 import { spacing } from '../../libs/theme';
+import { joinTextParts } from '../../libs/utils/text.utils';
 import type { RecentScan } from './useRecentScans';
 
 interface RecentScansProps {
@@ -17,6 +18,7 @@ interface RecentScansProps {
 export function RecentScans({ scans, onSelect, onClear }: RecentScansProps) {
   const { t } = useTranslation('scanner');
   const format = useFormat();
+  const { formatDeposit } = useProductTexts();
 
   function getSubtitle({ product }: RecentScan) {
     if (!product) {
@@ -24,9 +26,7 @@ export function RecentScans({ scans, onSelect, onClear }: RecentScansProps) {
     }
     const { deposit, volumeMl, verified } = product;
     return joinTextParts(
-      deposit > 0
-        ? t('form.deposit', { amount: format.money(deposit) })
-        : t('form.noDeposit'),
+      formatDeposit(deposit),
       verified ? format.volume(volumeMl) : t('result.community'),
     );
   }

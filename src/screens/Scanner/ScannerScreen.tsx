@@ -82,6 +82,7 @@ export function ScannerScreen() {
       manualEntry={manualEntry}
       hasTabBar
       isPanelLow={barcode === null}
+      contentKey={barcode}
       onScan={setBarcode}
     >
       {result ?? (

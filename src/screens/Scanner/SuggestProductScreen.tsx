@@ -2,8 +2,8 @@ import { getEmptyProductForm } from '@kapsel/domain/products';
 import { useTranslation } from 'react-i18next';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { Header } from '../../components/Header';
-import { Notice } from '../../components/Notice';
 import { ProductFields } from '../../components/scanner/ProductFields';
+import { ProductFormHeading } from '../../components/scanner/ProductFormHeading';
 import { useProductForm } from '../../components/scanner/useProductForm';
 import { Screen } from '../../components/Screen';
 import { SubmitButton } from '../../components/SubmitButton';
@@ -43,12 +43,7 @@ export function SuggestProductScreen({
         />
       }
     >
-      <Notice
-        tone="neutral"
-        icon="barcode-outline"
-        title={t('suggest.barcode', { barcode })}
-        message={t('suggest.intro')}
-      />
+      <ProductFormHeading barcode={barcode} hint={t('suggest.intro')} />
       <ProductFields control={form.control} />
       <DiscardGuard hasUnsavedInput={isDirty && !isSuccess} />
     </Screen>

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { useDevice } from '../../device/DeviceContext';
 import { useAccountStorage } from '../../libs/hooks/useAccountStorage';
 
-export const MAX_RECENT_SCAN_COUNT = 10;
+const MAX_RECENT_SCAN_COUNT = 10;
 
 const recentScanSchema = z.object({
   barcode: z.string(),

@@ -1,7 +1,7 @@
 import { toProductForm } from '@kapsel/domain/products';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/Notice';
 import { ProductFields } from '../../../components/scanner/ProductFields';
+import { ProductFormHeading } from '../../../components/scanner/ProductFormHeading';
 import { useProductForm } from '../../../components/scanner/useProductForm';
 import {
   useDeleteProductMutation,
@@ -14,7 +14,7 @@ export function EditProductScreen({
   route,
 }: ModerationScreenProps<'EditProduct'>) {
   const { barcode, verified } = route.params.product;
-  const { t } = useTranslation(['moderation', 'scanner', 'common']);
+  const { t } = useTranslation(['moderation', 'common']);
   const form = useProductForm(toProductForm(route.params.product));
   const [saveProduct, saving] = useSaveProductMutation();
   const [deleteProduct, deletion] = useDeleteProductMutation();
@@ -40,13 +40,9 @@ export function EditProductScreen({
         run: () => deleteProduct({ barcode }),
       }}
     >
-      <Notice
-        tone="neutral"
-        icon="barcode-outline"
-        title={t('scanner:suggest.barcode', { barcode })}
-        message={t(
-          verified ? 'registry.verifiedHint' : 'registry.communityHint',
-        )}
+      <ProductFormHeading
+        barcode={barcode}
+        hint={t(verified ? 'registry.verifiedHint' : 'registry.communityHint')}
       />
       <ProductFields control={form.control} />
     </EditorScreen>

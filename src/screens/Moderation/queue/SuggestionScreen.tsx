@@ -1,7 +1,7 @@
 import { toProductForm } from '@kapsel/domain/products';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/Notice';
 import { ProductFields } from '../../../components/scanner/ProductFields';
+import { ProductFormHeading } from '../../../components/scanner/ProductFormHeading';
 import { useProductForm } from '../../../components/scanner/useProductForm';
 import { useApproveSuggestionMutation } from '../../../store/moderation.api';
 import type { ModerationScreenProps } from '../moderationRoutes.types';
@@ -14,7 +14,7 @@ export function SuggestionScreen({
   const { suggestion } = route.params;
   const { barcode } = suggestion.product;
   const suggestedAt = suggestion.createdAt;
-  const { t } = useTranslation(['moderation', 'scanner']);
+  const { t } = useTranslation('moderation');
   const form = useProductForm(toProductForm(suggestion.product));
   const [approveSuggestion, approval] = useApproveSuggestionMutation();
 
@@ -31,12 +31,7 @@ export function SuggestionScreen({
         ),
       }}
     >
-      <Notice
-        tone="neutral"
-        icon="barcode-outline"
-        title={t('scanner:suggest.barcode', { barcode })}
-        message={t('suggestion.intro')}
-      />
+      <ProductFormHeading barcode={barcode} hint={t('suggestion.intro')} />
       <ProductFields control={form.control} />
       <AccountRow
         account={suggestion.author}

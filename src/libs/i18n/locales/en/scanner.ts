@@ -62,8 +62,7 @@ export const scanner = {
     markHint:
       'Look for this mark on the label. If it is there, you get the deposit back.',
     unavailable: "Can't check now",
-    unavailableHint:
-      "This code isn't saved on your phone, and we can't reach the registry.",
+    unavailableHint: "No connection, and this code isn't on your phone.",
     mistyped: 'Check the code',
     correct: 'Correct the code',
     suggest: 'Suggest an entry',
@@ -77,11 +76,12 @@ export const scanner = {
     unidentified: 'Not identified',
   },
   form: {
+    barcode: 'Barcode {{barcode}}',
     name: 'Product name',
-    namePlaceholder: 'For example: Still mineral water',
+    namePlaceholder: 'e.g. Still water',
     material: 'Container',
     volume: 'Volume (ml)',
-    volumePlaceholder: 'For example: 500',
+    volumePlaceholder: 'e.g. 500',
     hasMark: 'It has the KAUCJA mark',
     markHint: 'Look near the barcode.',
     deposit: 'Deposit: {{amount}}',
@@ -91,16 +91,15 @@ export const scanner = {
   },
   suggest: {
     header: 'Suggest an entry',
-    barcode: 'Barcode {{barcode}}',
     intro:
-      'Everyone will see it as a community entry until a moderator checks it. Your name is not shown.',
+      'It shows as a community entry, without your name, until a moderator checks it.',
     submit: 'Send suggestion',
     sent: 'Thank you! A moderator will check it.',
   },
   counter: {
     open: 'Scan to count',
     header: 'Count by scanning',
-    hint: 'Scan one container after another.',
+    hint: 'Scan one after another.',
     counted: 'Added: {{name}}',
     excluded: 'No deposit, not counted: {{name}}',
     question: 'If it has the KAUCJA mark, tap its type.',

@@ -63,8 +63,7 @@ export const scanner = {
     markHint:
       'Poszukaj tego znaku na etykiecie. Jeśli tam jest, odzyskasz kaucję.',
     unavailable: 'Nie możemy teraz sprawdzić',
-    unavailableHint:
-      'Tego kodu nie ma w telefonie, a nie możemy połączyć się z rejestrem.',
+    unavailableHint: 'Brak połączenia, a tego kodu nie ma w telefonie.',
     mistyped: 'Sprawdź kod',
     correct: 'Popraw kod',
     suggest: 'Zaproponuj wpis',
@@ -78,6 +77,7 @@ export const scanner = {
     unidentified: 'Nie rozpoznano',
   },
   form: {
+    barcode: 'Kod {{barcode}}',
     name: 'Nazwa produktu',
     namePlaceholder: 'np. woda niegazowana',
     material: 'Opakowanie',
@@ -91,16 +91,15 @@ export const scanner = {
   },
   suggest: {
     header: 'Zaproponuj wpis',
-    barcode: 'Kod {{barcode}}',
     intro:
-      'Do czasu weryfikacji wszyscy zobaczą go jako wpis od społeczności. Nie pokazujemy, kto go dodał.',
+      'Do czasu weryfikacji pokażemy go jako wpis od społeczności, bez Twojej nazwy.',
     submit: 'Wyślij propozycję',
     sent: 'Dziękujemy! Wpis trafił do weryfikacji.',
   },
   counter: {
     open: 'Policz skanerem',
     header: 'Liczenie skanerem',
-    hint: 'Skanuj opakowania jedno po drugim.',
+    hint: 'Skanuj jedno po drugim.',
     counted: 'Dodano: {{name}}',
     excluded: 'Bez kaucji, pominięto: {{name}}',
     question: 'Jeśli ma znak KAUCJA, wybierz rodzaj.',
