@@ -27,7 +27,7 @@ test("lists all 16, with the user's own voivodeship first", async () => {
   const entries = phone.getAllByHintText('Opens a new e-mail');
 
   expect(entries).toHaveLength(16);
-  expect(entries[0]).toHaveTextContent(/^podlaskie/);
+  expect(entries[0]).toHaveTextContent(/^Podlaskie/);
 });
 
 test('a tap opens the mail composer', async () => {
@@ -90,7 +90,7 @@ test('a complaint about a shop without a voivodeship leads to the whole list', a
 test('a moderator corrects and confirms an address, and the list shows it', async () => {
   const email = `${randomUUID()}@example.com`;
   const phone = await openTool(/^Inspectorates/);
-  await pressButton(phone, /^opolskie/i);
+  await pressButton(phone, /^Opolskie/);
 
   await typeText(phone, 'E-mail address', email);
   fireEvent(phone.getByRole('switch'), 'valueChange', true);

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
 import { radius, spacing, typography, useTheme } from '../../libs/theme';
+import { AppText } from '../AppText';
 import { FieldError } from '../FieldError';
 
 interface CodeInputProps {
@@ -45,6 +46,9 @@ export function CodeInput({ value, error, onChange }: CodeInputProps) {
         }}
       />
       <FieldError message={error} />
+      <AppText variant="footnote" tone="muted">
+        {t('code.hint')}
+      </AppText>
     </View>
   );
 }

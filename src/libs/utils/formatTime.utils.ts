@@ -11,6 +11,7 @@ import { enGB } from 'date-fns/locale/en-GB';
 import { pl } from 'date-fns/locale/pl';
 import type { TFunction } from 'i18next';
 import { appendUnit } from './formatNumber.utils';
+import { capitalizeText } from './text.utils';
 
 const DATE_LOCALES = { pl, en: enGB };
 
@@ -34,7 +35,7 @@ export function formatDayMonth(time: number, language: Language): string {
 
 export function formatMonth(time: number, language: Language): string {
   const month = format(time, 'LLLL yyyy', { locale: DATE_LOCALES[language] });
-  return month.charAt(0).toUpperCase() + month.slice(1);
+  return capitalizeText(month);
 }
 
 export function formatRelativeDay(

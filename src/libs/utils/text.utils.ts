@@ -4,3 +4,7 @@ export function joinTextParts(
 ): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

@@ -1,6 +1,6 @@
 import { CALENDAR_UNITS, reportPeriodSchema } from '@kapsel/domain/reports';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { AsyncContent } from '../../components/AsyncContent';
 import { Button } from '../../components/Button';
 import { FieldError } from '../../components/FieldError';
@@ -37,8 +37,6 @@ export function BusinessReportScreen({
 
   return (
     <Screen
-      isScrollable
-      contentStyle={styles.content}
       header={
         <>
           <Header title={t('header')} onLeadingPress={navigation.goBack} />
@@ -62,37 +60,40 @@ export function BusinessReportScreen({
         />
       }
     >
-      {mode === 'custom' ? (
-        <View style={styles.customPeriod}>
-          <CustomPeriodFields
-            period={period}
-            onChange={selection.setCustomPeriod}
-          />
-          <FieldError message={getValidationMessage(periodIssue?.message)} />
-        </View>
-      ) : (
-        <View style={styles.stepper}>
-          <PeriodStepper selection={selection} />
-        </View>
-      )}
-      {!periodIssue && (
-        <AsyncContent
-          data={currentData}
-          error={isFetching ? undefined : error}
-          onRetry={refetch}
-          skeleton={<ReportSkeleton />}
-        >
-          {report => (
-            <ReportContent report={report} onPost={() => openPostForm()} />
-          )}
-        </AsyncContent>
-      )}
+      {/* The key scrolls the new mode's period controls into view. */}
+      <ScrollView key={mode} contentContainerStyle={styles.content}>
+        {mode === 'custom' ? (
+          <View style={styles.customPeriod}>
+            <CustomPeriodFields
+              period={period}
+              onChange={selection.setCustomPeriod}
+            />
+            <FieldError message={getValidationMessage(periodIssue?.message)} />
+          </View>
+        ) : (
+          <View style={styles.stepper}>
+            <PeriodStepper selection={selection} />
+          </View>
+        )}
+        {!periodIssue && (
+          <AsyncContent
+            data={currentData}
+            error={isFetching ? undefined : error}
+            onRetry={refetch}
+            skeleton={<ReportSkeleton />}
+          >
+            {report => (
+              <ReportContent report={report} onPost={() => openPostForm()} />
+            )}
+          </AsyncContent>
+        )}
+      </ScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 0, padding: 0 },
+  content: { flexGrow: 1 },
   customPeriod: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { useFormat } from '../../libs/i18n';
+import { MAX_BAR_FONT_SCALE } from '../../libs/theme';
 import type { PeriodSelection } from './usePeriodSelection';
 
 export function PeriodStepper({ selection }: { selection: PeriodSelection }) {
@@ -34,6 +35,7 @@ export function PeriodStepper({ selection }: { selection: PeriodSelection }) {
         role="heading"
         variant="bodyStrong"
         align="center"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.title}
       >
         {getTitle()}

@@ -28,7 +28,10 @@ export function ReportChart({ report }: { report: BusinessReport }) {
   function getAxisLabel({ from, to }: ReportPeriod): string {
     const start = parseISO(from);
     if (unit === 'quarter') {
-      return t('quarterShort', { quarter: getQuarter(start) });
+      return t('quarterShort', {
+        quarter: getQuarter(start),
+        year: start.getFullYear(),
+      });
     }
     if (unit === 'month') {
       return isDense

@@ -18,8 +18,11 @@ function renderCrash() {
 }
 
 // React logs every error that a boundary catches.
-beforeEach(() => jest.spyOn(console, 'error').mockImplementation());
-afterEach(() => jest.mocked(console.error).mockRestore());
+let consoleSpy;
+beforeEach(() => {
+  consoleSpy = jest.spyOn(console, 'error').mockImplementation();
+});
+afterEach(() => consoleSpy.mockRestore());
 
 test('reports a rendering error', () => {
   const { device } = renderCrash();

@@ -9,7 +9,9 @@ export function BasicsPage() {
   return (
     <>
       <PageHeading
-        picture={<Illustration name="handover" width={240} />}
+        renderPicture={scale => (
+          <Illustration name="handover" width={240 * scale} />
+        )}
         title={t('title')}
         subtitle={t('subtitle')}
       />

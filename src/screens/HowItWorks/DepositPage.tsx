@@ -16,7 +16,7 @@ export function DepositPage() {
   return (
     <>
       <PageHeading
-        picture={<DepositMark width={170} />}
+        renderPicture={scale => <DepositMark width={190 * scale} />}
         title={t('howItWorks.deposit.title')}
         subtitle={t('howItWorks.deposit.subtitle')}
       />

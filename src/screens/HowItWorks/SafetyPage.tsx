@@ -9,7 +9,9 @@ export function SafetyPage() {
   return (
     <>
       <PageHeading
-        picture={<Illustration name="mapSearch" width={240} />}
+        renderPicture={scale => (
+          <Illustration name="mapSearch" width={240 * scale} />
+        )}
         title={t('title')}
         subtitle={t('subtitle')}
       />

@@ -7,7 +7,14 @@ import { Icon } from '../../components/Icon';
 import { StatusChip } from '../../components/StatusChip';
 import { Touchable } from '../../components/Touchable';
 import { useOpenWebsite } from '../../components/useOpenWebsite';
-import { sizes, spacing, useTheme } from '../../libs/theme';
+import {
+  MAX_BAR_FONT_SCALE,
+  sizes,
+  spacing,
+  useHasLargeText,
+  useTheme,
+} from '../../libs/theme';
+import { capitalizeText } from '../../libs/utils/text.utils';
 
 interface InspectorateCardProps {
   inspectorate: Inspectorate;
@@ -22,6 +29,7 @@ export function InspectorateCard({
 }: InspectorateCardProps) {
   const { t } = useTranslation('inspectorates');
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const openWebsite = useOpenWebsite();
   const { voivodeship, name, email, emailVerified, website } = inspectorate;
 
@@ -34,8 +42,12 @@ export function InspectorateCard({
       >
         <View style={styles.texts}>
           <View style={styles.headline}>
-            <AppText variant="bodyStrong" style={styles.region}>
-              {voivodeship}
+            <AppText
+              variant="bodyStrong"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              style={styles.region}
+            >
+              {capitalizeText(voivodeship)}
             </AppText>
             {isOwnRegion && (
               <StatusChip
@@ -50,7 +62,7 @@ export function InspectorateCard({
           </AppText>
           <AppText variant="subhead">{email}</AppText>
         </View>
-        <Icon name="mail-outline" />
+        {!hasLargeText && <Icon name="mail-outline" />}
       </Touchable>
       {!emailVerified && (
         <Touchable
@@ -77,12 +89,13 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   texts: { flex: 1, gap: spacing.xxs },
-  region: { flexShrink: 1, textTransform: 'capitalize' },
+  region: { maxWidth: '100%' },
   headline: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
+    rowGap: spacing.xxs,
   },
   warning: {
     minHeight: sizes.touchTarget,

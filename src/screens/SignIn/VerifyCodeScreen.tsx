@@ -2,7 +2,6 @@ import { SIGN_IN_CODE_LENGTH } from '@kapsel/domain/auth';
 import type { ErrorCode } from '@kapsel/domain/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
@@ -77,9 +76,6 @@ export function VerifyCodeScreen({
         error={error && getErrorMessage(error)}
         onChange={handleCodeChange}
       />
-      <AppText variant="footnote" tone="muted" align="center">
-        {t('code.spamHint')}
-      </AppText>
       <ResendCodeButton email={email} onResent={handleResent} />
     </Screen>
   );

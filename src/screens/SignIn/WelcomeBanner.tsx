@@ -3,27 +3,34 @@ import { StyleSheet, View } from 'react-native';
 import WelcomeHero from '../../../assets/images/welcome-hero.svg';
 import { AppText } from '../../components/AppText';
 import { Logo } from '../../components/Logo';
-import { spacing } from '../../libs/theme';
+import { MAX_BAR_FONT_SCALE, spacing, useHasLargeText } from '../../libs/theme';
 
 export function WelcomeBanner() {
   const { t } = useTranslation('auth');
+  const hasLargeText = useHasLargeText();
 
   return (
     <View style={styles.banner}>
       <View style={styles.texts}>
         <Logo size={44} hasWordmark />
-        <AppText variant="heading" style={styles.tagline}>
+        <AppText
+          variant="heading"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.tagline}
+        >
           {t('welcome.tagline')}
         </AppText>
       </View>
-      <View aria-hidden style={styles.heroArea}>
-        <WelcomeHero
-          width="100%"
-          height="100%"
-          preserveAspectRatio="xMidYMax meet"
-          style={StyleSheet.absoluteFill}
-        />
-      </View>
+      {!hasLargeText && (
+        <View aria-hidden style={styles.heroArea}>
+          <WelcomeHero
+            width="100%"
+            height="100%"
+            preserveAspectRatio="xMidYMax meet"
+            style={StyleSheet.absoluteFill}
+          />
+        </View>
+      )}
     </View>
   );
 }
@@ -34,8 +41,9 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     gap: spacing.md,
     paddingTop: spacing.xl,
+    paddingBottom: spacing.sm,
     paddingHorizontal: spacing.xl,
   },
   tagline: { fontWeight: '400' },
-  heroArea: { flexGrow: 1, minHeight: 72, marginTop: spacing.sm },
+  heroArea: { flexGrow: 1, minHeight: 72 },
 });

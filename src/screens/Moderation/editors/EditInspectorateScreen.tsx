@@ -10,6 +10,7 @@ import { Button } from '../../../components/Button';
 import { FormTextField } from '../../../components/FormTextField';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { useOpenWebsite } from '../../../components/useOpenWebsite';
+import { capitalizeText } from '../../../libs/utils/text.utils';
 import { useSaveInspectorateMutation } from '../../../store/moderation.api';
 import type { ModerationScreenProps } from '../moderationRoutes.types';
 import { EditorScreen } from '../shared/EditorScreen';
@@ -42,7 +43,7 @@ export function EditInspectorateScreen({
 
   return (
     <EditorScreen
-      title={voivodeship}
+      title={capitalizeText(voivodeship)}
       isDirty={formState.isDirty}
       save={{
         label: t('common:actions.save'),

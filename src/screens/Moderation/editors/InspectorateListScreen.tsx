@@ -7,6 +7,7 @@ import { ListRow } from '../../../components/ListRow';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { useSubscription } from '../../../libs/hooks/useSubscription';
 import { spacing } from '../../../libs/theme';
+import { capitalizeText } from '../../../libs/utils/text.utils';
 import { subscribeToInspectorates } from '../../../services/inspectorates.service';
 import type { ModerationScreenProps } from '../moderationRoutes.types';
 import { IconBadge } from '../shared/IconBadge';
@@ -46,7 +47,7 @@ function InspectorateSections({
             <ListRow
               key={office.id}
               leading={<IconBadge icon={icon} tone={tone} />}
-              title={office.voivodeship}
+              title={capitalizeText(office.voivodeship)}
               subtitle={office.email}
               onPress={() => onSelect(office)}
             />

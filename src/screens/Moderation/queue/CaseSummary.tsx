@@ -7,7 +7,7 @@ import { STATUS_APPEARANCE } from '../../../components/machines/machineAppearanc
 import { joinTextParts } from '../../../libs/utils/text.utils';
 import { StatusChip } from '../../../components/StatusChip';
 import { useFormat } from '../../../libs/i18n';
-import { spacing } from '../../../libs/theme';
+import { spacing, useHasLargeText } from '../../../libs/theme';
 import { IconBadge } from '../shared/IconBadge';
 
 const THUMBNAIL_SIZE = 56;
@@ -28,12 +28,13 @@ interface CaseSummaryProps {
 export function CaseSummary({ flagCase, caption }: CaseSummaryProps) {
   const { t } = useTranslation(['moderation', 'machines']);
   const format = useFormat();
+  const hasLargeText = useHasLargeText();
   const { content, openReasons, hiddenAt } = flagCase;
   const isReport = content.type === 'machine_report';
 
   return (
     <View style={styles.row}>
-      <Thumbnail content={content} />
+      {!hasLargeText && <Thumbnail content={content} />}
       <View style={styles.texts}>
         <AppText variant="footnote" tone="muted">
           {caption}

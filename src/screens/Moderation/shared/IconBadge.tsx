@@ -4,6 +4,7 @@ import {
   getToneColors,
   radius,
   type Tone,
+  useHasLargeText,
   useTheme,
 } from '../../../libs/theme';
 
@@ -13,9 +14,14 @@ interface IconBadgeProps {
   size?: number;
 }
 
+/** Decoration, which gives way to large text. */
 export function IconBadge({ icon, tone, size = 40 }: IconBadgeProps) {
   const { foreground, background } = getToneColors(useTheme().colors, tone);
+  const hasLargeText = useHasLargeText();
 
+  if (hasLargeText) {
+    return null;
+  }
   return (
     <View
       style={[

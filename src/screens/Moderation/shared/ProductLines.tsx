@@ -1,12 +1,10 @@
 import type { ProductInput } from '@kapsel/domain/products';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { joinTextParts } from '../../../libs/utils/text.utils';
 import { ProductThumbnail } from '../../../components/scanner/ProductThumbnail';
-import { useFormat } from '../../../libs/i18n';
-import { spacing } from '../../../libs/theme';
+import { useProductTexts } from '../../../components/scanner/useProductTexts';
+import { spacing, useHasLargeText } from '../../../libs/theme';
 
 interface ProductLinesProps {
   product: ProductInput;
@@ -22,22 +20,17 @@ export function ProductLines({
   chip,
   trailing,
 }: ProductLinesProps) {
-  const { t } = useTranslation('scanner');
-  const format = useFormat();
-  const { name, material, volumeMl, deposit, barcode } = product;
+  const { formatContainer, formatDeposit } = useProductTexts();
+  const hasLargeText = useHasLargeText();
+  const { name, material, deposit, barcode } = product;
 
   return (
     <View style={styles.row}>
-      <ProductThumbnail material={material} />
+      {!hasLargeText && <ProductThumbnail material={material} />}
       <View style={styles.texts}>
         <AppText variant="bodyStrong">{name}</AppText>
-        <AppText variant="subhead">
-          {joinTextParts(
-            t(`materials.${material}`),
-            format.volume(volumeMl),
-            deposit > 0 ? format.money(deposit) : t('form.noDeposit'),
-          )}
-        </AppText>
+        <AppText variant="subhead">{formatContainer(product)}</AppText>
+        <AppText variant="subhead">{formatDeposit(deposit)}</AppText>
         <AppText variant="footnote" tone="muted" isTabular>
           {barcode}
         </AppText>

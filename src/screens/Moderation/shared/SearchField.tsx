@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { TextField, type TextFieldProps } from '../../../components/TextField';
-import { spacing } from '../../../libs/theme';
+import { MAX_BAR_FONT_SCALE, spacing } from '../../../libs/theme';
 
 export const SEARCH_DELAY_MS = 300;
 
@@ -14,6 +14,7 @@ export function SearchField(fieldProps: TextFieldProps) {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         {...fieldProps}
       />
     </View>

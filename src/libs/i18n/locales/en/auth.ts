@@ -14,13 +14,13 @@ export const auth = {
   code: {
     header: 'Sign in',
     title: 'Check your e-mail',
-    sentTo: 'We sent a 6-digit code to {{email}}. It is valid for 10 minutes.',
+    sentTo: 'We sent a code to {{email}}.',
     label: 'Code from the e-mail',
     submit: 'Sign in',
     resend: 'Send a new code',
     resendIn: 'Send a new code in {{seconds}} s',
     resent: 'We sent a new code',
-    spamHint: 'No message? Look in your spam folder.',
+    hint: 'The code is valid for 10 minutes. No message? Look in your spam folder.',
   },
   profile: {
     header: 'Your profile',

@@ -74,7 +74,7 @@ export const moderation = {
     emptyTitle: 'No suggestions waiting',
     emptyMessage: 'Products that people suggest in the scanner appear here.',
     author: 'Suggested by',
-    intro: 'Correct anything that is wrong, then approve it.',
+    intro: 'Fix any mistakes, then approve it.',
     correctLabel: 'Correct: {{name}}',
     approve: 'Approve',
     approveLabel: 'Approve: {{name}}',

@@ -32,7 +32,7 @@ export const profile = {
     action: 'Sign out',
     title: 'Sign out?',
     message:
-      'Your packages and reservations stay active, but this phone stops reminding you about them. To come back, you need a code from your e-mail.',
+      'Your packages and reservations stay active, but this phone stops reminding you about them. To come back, sign in with a new code.',
     confirm: 'Yes, sign out',
   },
   edit: {

@@ -6,7 +6,7 @@ export const report = {
   from: 'From',
   to: 'To',
   quarterTitle: 'Q{{quarter}} {{year}}',
-  quarterShort: 'Q{{quarter}}',
+  quarterShort: 'Q{{quarter}}\n{{year}}',
   estimatedValue: 'Estimated deposit value',
   estimatedWeight: 'estimated weight',
   pickups_one: 'pickup',

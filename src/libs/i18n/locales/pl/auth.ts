@@ -14,14 +14,13 @@ export const auth = {
   code: {
     header: 'Logowanie',
     title: 'Sprawdź pocztę',
-    sentTo:
-      'Wysłaliśmy 6-cyfrowy kod na adres {{email}}. Jest ważny przez 10 minut.',
+    sentTo: 'Wysłaliśmy kod na adres {{email}}.',
     label: 'Kod z wiadomości',
     submit: 'Zaloguj się',
     resend: 'Wyślij nowy kod',
     resendIn: 'Nowy kod za {{seconds}} s',
     resent: 'Wysłaliśmy nowy kod',
-    spamHint: 'Nie ma wiadomości? Zajrzyj do spamu.',
+    hint: 'Kod jest ważny przez 10 minut. Nie ma wiadomości? Zajrzyj do spamu.',
   },
   profile: {
     header: 'Twój profil',

@@ -14,7 +14,7 @@ export const flags = {
   },
   reason: 'Powód',
   reasons: {
-    fake: 'Fikcyjna paczka lub mylący opis',
+    fake: 'Fałszywy lub mylący opis',
     no_deposit: 'Opakowania bez kaucji',
     payment_request: 'Żądanie zapłaty',
     offensive: 'Treść obraźliwa lub groźna',

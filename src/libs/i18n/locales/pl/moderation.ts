@@ -61,7 +61,7 @@ export const moderation = {
     restore: 'Przywróć',
     hideTitle: 'Ukryć przed wszystkimi?',
     hidePackageMessage:
-      'Paczka zniknie z mapy, a osoba oddająca dostanie powiadomienie. Trwającą rezerwację można dokończyć. Paczkę przywrócisz w Ukrytych treściach.',
+      'Paczka zniknie z mapy i powiadomimy osobę oddającą. Trwającą rezerwację można dokończyć. Decyzję cofniesz w Ukrytych treściach.',
     hideReportMessage:
       'Stan punktu zostanie ustalony na nowo, bez tego wpisu. Wpis przywrócisz w Ukrytych treściach.',
     decided: {
@@ -75,7 +75,7 @@ export const moderation = {
     emptyTitle: 'Nie ma propozycji',
     emptyMessage: 'Produkty zaproponowane w skanerze pojawią się tutaj.',
     author: 'Propozycja z konta',
-    intro: 'Popraw to, co się nie zgadza, i zatwierdź.',
+    intro: 'Popraw błędy i zatwierdź wpis.',
     correctLabel: 'Popraw: {{name}}',
     approve: 'Zatwierdź',
     approveLabel: 'Zatwierdź: {{name}}',
@@ -158,7 +158,7 @@ export const moderation = {
     suspendTitle: 'Zawiesić konto „{{name}}”?',
     suspendMessage:
       'Ta osoba nie będzie mogła wystawiać, rezerwować, zgłaszać ani pisać. Jej wystawione paczki i rezerwacje zostaną anulowane, a druga strona dostanie powiadomienie.',
-    reason: 'Powód, dla innych moderatorów',
+    reason: 'Powód (dla moderatorów)',
     confirmSuspend: 'Zawieś',
     suspended: 'Zawieszono konto',
     reinstate: 'Przywróć konto',

@@ -38,7 +38,7 @@ export const profile = {
     action: 'Wyloguj się',
     title: 'Wylogować się?',
     message:
-      'Twoje paczki i rezerwacje pozostaną aktywne, ale ten telefon przestanie o nich przypominać. Aby wrócić, potrzebujesz kodu z e-maila.',
+      'Twoje paczki i rezerwacje pozostaną aktywne, ale ten telefon przestanie o nich przypominać. Aby wrócić, zaloguj się nowym kodem.',
     confirm: 'Tak, wyloguj',
   },
   edit: {

@@ -11,7 +11,7 @@ export const report = {
   from: 'Od',
   to: 'Do',
   quarterTitle: '{{quarter}}. kwartał {{year}}',
-  quarterShort: '{{quarter}} kw.',
+  quarterShort: '{{quarter}} kw.\n{{year}}',
   estimatedValue: 'Szacowana wartość kaucji',
   estimatedWeight: 'szacowana masa',
   pickups_one: 'odbiór',
