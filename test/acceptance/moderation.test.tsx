@@ -2,21 +2,22 @@ import { randomInt } from 'node:crypto';
 import { flagContentContract } from '@kapsel/domain/flags';
 import { moderateContract } from '@kapsel/domain/moderation';
 import { suggestProductContract } from '@kapsel/domain/products';
-import { fireEvent, within } from '@testing-library/react-native';
+import { fireEvent } from '@testing-library/react-native';
 import { buildBarcode, buildProductInput } from '../factories/buildProduct';
 import { adminFirestore, createUser } from '../support/admin';
 import {
   clickElement,
   pressButton,
-  pressTab,
   typeText,
   waitUntilAbsent,
 } from '../support/app/steps';
 import { callAs } from '../support/callAs';
 import {
+  confirmAction,
   createModerator,
   moveToQueueFront,
   openModeration,
+  openTool,
 } from './moderationSteps';
 import {
   createOpenPackage,
@@ -41,6 +42,14 @@ async function flagAsAnotherUser(packageId) {
   });
 }
 
+async function hideAsAnotherModerator(packageId) {
+  const target = { type: 'package', id: packageId };
+  await callAs(await createModerator(), moderateContract, {
+    operation: 'decideCase',
+    input: { target, revision: 0, decision: 'hide' },
+  });
+}
+
 async function openCase({ packageId, valuePattern }) {
   await moveToQueueFront(`flagCases/package_${packageId}`, 'queuedAt');
   const phone = await openModeration();
@@ -55,7 +64,7 @@ async function openFlagSheet(packageId) {
   return phone;
 }
 
-test('a flagged package is hidden by a moderator, found again and restored', async () => {
+test("a flag and its comment reach the moderator's queue", async () => {
   const flagged = await createDistinctPackage();
   const flaggerPhone = await openFlagSheet(flagged.packageId);
   fireEvent.press(
@@ -66,19 +75,33 @@ test('a flagged package is hidden by a moderator, found again and restored', asy
   await flaggerPhone.findByText('Thanks. A moderator will take a look.');
 
   const phone = await openCase(flagged);
+
   expect(phone.getByText('Wants 20 PLN')).toBeOnTheScreen();
+});
+
+test('a flagged package is hidden after a confirmation', async () => {
+  const flagged = await createDistinctPackage();
+  await flagAsAnotherUser(flagged.packageId);
+  const phone = await openCase(flagged);
+
   await pressButton(phone, 'Hide');
-  await phone.findByText('Hide this from everyone?');
-  clickElement(phone.getAllByRole('button', { name: 'Hide' }).at(-1));
+  await confirmAction(phone, 'Hide');
+
   await waitUntilAbsent(() => phone.queryByText(NOTE));
   expect(await getStoredListing(flagged.packageId)).toMatchObject({
     hidden: true,
   });
+});
 
-  await pressTab(phone, 'Tools');
-  await pressButton(phone, /Hidden content/);
+test('a hidden package is restored from the hidden content', async () => {
+  const flagged = await createDistinctPackage();
+  await flagAsAnotherUser(flagged.packageId);
+  await hideAsAnotherModerator(flagged.packageId);
+  const phone = await openTool(/Hidden content/);
+
   await pressButton(phone, flagged.valuePattern);
   await pressButton(phone, 'Restore');
+
   await phone.findByText('Visible again');
   expect(await getStoredListing(flagged.packageId)).toMatchObject({
     listed: true,
@@ -101,11 +124,7 @@ test('a moderator who decides second is told, and sees the first outcome', async
   const flagged = await createDistinctPackage();
   await flagAsAnotherUser(flagged.packageId);
   const phone = await openCase(flagged);
-  const target = { type: 'package', id: flagged.packageId };
-  await callAs(await createModerator(), moderateContract, {
-    operation: 'decideCase',
-    input: { target, revision: 0, decision: 'hide' },
-  });
+  await hideAsAnotherModerator(flagged.packageId);
 
   await pressButton(phone, 'Keep visible');
 
@@ -168,12 +187,7 @@ test('a suggestion is rejected after a confirmation', async () => {
   const { phone, barcode, name } = await openSuggestion();
 
   await pressButton(phone, `Reject: ${name}`);
-  await phone.findByText(`Reject “${name}”?`);
-  clickElement(
-    within(phone.getByTestId('bottom-sheet')).getByRole('button', {
-      name: 'Reject',
-    }),
-  );
+  await confirmAction(phone, 'Reject');
 
   await phone.findByText('Suggestion rejected');
   const product = await adminFirestore.doc(`depositProducts/${barcode}`).get();

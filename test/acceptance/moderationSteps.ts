@@ -1,7 +1,12 @@
 import type { Profile } from '@kapsel/domain/users';
+import { within } from '@testing-library/react-native';
 import { adminFirestore, createUser } from '../support/admin';
-import { pressButton, pressTab } from '../support/app/steps';
-import { renderApp, type RenderAppOptions } from '../support/renderApp';
+import { clickElement, pressButton, pressTab } from '../support/app/steps';
+import {
+  type Phone,
+  renderApp,
+  type RenderAppOptions,
+} from '../support/renderApp';
 
 export function createModerator(): Promise<Profile> {
   return createUser({
@@ -33,4 +38,10 @@ export async function openTool(name: RegExp, options?: RenderAppOptions) {
   await pressTab(phone, 'Tools');
   await pressButton(phone, name);
   return phone;
+}
+
+/** Presses a button of the open sheet, whose opener can have the same name. */
+export async function confirmAction(phone: Phone, name: string) {
+  const sheet = await phone.findByTestId('bottom-sheet');
+  clickElement(within(sheet).getByRole('button', { name }));
 }

@@ -13,7 +13,7 @@ import {
 } from '../support/app/steps';
 import { callAs } from '../support/callAs';
 import { renderApp } from '../support/renderApp';
-import { createModerator, openTool } from './moderationSteps';
+import { confirmAction, createModerator, openTool } from './moderationSteps';
 import { createPosition } from './packageSteps';
 import { createVerifiedProduct } from './scannerSteps';
 
@@ -37,12 +37,6 @@ async function openMachineDetail(machine, options) {
   return phone;
 }
 
-async function pressAndConfirm(phone, name) {
-  await pressButton(phone, name);
-  await phone.findByRole('button', { name: 'Cancel' });
-  clickElement(phone.getAllByRole('button', { name }).at(-1));
-}
-
 test('a product that the search does not find is added, and then listed', async () => {
   const barcode = buildBarcode();
   const phone = await openTool(/Deposit registry/);
@@ -64,7 +58,8 @@ test('a product is removed after a confirmation', async () => {
   await typeText(phone, 'Start of a name or barcode', barcode);
   await pressButton(phone, new RegExp(barcode));
 
-  await pressAndConfirm(phone, 'Remove from the registry');
+  await pressButton(phone, 'Remove from the registry');
+  await confirmAction(phone, 'Remove from the registry');
 
   expect(await phone.findByText('No such product')).toBeOnTheScreen();
 });
@@ -77,7 +72,8 @@ test('a duplicate machine is removed', async () => {
   expect(await phone.findAllByText('Possible duplicate')).toHaveLength(2);
 
   await pressButton(phone, /Butelkomat/);
-  await pressAndConfirm(phone, 'Remove from the map');
+  await pressButton(phone, 'Remove from the map');
+  await confirmAction(phone, 'Remove from the map');
 
   expect(await phone.findByText('Market Tamka')).toBeOnTheScreen();
   await waitUntilAbsent(() => phone.queryByText('Butelkomat'));
