@@ -10,5 +10,3 @@ export const MAIN_ROAD_ZOOM = 13;
 export const DISTRICT_ZOOM = 14;
 /** About 1 km across a phone, with buildings and street names. */
 export const NEIGHBORHOOD_ZOOM = 15;
-/** About 500 m across a phone. */
-export const STREET_ZOOM = 16;
