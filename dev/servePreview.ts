@@ -37,6 +37,12 @@ runCommand(async addCleanup => {
     const mails = await fetch(`http://${LOOPBACK_HOST}:${ports.mailApi}`);
     response.json(await mails.json());
   });
+  if (environment.isReleaseMode) {
+    app.get(/\.bundle$/, (request, _response, next) => {
+      request.url += '&dev=false&minify=false';
+      next();
+    });
+  }
   app.use(metro.middleware);
 
   await startListening(http.createServer(app), ports.preview);

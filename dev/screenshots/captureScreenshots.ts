@@ -9,6 +9,7 @@ import { BUILD_DIRECTORY } from '../environment/paths';
 import { compilePreview } from '../environment/preview';
 import { createScenarioData, removeScenarioData } from './data/scenarioData';
 import { findViolations } from './findViolations';
+import { waitForTiles } from './pageWaits';
 import { listCaptureNames, runScenario } from './runScenario';
 import { SCENARIOS } from './scenarios';
 import { connectToPreview, startServices } from './startServices';
@@ -40,6 +41,7 @@ async function captureScenarios(
           filter,
           openPhone: (...options) => openPhone(browser, origin, ...options),
           async onCapture(page, name) {
+            await waitForTiles(page);
             await page.screenshot({
               path: path.join(OUTPUT_DIRECTORY, `${name}.png`),
             });

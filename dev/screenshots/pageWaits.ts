@@ -1,13 +1,13 @@
 import type { Page } from 'playwright-core';
 
-const QUIET_PERIOD_MS = 150;
+const IDLE_PERIOD_MS = 150;
 const PENDING_TILES = '.leaflet-tile:not(.leaflet-tile-loaded)';
 const LOADING_INDICATORS = '[data-testid="skeleton"], [aria-busy="true"]';
 
-/** Resolves when the page has not changed for `QUIET_PERIOD_MS`. */
-export function waitUntilStill(page: Page): Promise<void> {
+/** Resolves when the page has not changed for `IDLE_PERIOD_MS`. */
+export function waitUntilIdle(page: Page): Promise<void> {
   return page.evaluate(
-    quietPeriodMs =>
+    idlePeriodMs =>
       new Promise<void>(resolve => {
         let changedAt = performance.now();
         const observer = new MutationObserver(() => {
@@ -19,14 +19,14 @@ export function waitUntilStill(page: Page): Promise<void> {
           attributes: true,
         });
         const timer = setInterval(() => {
-          if (performance.now() - changedAt >= quietPeriodMs) {
+          if (performance.now() - changedAt >= idlePeriodMs) {
             clearInterval(timer);
             observer.disconnect();
             resolve();
           }
-        }, quietPeriodMs / 3);
+        }, idlePeriodMs / 3);
       }),
-    QUIET_PERIOD_MS,
+    IDLE_PERIOD_MS,
   );
 }
 
@@ -38,7 +38,6 @@ export async function waitUntilLoaded(page: Page): Promise<void> {
     .waitFor({ state: 'detached' });
 }
 
-export async function waitUntilDrawn(page: Page): Promise<void> {
-  await waitUntilStill(page);
+export async function waitForTiles(page: Page): Promise<void> {
   await page.locator(PENDING_TILES).first().waitFor({ state: 'detached' });
 }

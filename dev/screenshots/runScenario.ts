@@ -2,7 +2,7 @@ import type { Language } from '@kapsel/domain/common';
 import type { BrowserContextOptions, Page } from 'playwright-core';
 import { FRAMES, type PhoneSettings } from '../preview/phoneSettings';
 import { CENTER, getId } from './data/scenarioIds';
-import { waitUntilDrawn, waitUntilLoaded, waitUntilStill } from './pageWaits';
+import { waitUntilIdle, waitUntilLoaded } from './pageWaits';
 import type {
   Capture,
   Scenario,
@@ -63,7 +63,7 @@ async function applyVariant(phone: ScenarioPhone, variant: Variant) {
   const { width, height } = FRAMES[variant.frame];
   await updateSettings(variant)(phone);
   await phone.page.setViewportSize({ width, height });
-  await waitUntilDrawn(phone.page);
+  await waitUntilIdle(phone.page);
 }
 
 async function captureVariants(
@@ -115,7 +115,7 @@ export async function runScenario(
     for (const step of steps.slice(0, stepCount)) {
       if (typeof step === 'function') {
         await step({ page, language });
-        await waitUntilStill(page);
+        await waitUntilIdle(page);
       } else {
         await captureVariants({ page, language }, step, options);
       }

@@ -20,7 +20,12 @@ export async function startServices(addCleanup: AddCleanup): Promise<string> {
   Object.assign(process.env, await startTestServices(directory, addCleanup));
   const ports = { ...getTestPorts(), ...(await findFreePorts(['preview'])) };
   return startPreview(
-    { projectId: TEST_PROJECT_ID, emulatorHost: LOOPBACK_HOST, ports },
+    {
+      projectId: TEST_PROJECT_ID,
+      emulatorHost: LOOPBACK_HOST,
+      ports,
+      isReleaseMode: true,
+    },
     addCleanup,
   );
 }

@@ -5,4 +5,6 @@ export interface PreviewEnvironment {
   projectId: string;
   emulatorHost: string;
   ports: EmulatorPorts & { preview: number; mailApi: number };
+  /** Compiles without development checks, as a release does, which renders faster. */
+  isReleaseMode?: boolean;
 }

@@ -2,6 +2,7 @@ import {
   createScenarioData,
   removeScenarioData,
 } from '../../dev/screenshots/data/scenarioData';
+import { findOverflowingText } from '../../dev/screenshots/findOverflowingText';
 import { findViolations } from '../../dev/screenshots/findViolations';
 import {
   listCaptureNames,
@@ -12,7 +13,7 @@ import { getContextAt } from '../../dev/seed/seedContext';
 import { setUpPreview } from './support/setUpPreview';
 
 // `npm run screenshots` checks the other states, themes, languages and sizes.
-const MAIN_STATES = /-content-light-pl-390$/;
+const MAIN_STATES = /-content-light-pl-(390|320-largeText)$/;
 
 const preview = setUpPreview();
 
@@ -36,8 +37,13 @@ test.each(mainScenarios)(
       filter: MAIN_STATES,
       openPhone: preview.openPhone,
       async onCapture(page, name) {
-        const found = await findViolations(page);
-        violations.push(...found.map(violation => `${name}: ${violation}`));
+        // The text size changes only the layout.
+        const screenViolations = name.endsWith('largeText')
+          ? await findOverflowingText(page)
+          : await findViolations(page);
+        violations.push(
+          ...screenViolations.map(violation => `${name}: ${violation}`),
+        );
       },
     });
 

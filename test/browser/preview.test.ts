@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { MAX_BAR_FONT_SCALE } from '../../src/libs/theme/metrics';
 import { createUser } from '../support/admin';
 import { waitForSignInCode } from '../support/mail';
 import { setUpPreview } from './support/setUpPreview';
+
+const SUBHEAD_FONT_SIZE = 15;
 
 const preview = setUpPreview();
 
@@ -30,4 +33,15 @@ test('the network switch takes the app offline', async () => {
   expect(await phone.getByRole('alert').first().textContent()).toContain(
     'Offline',
   );
+});
+
+test('text at 200% grows up to its own limit', async () => {
+  const { id } = await createUser();
+  const phone = await preview.openPhone({ login: id, textScale: '2' });
+
+  const fontSize = await phone
+    .getByText('Machines', { exact: true })
+    .evaluate(label => parseFloat(getComputedStyle(label).fontSize));
+
+  expect(fontSize).toBeCloseTo(SUBHEAD_FONT_SIZE * MAX_BAR_FONT_SCALE);
 });

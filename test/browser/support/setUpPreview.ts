@@ -22,7 +22,12 @@ export function setUpPreview() {
     cleanups.push(() => browser.close());
     const ports = { ...getTestPorts(), ...(await findFreePorts(['preview'])) };
     origin = await startPreview(
-      { projectId: TEST_PROJECT_ID, emulatorHost: LOOPBACK_HOST, ports },
+      {
+        projectId: TEST_PROJECT_ID,
+        emulatorHost: LOOPBACK_HOST,
+        ports,
+        isReleaseMode: true,
+      },
       cleanup => cleanups.push(cleanup),
     );
     const buildError = await compilePreview(origin);
