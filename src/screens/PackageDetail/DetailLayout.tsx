@@ -8,15 +8,20 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FontScaleLimitContext } from '../../components/FontScaleLimitContext';
 import { IconButton } from '../../components/IconButton';
 import { OfflineBanner } from '../../components/OfflineBanner';
-import { radius, shadow, spacing, useTheme } from '../../libs/theme';
+import {
+  MAX_BAR_FONT_SCALE,
+  radius,
+  shadow,
+  spacing,
+  useTheme,
+} from '../../libs/theme';
 
 const MIN_MAP_HEIGHT = 130;
 /** The window height that the content and the footer need before the map grows. */
 const PANEL_HEIGHTS = { summary: 460, full: 580 };
-/** Above this a fixed footer would leave no room for the content. */
-const MAX_FIXED_FOOTER_FONT_SCALE = 1.4;
 
 interface DetailLayoutProps {
   panelSize: keyof typeof PANEL_HEIGHTS;
@@ -37,12 +42,11 @@ export function DetailLayout({
   const { colors } = useTheme();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const { height: windowHeight } = useWindowDimensions();
   const mapHeight = Math.max(
     windowHeight - PANEL_HEIGHTS[panelSize],
     insets.top + MIN_MAP_HEIGHT,
   );
-  const isFooterFixed = fontScale <= MAX_FIXED_FOOTER_FONT_SCALE;
   const background = { backgroundColor: colors.background };
 
   return (
@@ -67,16 +71,15 @@ export function DetailLayout({
         >
           <OfflineBanner style={styles.banner} />
           {children}
-          {!isFooterFixed && footer}
         </ScrollView>
       </View>
-      {isFooterFixed && (
-        <View
-          style={[styles.footer, background, { borderTopColor: colors.border }]}
-        >
+      <View
+        style={[styles.footer, background, { borderTopColor: colors.border }]}
+      >
+        <FontScaleLimitContext value={MAX_BAR_FONT_SCALE}>
           {footer}
-        </View>
-      )}
+        </FontScaleLimitContext>
+      </View>
     </View>
   );
 }

@@ -109,7 +109,7 @@ export const packages = {
     hiddenTitle: 'Ukryta na mapie',
     hiddenMessage:
       'Paczka została zgłoszona. Nikt nowy jej nie zarezerwuje, dopóki moderacja jej nie przywróci.',
-    disputedTitle: 'Odbiór zakwestionowany',
+    disputedTitle: 'Sporny odbiór',
     disputedMessage:
       'Twoje zgłoszenie trafiło do moderacji. Jeśli paczka jednak została odebrana, potwierdź przekazanie.',
     unavailableTitle: 'Ta paczka jest niedostępna',
