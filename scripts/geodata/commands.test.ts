@@ -3,6 +3,9 @@ import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
+import { getCellId } from '../../functions/src/geocoding/data/cellGrid';
+import { readDataFile } from '../../functions/src/geocoding/data/dataFiles';
+import { findNearestWall } from '../../functions/src/geocoding/nearestWall';
 import { openGazetteer } from '../../functions/src/geocoding/openGazetteer';
 
 // Made with: osmium cat fixtures/street.opl -o fixtures/street.osm.pbf
@@ -100,6 +103,33 @@ describe('geodata:build with a source directory', () => {
       stderr: expect.stringContaining('.osm.pbf'),
     });
   });
+});
+
+test('geodata:build keeps the walls of an OSM building in a dense square', () => {
+  const addressRows = Array.from(
+    { length: 100 },
+    (_, index) => `52.23,21.03,Daleka,${index + 1}\n`,
+  );
+  const coordinates = [
+    [21.021, 52.221],
+    [21.039, 52.23],
+    [21.021, 52.235],
+  ];
+  const street = { properties: { name: 'Daleka' }, geometry: { coordinates } };
+  const sourceDirectory = createSourceDirectory({
+    'city.osm.pbf': readFileSync(OSM_FIXTURE_PATH),
+    'city-address-points.csv.gz': gzipSync(
+      ADDRESS_HEADER + addressRows.join(''),
+    ),
+    'city-streets.geojson.gz': gzipSync(JSON.stringify({ features: [street] })),
+  });
+  const outputDirectory = path.join(rootDirectory, 'walls');
+  const entrance = { lat: 52.2391, lng: 21.0291 };
+
+  runScript('buildGazetteer', sourceDirectory, '--output', outputDirectory);
+
+  const cell = readDataFile(outputDirectory, `cell-${getCellId(entrance)}`);
+  expect(findNearestWall(cell.wallTiles, entrance).normal.y).toBe(-1);
 });
 
 describe('geodata:build without a source directory', () => {

@@ -1,17 +1,37 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { CommandError } from '../shared/CommandError';
 import { runCommand } from '../shared/runCommand';
-import { isHeldOut } from './evaluation/isHeldOut';
-import { scoreAddresses } from './evaluation/scoreAddresses';
+import { addPositionError } from './evaluation/addPositionError';
+import { COVERED_CITIES, scoreAddresses } from './evaluation/scoreAddresses';
+import {
+  withHeldOutGazetteer,
+  type AddressSamples,
+} from './evaluation/withHeldOutGazetteer';
 import type { SourcePoint } from './pointStore';
-import { readSources } from './sources/readSources';
-import { findSourceFiles } from './sources/sourceFiles';
-import { writeGazetteer } from './writeGazetteer';
 
 const USAGE = 'Usage: npm run geodata:evaluate -- <directory> [--seed <text>]';
+const POSITION_ERRORS_METERS = [0, 5, 10];
+
+function printScores(
+  directory: string,
+  { heldOut, included }: AddressSamples,
+): void {
+  const getRightPercent = (addresses: SourcePoint[], errorMeters: number) =>
+    scoreAddresses(directory, addPositionError(addresses, errorMeters)).find(
+      ({ group }) => group === COVERED_CITIES,
+    )?.rightPercent;
+
+  console.log('Held-out addresses at their exact position:');
+  console.table(scoreAddresses(directory, heldOut));
+  console.log('The right street in the covered cities, by position error:');
+  console.table(
+    POSITION_ERRORS_METERS.map(errorMeters => ({
+      errorMeters,
+      heldOutPercent: getRightPercent(heldOut, errorMeters),
+      includedPercent: getRightPercent(included, errorMeters),
+    })),
+  );
+}
 
 runCommand(async () => {
   const { positionals, values } = parseArgs({
@@ -22,25 +42,5 @@ runCommand(async () => {
   if (!sourceDirectory) {
     throw new CommandError(USAGE);
   }
-
-  console.log(
-    `Building a gazetteer from ${sourceDirectory} without 5% of its addresses...`,
-  );
-  const heldOutAddresses: SourcePoint[] = [];
-  const sources = await readSources(findSourceFiles(sourceDirectory), point => {
-    const isExcluded = isHeldOut(point, values.seed);
-    if (isExcluded) {
-      heldOutAddresses.push(point);
-    }
-    return !isExcluded;
-  });
-
-  const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'kapsel-'));
-  try {
-    const gazetteerDirectory = path.join(temporaryDirectory, 'gazetteer');
-    writeGazetteer(gazetteerDirectory, sources);
-    console.table(scoreAddresses(gazetteerDirectory, heldOutAddresses));
-  } finally {
-    rmSync(temporaryDirectory, { recursive: true });
-  }
+  await withHeldOutGazetteer(sourceDirectory, values.seed, printScores);
 });

@@ -1,9 +1,9 @@
 import type { Coordinates } from '@kapsel/domain/geo';
-import { LOOKUP_RADIUS_METERS } from '../../functions/src/geocoding/addressLookup';
 import {
   getBoundsAround,
   getCellIdsInBounds,
 } from '../../functions/src/geocoding/data/cellGrid';
+import { LOOKUP_RADIUS_METERS } from '../../functions/src/geocoding/streetCandidates';
 import { NumberColumn } from './numberColumn';
 import { TextPool } from './textPool';
 

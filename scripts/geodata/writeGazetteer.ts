@@ -16,16 +16,18 @@ import type { PointStore } from './pointStore';
 import { replaceDirectory } from './replaceDirectory';
 import type { Borders } from './sources/readBorders';
 import type { SourceArea } from './sources/sourceArea.types';
+import type { WallStore } from './wallStore';
 
 export interface GazetteerSources {
   areas: SourceArea[];
   borders: Borders;
   points: PointStore;
+  walls: WallStore;
 }
 
 function writeFiles(
   directory: string,
-  { areas, borders, points }: GazetteerSources,
+  { areas, borders, points, walls }: GazetteerSources,
 ): Manifest {
   const areasData = createAreasData(areas, borders);
   writeDataFile(directory, 'areas', areasData);
@@ -36,7 +38,8 @@ function writeFiles(
   for (const cellId of points.getCellIds()) {
     const cellPoints = resolvePoints(points.getCellPoints(cellId), areaLookup);
     if (cellPoints.length > 0) {
-      writeDataFile(directory, `cell-${cellId}`, createCellData(cellPoints));
+      const cellData = createCellData(cellPoints, walls.getCellWalls(cellId));
+      writeDataFile(directory, `cell-${cellId}`, cellData);
       cellIds.push(cellId);
       streetSections.push(...createStreetSections(cellId, cellPoints));
     }

@@ -1,6 +1,6 @@
 import { getDistanceMeters, type Coordinates } from '@kapsel/domain/geo';
-import type { Cell, GetCell } from './data/cellCache';
-import type { SearchRecord } from './data/gazetteerData.types';
+import type { GetCell } from './data/cellCache';
+import type { Cell, SearchRecord } from './data/gazetteerData.types';
 
 interface House {
   houseNumber: string;

@@ -1,4 +1,4 @@
-import type { Cell } from './data/cellCache';
+import type { Cell } from './data/gazetteerData.types';
 import type { NearbyPoint, StreetEvidence } from './streetEvidence';
 
 const MAX_VACANCY_DISTANCE_METERS = 50;
@@ -20,24 +20,16 @@ export function listNumberedHouses(
   cell: Cell,
   street: StreetEvidence,
 ): NumberedHouse[] {
-  const seenTexts = new Set<string>();
   const houses: NumberedHouse[] = [];
   const addresses = [...street.addresses].sort(
     (first, second) => first.distance - second.distance,
   );
   for (const { index, x, y, distance } of addresses) {
-    const text = cell.texts[cell.houseNumberIds[index]!]!.toLowerCase();
-    if (!seenTexts.has(text)) {
-      seenTexts.add(text);
-      const number = parseInt(text, 10) || 0;
-      houses.push({
-        index,
-        x,
-        y,
-        distance,
-        number,
-        suffix: text.slice(String(number).length),
-      });
+    const text = cell.texts[cell.houseNumberIds[index]!]!;
+    const number = parseInt(text, 10) || 0;
+    const suffix = text.slice(String(number).length).toLowerCase();
+    if (!hasAddress(houses, number, suffix)) {
+      houses.push({ index, x, y, distance, number, suffix });
     }
   }
   return houses;

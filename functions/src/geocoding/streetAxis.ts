@@ -1,6 +1,9 @@
-import { getDistanceToSegment } from './streetCost';
 import {
   getDistanceBetween,
+  getDistanceToSegment,
+  type Vector,
+} from './planeGeometry';
+import {
   getNearer,
   type NearbyPoint,
   type StreetEvidence,
@@ -13,6 +16,8 @@ const MIN_SEGMENT_LENGTH_METERS = 8;
 export interface StreetAxis {
   lineDistance: number;
   pointSetback: number;
+  /** A unit vector across the street, from the point towards the centre line. */
+  direction: Vector;
   /** Across the street from the centre line; positive on the point's side. */
   getSetback(house: NearbyPoint): number;
   /** Along the street from the point; the sign tells the direction. */
@@ -42,6 +47,7 @@ export function findStreetAxis(street: StreetEvidence): StreetAxis | null {
   return {
     lineDistance: getDistanceToSegment(start, end),
     pointSetback: Math.abs(signedSetback),
+    direction: { x: -side * unitY, y: side * unitX },
     getSetback: ({ x, y }) => side * (signedSetback + x * unitY - y * unitX),
     getOffset: ({ x, y }) => x * unitX + y * unitY,
   };

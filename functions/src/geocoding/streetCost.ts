@@ -1,4 +1,5 @@
-import type { NearbyPoint, StreetEvidence } from './streetEvidence';
+import { getDistanceToSegment } from './planeGeometry';
+import type { StreetEvidence } from './streetEvidence';
 
 // The constants were chosen with `npm run geodata:evaluate`.
 const SECOND_HOUSE_WEIGHT = 0.25;
@@ -7,22 +8,6 @@ const LINE_DISTANCE_EXPONENT = 1.7;
 const MAX_LINE_DISTANCE_METERS = 50;
 /** Nearer than this to an address point, the point is probably that house. */
 export const HOUSE_RADIUS_METERS = 4;
-
-export function getDistanceToSegment(
-  start: NearbyPoint,
-  end: NearbyPoint,
-): number {
-  const deltaX = end.x - start.x;
-  const deltaY = end.y - start.y;
-  const squaredLength = deltaX * deltaX + deltaY * deltaY;
-  const fraction = -(start.x * deltaX + start.y * deltaY) / squaredLength;
-  if (!(fraction > 0 && fraction < 1)) {
-    return start.distance;
-  }
-  return (
-    Math.abs(start.x * deltaY - start.y * deltaX) / Math.sqrt(squaredLength)
-  );
-}
 
 /**
  * Low when both the street's houses and its centre line are close. A point

@@ -1,16 +1,16 @@
 import type { Coordinates } from '@kapsel/domain/geo';
-import type { Cell } from './data/cellCache';
 import {
   getBoundsAround,
   getMetersPerDegreeLng,
   METERS_PER_DEGREE_LAT,
 } from './data/cellGrid';
+import type { Cell } from './data/gazetteerData.types';
+import { visitPoints } from './data/pointRows';
+import type { Vector } from './planeGeometry';
 
 /** A cell's point, in metres east and north of the point being looked up. */
-export interface NearbyPoint {
+export interface NearbyPoint extends Vector {
   index: number;
-  x: number;
-  y: number;
   distance: number;
 }
 
@@ -28,17 +28,18 @@ export function collectStreetEvidence(
   center: Coordinates,
   radiusMeters: number,
 ): StreetEvidence[] {
-  const { west, south, east, north } = getBoundsAround(center, radiusMeters);
+  const bounds = getBoundsAround(center, radiusMeters);
   const metersPerDegreeLng = getMetersPerDegreeLng(center.lat);
+  const metersPerDegreeLat = METERS_PER_DEGREE_LAT;
   const { lngs, lats, streetIds, houseNumberIds } = cell;
   const streets: StreetEvidence[] = [];
 
-  for (const index of cell.index.range(west, south, east, north)) {
+  visitPoints(cell, bounds, index => {
     const x = (lngs[index]! - center.lng) * metersPerDegreeLng;
-    const y = (lats[index]! - center.lat) * METERS_PER_DEGREE_LAT;
+    const y = (lats[index]! - center.lat) * metersPerDegreeLat;
     const distance = Math.sqrt(x * x + y * y);
     if (distance > radiusMeters) {
-      continue;
+      return;
     }
     const street = getOrAddStreet(streets, streetIds[index]!);
     const point = { index, x, y, distance };
@@ -49,7 +50,7 @@ export function collectStreetEvidence(
       street.nearestAddress = getNearer(street.nearestAddress, point);
       street.addresses.push(point);
     }
-  }
+  });
   return streets;
 }
 
@@ -73,11 +74,8 @@ function getOrAddStreet(
   return street;
 }
 
-export function getDistanceBetween(
-  first: NearbyPoint,
-  second: NearbyPoint,
-): number {
-  return Math.sqrt((first.x - second.x) ** 2 + (first.y - second.y) ** 2);
+export function isWithin(point: NearbyPoint | null, meters: number): boolean {
+  return point !== null && point.distance <= meters;
 }
 
 export function getNearer(

@@ -14,7 +14,7 @@ import type { SourcePoint } from '../pointStore';
 import { getOutcome, summarizeOutcomes } from './scoreLabels';
 
 const MIN_CITY_POPULATION = 300_000;
-const COVERED_CITIES = 'covered cities';
+export const COVERED_CITIES = 'covered cities';
 const COVERED_TOWNS = 'covered towns and suburbs';
 const ELSEWHERE = 'elsewhere';
 

@@ -29,7 +29,7 @@ export function getOutcome(
 export function summarizeOutcomes(outcomes: readonly Outcome[]) {
   const getPercent = (expected: Outcome) => {
     const count = outcomes.filter(outcome => outcome === expected).length;
-    return Number(((100 * count) / outcomes.length).toFixed(1));
+    return Number(((100 * count) / outcomes.length).toFixed(2));
   };
   return {
     addressCount: outcomes.length,

@@ -1,21 +1,23 @@
-import type { CellData } from '../../../functions/src/geocoding/data/gazetteerData.types';
+import type { Cell } from '../../../functions/src/geocoding/data/gazetteerData.types';
 import type { SourcePoint } from '../pointStore';
 import { TextPool } from '../textPool';
-import { createPointIndex, serializePointIndex } from './createPointIndex';
+import type { Wall } from '../wall';
+import { createWallTiles } from './createWallTiles';
 import { findDenseSquares } from './findDenseSquares';
+import { sortIntoRows } from './sortIntoRows';
 
 const MAX_TEXT_COUNT = 2 ** 16;
 
-/** In the order of a k-d tree, so that a lookup reads adjacent memory. */
-function sortSpatially(points: readonly SourcePoint[]): SourcePoint[] {
-  return Array.from(createPointIndex(points).ids, index => points[index]!);
-}
-
-export function createCellData(cellPoints: readonly SourcePoint[]): CellData {
-  const points = sortSpatially(cellPoints);
+export function createCellData(
+  cellPoints: readonly SourcePoint[],
+  walls: Iterable<Wall>,
+): Cell {
+  const { points, firstRow, rowStarts } = sortIntoRows(cellPoints);
+  const denseSquareIds = findDenseSquares(points);
   const pool = new TextPool();
   const data = {
-    index: serializePointIndex(points),
+    firstRow,
+    rowStarts,
     lngs: Float32Array.from(points, point => point.lng),
     lats: Float32Array.from(points, point => point.lat),
     streetIds: Uint16Array.from(points, point => pool.getId(point.street)),
@@ -24,7 +26,8 @@ export function createCellData(cellPoints: readonly SourcePoint[]): CellData {
     ),
     localityIds: Uint16Array.from(points, point => pool.getId(point.locality)),
     texts: pool.texts,
-    denseSquareIds: findDenseSquares(points),
+    denseSquareIds,
+    wallTiles: createWallTiles(walls, denseSquareIds),
   };
   if (pool.texts.length > MAX_TEXT_COUNT) {
     throw new Error(

@@ -48,6 +48,11 @@ function getSpellingKey(name: string): string {
   return splitIntoWords(name).sort().join(' ');
 }
 
+/** Drops abbreviations ("ppłk. Cz. Kłosia"), and restores a lost space ("KsięciaJózefa"). */
+function getFullWords(name: string): string {
+  return name.replace(/\p{L}+\./gu, ' ').replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2');
+}
+
 /** Finds the street line that runs past addresses which spell its name differently. */
 function createLineMatcher(samples: readonly SourcePoint[]) {
   const index = createPointIndex(samples);
@@ -59,7 +64,7 @@ function createLineMatcher(samples: readonly SourcePoint[]) {
       )
       .map(sampleIndex => samples[sampleIndex]!.street);
     return [...new Set(nearbyNames)].find(lineName =>
-      areSpellingsCompatible(name, lineName),
+      areSpellingsCompatible(getFullWords(name), getFullWords(lineName)),
     );
   };
 }

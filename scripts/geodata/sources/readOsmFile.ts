@@ -5,11 +5,14 @@ import { OSMTransform } from 'osm-pbf-parser-node';
 import { getCentroid } from '../getCentroid';
 import type { AddPoint } from '../pointStore';
 import { formatStreetName } from './formatStreetName';
+import { listWalls } from './listWalls';
 import { NodeLocations } from './nodeLocations';
 import { sampleStreet } from './sampleStreet';
 import { readSourceFile } from './sourceFiles';
+import type { SourceSink } from './sourceSink.types';
 
 const TAG_NAMES = [
+  'building',
   'highway',
   'name',
   'addr:housenumber',
@@ -66,7 +69,7 @@ function addWay(
   tags: Tags,
   nodeIds: number[],
   nodes: NodeLocations,
-  addPoint: AddPoint,
+  { addPoint, addWall }: SourceSink,
 ): void {
   const findVertices = (ids: number[]) =>
     ids.flatMap(id => nodes.find(id) ?? []);
@@ -79,13 +82,13 @@ function addWay(
       addAddress(tags, getCentroid(corners), addPoint);
     }
   }
+  if (tags.building) {
+    listWalls(findVertices(nodeIds)).forEach(addWall);
+  }
 }
 
-/** Streams the named streets and the addresses of an `.osm.pbf` file. */
-export function readOsmFile(
-  filePath: string,
-  addPoint: AddPoint,
-): Promise<void> {
+/** Streams the named streets, the addresses and the buildings of an `.osm.pbf` file. */
+export function readOsmFile(filePath: string, sink: SourceSink): Promise<void> {
   const nodes = new NodeLocations();
 
   async function consumeBlocks(blocks: AsyncIterable<OsmElement[]>) {
@@ -97,11 +100,11 @@ export function readOsmFile(
             addAddress(
               element.tags,
               { lat: element.lat, lng: element.lon },
-              addPoint,
+              sink.addPoint,
             );
           }
         } else if (element.type === 'way' && element.tags) {
-          addWay(element.tags, element.refs, nodes, addPoint);
+          addWay(element.tags, element.refs, nodes, sink);
         }
       }
     }

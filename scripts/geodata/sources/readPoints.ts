@@ -10,6 +10,7 @@ import {
   readFeatures,
   type SourceFiles,
 } from './sourceFiles';
+import type { SourceSink } from './sourceSink.types';
 
 const addressRowSchema = z.object({
   lat: numericColumnSchema,
@@ -34,16 +35,16 @@ function readAddressFile(filePath: string, addPoint: AddPoint): Promise<void> {
   });
 }
 
-/** Passes every address and street sample of `files` to `addPoint`. */
+/** Passes every address, street sample and wall of `files` to `sink`. */
 export async function readPoints(
   files: SourceFiles,
-  addPoint: AddPoint,
+  sink: SourceSink,
 ): Promise<void> {
   for (const filePath of files.osm) {
-    await readOsmFile(filePath, addPoint);
+    await readOsmFile(filePath, sink);
   }
   for (const filePath of files.addresses) {
-    await readAddressFile(filePath, addPoint);
+    await readAddressFile(filePath, sink.addPoint);
   }
   const streets = await readFeatures<LineString, { name: string }>(
     files.streets,
@@ -53,6 +54,6 @@ export async function readPoints(
       lat: lat!,
       lng: lng!,
     }));
-    sampleStreet(properties.name, vertices, addPoint);
+    sampleStreet(properties.name, vertices, sink.addPoint);
   }
 }

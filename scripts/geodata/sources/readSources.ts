@@ -1,4 +1,5 @@
 import { PointStore, type SourcePoint } from '../pointStore';
+import { WallStore } from '../wallStore';
 import type { GazetteerSources } from '../writeGazetteer';
 import { readBorders } from './readBorders';
 import { readLocalityFiles } from './readLocalityFiles';
@@ -12,14 +13,18 @@ export async function readSources(
   shouldKeepPoint: (point: SourcePoint) => boolean = () => true,
 ): Promise<GazetteerSources> {
   const points = new PointStore();
-  await readPoints(files, point => {
-    if (shouldKeepPoint(point)) {
-      points.add(point);
-    }
+  const walls = new WallStore();
+  await readPoints(files, {
+    addPoint: point => {
+      if (shouldKeepPoint(point)) {
+        points.add(point);
+      }
+    },
+    addWall: wall => walls.add(wall),
   });
   const areas =
     files.localities.length > 0
       ? await readLocalityFiles(files.localities)
       : readPackagedLocalities();
-  return { areas, borders: await readBorders(files), points };
+  return { areas, borders: await readBorders(files), points, walls };
 }

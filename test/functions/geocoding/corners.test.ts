@@ -1,5 +1,6 @@
 import {
   createAddress,
+  createBuildingOutline,
   createStreetLine,
   movePoint,
   POWISLE,
@@ -20,23 +21,30 @@ const DISTANT_POINTS = [
 ];
 
 /** Dobra runs east and Tamka north. Their rows mirror each other and leave the corner plot empty. */
-function buildCorner(dobraNumbers, tamkaNumbers, extraPoints = []) {
-  return buildGazetteer([
-    ...createStreetLine('Dobra', at(0), at(200)),
-    ...createStreetLine('Tamka', at(0), at(0, 200)),
-    ...dobraNumbers
-      .split(' ')
-      .map((houseNumber, index) =>
-        createAddress(at(35 + 20 * index, 15), 'ul. Dobra', houseNumber),
-      ),
-    ...tamkaNumbers
-      .split(' ')
-      .map((houseNumber, index) =>
-        createAddress(at(15, 35 + 20 * index), 'ul. Tamka', houseNumber),
-      ),
-    ...extraPoints,
-    ...DISTANT_POINTS,
-  ]);
+function buildCorner(
+  dobraNumbers,
+  tamkaNumbers,
+  { extraPoints = [], buildingOutlines = [] } = {},
+) {
+  return buildGazetteer(
+    [
+      ...createStreetLine('Dobra', at(0), at(200)),
+      ...createStreetLine('Tamka', at(0), at(0, 200)),
+      ...dobraNumbers
+        .split(' ')
+        .map((houseNumber, index) =>
+          createAddress(at(35 + 20 * index, 15), 'ul. Dobra', houseNumber),
+        ),
+      ...tamkaNumbers
+        .split(' ')
+        .map((houseNumber, index) =>
+          createAddress(at(15, 35 + 20 * index), 'ul. Tamka', houseNumber),
+        ),
+      ...extraPoints,
+      ...DISTANT_POINTS,
+    ],
+    buildingOutlines,
+  );
 }
 
 test.each([
@@ -67,9 +75,24 @@ test('a point a few metres from a known house takes its address, not a missing n
 });
 
 test('a point among the blocks of an estate belongs to it, although it has no centre line', () => {
-  const gazetteer = buildCorner('2 4 6 8', '1 3 5 7', [
-    createAddress(at(80, 70), 'os. Zielone', '3'),
-    createAddress(at(120, 70), 'os. Zielone', '5'),
-  ]);
+  const gazetteer = buildCorner('2 4 6 8', '1 3 5 7', {
+    extraPoints: [
+      createAddress(at(80, 70), 'os. Zielone', '3'),
+      createAddress(at(120, 70), 'os. Zielone', '5'),
+    ],
+  });
   expect(gazetteer.getAddressLabel(at(80, 45))).toContain('os. Zielone');
 });
+
+test.each([
+  ['south', at(9, 15), at(21, 27), 'ul. Dobra'],
+  ['west', at(15, 9), at(27, 21), 'ul. Tamka'],
+])(
+  'a point on the %s wall of a corner building belongs to the street that the wall faces',
+  (_side, southWest, northEast, expectedStreet) => {
+    const gazetteer = buildCorner('4 6 8 10', '4 6 8 10', {
+      buildingOutlines: [createBuildingOutline(southWest, northEast)],
+    });
+    expect(gazetteer.getAddressLabel(at(15, 15))).toContain(expectedStreet);
+  },
+);

@@ -33,6 +33,14 @@ describe('address label among sparse address points', () => {
     ]);
     expect(ambiguous.getAddressLabel(at(0))).toBe('Warszawa');
   });
+
+  test('without a street, takes the locality of the adjacent addresses', () => {
+    const ambiguous = buildGazetteer([
+      createAddress(at(-20), 'ul. Dobra', '31', 'Ząbki'),
+      createAddress(at(22), 'ul. Tamka', '2', 'Ząbki'),
+    ]);
+    expect(ambiguous.getAddressLabel(at(0))).toBe('Ząbki');
+  });
 });
 
 describe('address label among dense data', () => {
@@ -119,6 +127,23 @@ test("a stray spelling of a street takes the map's spelling", () => {
     'ul. Szymona Koszyka 7, Warszawa',
   );
 });
+
+test.each([
+  ['Czesława Kłosia', 'ul. Cz. Kłosia'],
+  ['Rotmistrza Witolda Pileckiego', 'ul. rtm. W. Pileckiego'],
+  ['Księcia Józefa', 'ul. KsięciaJózefa'],
+])(
+  'the line "%s" and an address on "%s" are one street',
+  (lineName, street) => {
+    const gazetteer = buildGazetteer([
+      ...createStreetLine(lineName, at(-100), at(100)),
+      createAddress(at(0, 15), street, '7'),
+    ]);
+    expect(gazetteer.getAddressLabel(at(0, 15))).toBe(
+      `ul. ${lineName} 7, Warszawa`,
+    );
+  },
+);
 
 describe('areas', () => {
   const gazetteer = buildGazetteer([createAddress(POWISLE, 'ul. Dobra', '31')]);

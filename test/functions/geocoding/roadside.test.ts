@@ -1,4 +1,5 @@
 import {
+  getFrontage,
   getObstruction,
   measureRoadside,
 } from '../../../functions/src/geocoding/roadside';
@@ -54,3 +55,30 @@ test.each([
     expect(getObstruction(createAxis(), [otherStreet])).toBe(expected);
   },
 );
+
+test.each([
+  ['in line with the point', 0, 0],
+  ['behind the point', 20, 0],
+  ['halfway to the street', -17.5, Math.log(2)],
+])(
+  'a house %s (y = %d) gives an excess setback of %d',
+  (_position, y, expected) => {
+    const { excessSetback } = measureRoadside(createAxis(), [
+      createHouse(20, y, 2),
+    ]);
+    expect(excessSetback).toBeCloseTo(expected);
+  },
+);
+
+test.each([
+  ['towards the street', { x: 0, y: -1 }, 1],
+  ['along the street', { x: 1, y: 0 }, 0],
+  ['away from the street', { x: 0, y: 1 }, 0],
+])('the frontage of a wall that faces %s', (_direction, normal, expected) => {
+  expect(getFrontage(createAxis(), { distance: 0, normal })).toBe(expected);
+});
+
+test('a wall 6 m from the point gives almost no frontage', () => {
+  const wall = { distance: 6, normal: { x: 0, y: -1 } };
+  expect(getFrontage(createAxis(), wall)).toBeLessThan(0.05);
+});

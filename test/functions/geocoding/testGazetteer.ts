@@ -7,7 +7,9 @@ import {
 } from '../../../functions/src/geocoding/data/cellGrid';
 import { openGazetteer } from '../../../functions/src/geocoding/openGazetteer';
 import { PointStore } from '../../../scripts/geodata/pointStore';
+import { listWalls } from '../../../scripts/geodata/sources/listWalls';
 import { sampleStreet } from '../../../scripts/geodata/sources/sampleStreet';
+import { WallStore } from '../../../scripts/geodata/wallStore';
 import { writeGazetteer } from '../../../scripts/geodata/writeGazetteer';
 
 export const POWISLE = { lat: 52.239, lng: 21.027 };
@@ -31,6 +33,17 @@ export function createStreetLine(name, start, end) {
   const samples = [];
   sampleStreet(name, [start, end], sample => samples.push(sample));
   return samples;
+}
+
+/** A counterclockwise outline, from the building's south-west and north-east corners. */
+export function createBuildingOutline(southWest, northEast) {
+  return [
+    southWest,
+    { lat: southWest.lat, lng: northEast.lng },
+    northEast,
+    { lat: northEast.lat, lng: southWest.lng },
+    southWest,
+  ];
 }
 
 function createRectangle(west, south, east, north) {
@@ -86,19 +99,22 @@ const BORDERS = {
   ],
 };
 
-/** Call at the top of a test file. Returns a function that builds a gazetteer of five areas and `points`. */
+/** Call at the top of a test file. Returns a function that builds a gazetteer of five areas, `points` and `buildingOutlines`. */
 export function setUpGazetteerBuilder() {
   const rootDirectory = mkdtempSync(path.join(tmpdir(), 'kapsel-'));
   afterAll(() => rmSync(rootDirectory, { recursive: true }));
 
-  return (points = []) => {
+  return (points = [], buildingOutlines = []) => {
     const store = new PointStore();
     points.forEach(point => store.add(point));
+    const walls = new WallStore();
+    buildingOutlines.flatMap(listWalls).forEach(wall => walls.add(wall));
     const directory = mkdtempSync(path.join(rootDirectory, 'gazetteer-'));
     writeGazetteer(directory, {
       areas: AREAS,
       borders: BORDERS,
       points: store,
+      walls,
     });
     return openGazetteer(directory);
   };

@@ -1,14 +1,9 @@
-import KDBush from 'kdbush';
 import { LRUCache } from 'lru-cache';
-import { readDataFile } from './dataFiles';
-import type { CellData } from './gazetteerData.types';
+import { getDataFileSize, readDataFile } from './dataFiles';
+import type { Cell } from './gazetteerData.types';
 
-/** About 80 MB, whatever the size of the gazetteer. */
-const MAX_CACHED_POINT_COUNT = 3_000_000;
-
-export interface Cell extends Omit<CellData, 'index'> {
-  index: KDBush;
-}
+/** Counted by file size. It bounds memory whatever the size of the gazetteer. */
+const MAX_CACHED_BYTE_COUNT = 120_000_000;
 
 /** Returns undefined for a cell without streets or addresses. */
 export type GetCell = (cellId: number) => Cell | undefined;
@@ -19,12 +14,10 @@ export function createCellCache(
 ): GetCell {
   const existingCellIds = new Set(cellIds);
   const cache = new LRUCache<number, Cell>({
-    maxSize: MAX_CACHED_POINT_COUNT,
-    sizeCalculation: cell => cell.lats.length,
-    memoMethod: cellId => {
-      const data = readDataFile(directory, `cell-${cellId}`);
-      return { ...data, index: KDBush.from(data.index) };
-    },
+    maxSize: MAX_CACHED_BYTE_COUNT,
+    sizeCalculation: (_cell, cellId) =>
+      getDataFileSize(directory, `cell-${cellId}`),
+    memoMethod: cellId => readDataFile(directory, `cell-${cellId}`),
   });
   return cellId =>
     existingCellIds.has(cellId) ? cache.memo(cellId) : undefined;

@@ -1,7 +1,7 @@
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { deserialize, serialize } from 'node:v8';
-import type { AreasData, CellData, SearchData } from './gazetteerData.types';
+import { Deserializer, Serializer } from 'node:v8';
+import type { AreasData, Cell, SearchData } from './gazetteerData.types';
 
 export interface Manifest {
   cellIds: number[];
@@ -15,20 +15,32 @@ interface DataFiles {
   manifest: Manifest;
   areas: AreasData;
   search: SearchData;
-  [name: `cell-${number}`]: CellData;
+  [name: `cell-${number}`]: Cell;
 }
 
 function getDataFilePath(directory: string, name: keyof DataFiles): string {
   return path.join(directory, `${name}.bin`);
 }
 
+export function getDataFileSize(
+  directory: string,
+  name: keyof DataFiles,
+): number {
+  return statSync(getDataFilePath(directory, name)).size;
+}
+
 // V8's format stores typed arrays as raw bytes, so reading parses almost
-// nothing. Newer versions of Node read what older ones wrote.
+// nothing. Newer versions of Node read what older ones wrote. The
+// `deserialize` shorthand would keep the whole file in memory beside its copies.
 export function readDataFile<Name extends keyof DataFiles>(
   directory: string,
   name: Name,
 ): DataFiles[Name] {
-  return deserialize(readFileSync(getDataFilePath(directory, name)));
+  const deserializer = new Deserializer(
+    readFileSync(getDataFilePath(directory, name)),
+  );
+  deserializer.readHeader();
+  return deserializer.readValue();
 }
 
 export function writeDataFile<Name extends keyof DataFiles>(
@@ -36,7 +48,10 @@ export function writeDataFile<Name extends keyof DataFiles>(
   name: Name,
   data: DataFiles[Name],
 ): void {
-  writeFileSync(getDataFilePath(directory, name), serialize(data));
+  const serializer = new Serializer();
+  serializer.writeHeader();
+  serializer.writeValue(data);
+  writeFileSync(getDataFilePath(directory, name), serializer.releaseBuffer());
 }
 
 export function readManifest(directory: string): Manifest {

@@ -1,5 +1,6 @@
 import type { Bounds, Coordinates } from '@kapsel/domain/geo';
 import type { RecordTable } from './recordTable';
+import type { WallTiles } from './wallTiles';
 
 /** GeoJSON MultiPolygon coordinates. */
 export type Polygons = number[][][][];
@@ -35,9 +36,11 @@ export interface AreasData {
  * The points of one grid cell, in parallel columns. A point is an address, or,
  * when it has no house number, a sample of a street's centre line.
  */
-export interface CellData {
-  /** A serialised KDBush of the points. */
-  index: ArrayBuffer;
+export interface Cell {
+  /** The points are sorted by row (see `getRow`), then from west to east. */
+  firstRow: number;
+  /** Row `firstRow + i` spans `rowStarts[i]` to `rowStarts[i + 1]`. */
+  rowStarts: Uint32Array;
   lngs: Float32Array;
   lats: Float32Array;
   streetIds: Uint16Array;
@@ -47,6 +50,7 @@ export interface CellData {
   texts: string[];
   /** The squares in which the data has practically every street and house. */
   denseSquareIds: Set<number>;
+  wallTiles: WallTiles;
 }
 
 export interface SearchRecord {
