@@ -5,9 +5,13 @@ import { createServerContext } from '../functions/src/runtime/createServerContex
 import { runSweep } from '../functions/src/sweep/runSweep';
 import { runCommand } from '../scripts/shared/runCommand';
 import { connectToDevServices } from './environment/devSettings';
+import { isSweepPaused } from './seed/sweepPause';
 
 runCommand(async () => {
   connectToDevServices();
+  if (await isSweepPaused()) {
+    return 0;
+  }
   await runSweep(createServerContext());
   await runNotificationRetry(createServerContext());
   await runMailFallback(createServerContext());

@@ -7,6 +7,7 @@ import { runCommand } from '../../scripts/shared/runCommand';
 import { launchBrowser, openPhone } from '../environment/browser';
 import { BUILD_DIRECTORY } from '../environment/paths';
 import { compilePreview } from '../environment/preview';
+import { runWithSweepPaused } from '../seed/sweepPause';
 import { createScenarioData, removeScenarioData } from './data/scenarioData';
 import { findViolations } from './findViolations';
 import { waitForTiles } from './pageWaits';
@@ -83,8 +84,8 @@ runCommand(async addCleanup => {
   if (buildError) {
     throw new CommandError(buildError);
   }
-  await createScenarioData(Date.now());
   addCleanup(() => removeScenarioData(Date.now()));
+  await runWithSweepPaused(() => createScenarioData(Date.now()));
   const browser = await launchBrowser();
   addCleanup(() => browser.close());
 

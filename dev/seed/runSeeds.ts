@@ -2,6 +2,7 @@ import { connectToDevServices } from '../environment/devSettings';
 import { runCommand } from '../../scripts/shared/runCommand';
 import { CommandError } from '../../scripts/shared/CommandError';
 import { SEEDS } from './seeds';
+import { runWithSweepPaused } from './sweepPause';
 
 // Adds demo data to the emulators of `npm run dev`: the named seeds, or all.
 runCommand(async () => {
@@ -17,7 +18,7 @@ runCommand(async () => {
         `Unknown seed "${name}". Seeds: ${Object.keys(SEEDS).join(', ')}.`,
       );
     }
-    await seed(Date.now()).catch(error => {
+    await runWithSweepPaused(() => seed(Date.now())).catch(error => {
       console.error(`Seed "${name}" failed:`, error);
       exitCode = 1;
     });

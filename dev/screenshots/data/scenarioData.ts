@@ -53,9 +53,13 @@ export async function createScenarioData(now: number): Promise<void> {
 
 /** Clears the map, the registry and the moderators' queue for the next run. */
 export async function removeScenarioData(now: number): Promise<void> {
-  await decidePackageCase(now, 'flagged', 'approve');
-  await decidePackageCase(now, 'missing', 'approve');
-  await removeProducts(now);
-  await removeMachines(now);
-  await eraseAccounts(now);
+  // An interrupted `createScenarioData` leaves no cases to decide.
+  try {
+    await removeProducts(now);
+    await removeMachines(now);
+    await decidePackageCase(now, 'flagged', 'approve');
+    await decidePackageCase(now, 'missing', 'approve');
+  } finally {
+    await eraseAccounts(now);
+  }
 }
