@@ -37,6 +37,7 @@ export function createPhoneController(settings: PhoneSettings) {
   const barcodes = createEmitter<BarcodeRead>();
   const links = createEmitter<string>();
   const notificationTaps = createEmitter<string>();
+  const unmountRequests = createEmitter<void>();
   let state: PhoneState = {
     settings,
     userId: null,
@@ -81,5 +82,7 @@ export function createPhoneController(settings: PhoneSettings) {
     subscribeToLinks: links.subscribe,
     tapNotification: notificationTaps.emit,
     subscribeToNotificationTaps: notificationTaps.subscribe,
+    unmountApp: unmountRequests.emit,
+    subscribeToUnmountRequests: unmountRequests.subscribe,
   };
 }

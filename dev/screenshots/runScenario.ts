@@ -1,6 +1,7 @@
 import type { Language } from '@kapsel/domain/common';
 import type { BrowserContextOptions, Page } from 'playwright-core';
 import { FRAMES, type PhoneSettings } from '../preview/phoneSettings';
+import { closePhone } from './closePhone';
 import { CENTER, getId } from './data/scenarioIds';
 import { waitUntilIdle, waitUntilLoaded } from './pageWaits';
 import type {
@@ -121,6 +122,6 @@ export async function runScenario(
       }
     }
   } finally {
-    await page.close();
+    await closePhone(page);
   }
 }

@@ -45,7 +45,9 @@ export async function launchApp(phone: PhoneController): Promise<void> {
   simulateNetwork(phone, backend.firestore, ports.functions);
   simulateTextScale(phone);
 
-  createRoot(document.getElementById('root') as HTMLElement).render(
+  const root = createRoot(document.getElementById('root') as HTMLElement);
+  phone.subscribeToUnmountRequests(() => root.unmount());
+  root.render(
     <App device={device} backend={backend} settings={DEMO_SETTINGS} />,
   );
 }

@@ -2,6 +2,7 @@ import type { Browser, BrowserContextOptions } from 'playwright-core';
 import { launchBrowser, openPhone } from '../../../dev/environment/browser';
 import { findFreePorts, LOOPBACK_HOST } from '../../../dev/environment/ports';
 import { compilePreview, startPreview } from '../../../dev/environment/preview';
+import { closePhone } from '../../../dev/screenshots/closePhone';
 import type { Cleanup } from '../../../scripts/shared/runCommand';
 import type { PhoneSettings } from '../../../dev/preview/phoneSettings';
 import { getTestPorts, TEST_PROJECT_ID } from '../../support/testServices';
@@ -37,7 +38,12 @@ export function setUpPreview() {
   }, START_TIMEOUT_MS);
 
   afterEach(() =>
-    Promise.all(browser.contexts().map(context => context.close())),
+    Promise.all(
+      browser
+        .contexts()
+        .flatMap(context => context.pages())
+        .map(closePhone),
+    ),
   );
   afterAll(() => Promise.all(cleanups.map(cleanup => cleanup())));
 
