@@ -90,7 +90,12 @@ export function MapContent({
           onOpenList={() => onOpenList(camera.center)}
         />
         {!isSheetOpen && (
-          <MapStatus layer={layer} view={view} camera={camera} />
+          <MapStatus
+            layer={layer}
+            view={view}
+            camera={camera}
+            hasRoomForHint={!hasLargeText || cardHeight === 0}
+          />
         )}
       </View>
       <MapFooter

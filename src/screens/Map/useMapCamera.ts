@@ -14,7 +14,7 @@ import { cameraMoved, selectCamera } from '../../store/map/map.slice';
 const ZOOM_IN_STEP = 2.5;
 const UNMOVED_TOLERANCE_METERS = 50;
 /** The band above the sheet, as fractions of the map's height from its top. */
-const UNCOVERED_BAND = { top: 0.2, middle: 0.27, bottom: 0.34 };
+const UNCOVERED_BAND = { top: 0.24, middle: 0.3, bottom: 0.34 };
 
 function getCityCamera(center: Coordinates): MapCamera {
   return { center, zoom: Math.min(getPinCamera(center).zoom, DISTRICT_ZOOM) };

@@ -21,6 +21,7 @@ interface MapStatusProps {
   layer: MapLayer;
   view: LayerView;
   camera: MapCameraControls;
+  hasRoomForHint: boolean;
 }
 
 function StatusPill({ text, isBusy }: { text: string; isBusy?: boolean }) {
@@ -43,7 +44,12 @@ function StatusPill({ text, isBusy }: { text: string; isBusy?: boolean }) {
 }
 
 /** Says why the map may be showing less than there is. */
-export function MapStatus({ layer, view, camera }: MapStatusProps) {
+export function MapStatus({
+  layer,
+  view,
+  camera,
+  hasRoomForHint,
+}: MapStatusProps) {
   const { t } = useTranslation('map');
   const isOnline = useIsOnline();
   const { filterCount } = useLayerFilters(layer);
@@ -79,7 +85,11 @@ export function MapStatus({ layer, view, camera }: MapStatusProps) {
   if (query.isTruncated) {
     return <StatusPill text={t('truncated')} />;
   }
-  if (camera.viewport && isOutsideStreetCoverage(camera.viewport)) {
+  if (
+    hasRoomForHint &&
+    camera.viewport &&
+    isOutsideStreetCoverage(camera.viewport)
+  ) {
     return (
       <Chip
         isFloating

@@ -5,7 +5,7 @@ export const map = {
   showTowns: 'Pokaż miejscowości',
   offline: {
     cached: 'Widzisz zapisane pinezki.',
-    empty: 'Brak zapisanych danych dla tej okolicy.',
+    empty: 'Brak zapisanych pinezek.',
   },
   packages: {
     layer: 'Paczki',
