@@ -11,6 +11,7 @@ const PROFILE_FORMS = {
   collector: { accountType: 'private', displayName: 'Kuba' },
   neighbor: { accountType: 'private', displayName: 'Pani Zofia' },
   newcomer: { accountType: 'private', displayName: 'Iryna' },
+  dormitory: { accountType: 'private', displayName: 'Akademik Ołówek' },
   moderator: { accountType: 'private', displayName: 'Marta' },
   suspended: { accountType: 'private', displayName: 'Janusz' },
   business: {

@@ -1,6 +1,8 @@
 import { MINUTE_MS } from '@kapsel/domain/common';
+import { disputePickup, setPackageHidden } from '@kapsel/domain/packages';
 import { blockUserCallable } from '../../../functions/src/blocks/blockUser';
 import { sendMessageCallable } from '../../../functions/src/messages/sendMessage';
+import { markPickedUpCallable } from '../../../functions/src/packages/markPickedUp';
 import { reportPackageMissingCallable } from '../../../functions/src/packages/reportPackageMissing';
 import { getPackageRefs } from '../../../functions/src/packages/store/packageRefs';
 import { updatePackage } from '../../../functions/src/packages/store/packageTransaction';
@@ -49,9 +51,19 @@ const HISTORY = CAFE_HISTORY.slice(0, 6).map((demo, index) => ({
   pickedUpHoursAgo: demo.pickedUpHoursAgo,
 }));
 
+/** So far from `CENTER` that no other scenario's map or list shows it. */
+export const SAME_SPOT_POINT = getPoint(1500, -6000);
+
+const SAME_SPOT = [
+  createPackage('sameSpot1', 'dormitory', SAME_SPOT_POINT, [22, 8, 0]),
+  createPackage('sameSpot2', 'dormitory', SAME_SPOT_POINT, [0, 36, 0]),
+  createPackage('sameSpot3', 'dormitory', SAME_SPOT_POINT, [0, 0, 12]),
+];
+
 // Open packages lie so far apart that their randomly shifted pins form no cluster.
 const PACKAGES = [
   ...HISTORY,
+  ...SAME_SPOT,
   createPackage('returned', 'giver', getPoint(120, -60), [24, 6, 6], {
     ...reserveAs('collector', 50),
     postedHoursAgo: 52,
@@ -75,6 +87,28 @@ const PACKAGES = [
     getPoint(-480, 100),
     [12, 0, 0],
     reserveAs('neighbor', 1),
+  ),
+  createPackage(
+    'unconfirmed',
+    'neighbor',
+    getPoint(-700, -300),
+    [14, 0, 0],
+    reserveAs('moderator', 2),
+  ),
+  createPackage(
+    'disputed',
+    'neighbor',
+    getPoint(-700, -300),
+    [20, 4, 0],
+    reserveAs('moderator', 2),
+  ),
+  createPackage('ownHidden', 'neighbor', getPoint(-700, -300), [5, 5, 5]),
+  createPackage(
+    'noMessages',
+    'business',
+    getPoint(-250, 380),
+    [9, 9, 0],
+    reserveAs('moderator', 1),
   ),
   createPackage('hidden', 'suspended', getPoint(800, 0), [900, 900, 0]),
   createPackage('flagged', 'neighbor', getPoint(520, 330), [437, 20, 0]),
@@ -117,6 +151,22 @@ async function sendMessages(now: number): Promise<void> {
   }
 }
 
+/** The states that only the giver of a package sees. */
+async function createGiverNotices(now: number): Promise<void> {
+  const context = getContextAt(now);
+  for (const name of ['unconfirmed', 'disputed']) {
+    await callAt(now, getId('moderator'), markPickedUpCallable, {
+      packageId: getId(name),
+    });
+  }
+  await updatePackage(context, getId('disputed'), state =>
+    disputePickup(state, getId('neighbor'), now),
+  );
+  await updatePackage(context, getId('ownHidden'), state =>
+    setPackageHidden(state, true, now),
+  );
+}
+
 /** Runs after `createMachines`. */
 export async function createPackages(now: number): Promise<void> {
   for (const demo of PACKAGES) {
@@ -127,6 +177,7 @@ export async function createPackages(now: number): Promise<void> {
     await updatePackage(getContextAt(now), id, state => state);
   }
   await sendMessages(now);
+  await createGiverNotices(now);
   await callAt(now, getId('collector'), logReturnCallable, {
     returnLogId: getId('return'),
     machineId: getId('working'),

@@ -1,4 +1,5 @@
 import type { ReturnLog } from '@kapsel/domain/returns';
+import { buildMachine } from '../../../test/factories/buildMachine';
 import { getId } from '../data/scenarioIds';
 import type { Scenario } from '../scenario.types';
 import {
@@ -11,6 +12,7 @@ import {
   goOffline,
   pressControl,
   selectTab,
+  stallFirestore,
   waitForText,
 } from '../steps';
 
@@ -27,6 +29,21 @@ const RETURN_LOG: ReturnLog = {
 
 const showMachines = selectTab('map.machines.layer');
 const openList = pressControl('map.list.open');
+const fillMachineForm = [
+  pressControl('map.machines.add'),
+  waitForText('common.actions.change'),
+  fillField('machines.form.name', 'Market'),
+];
+const submitMachine = pressControl('machines.add.submit');
+/** The detail screen of this machine has neither a document nor the map's copy. */
+const openUnstoredMachine = [
+  answerCallable('addMachine', {
+    outcome: 'possible_duplicate',
+    nearbyMachines: [buildMachine({ name: 'Kiosk' })],
+  }),
+  submitMachine,
+  pressControl(/^Kiosk/),
+];
 
 export const MACHINES_SCENARIOS: Record<string, Scenario> = {
   machines: {
@@ -37,10 +54,10 @@ export const MACHINES_SCENARIOS: Record<string, Scenario> = {
       pressControl('map.machines.add'),
       waitForText('common.actions.change'),
       captureScreen('addMachine'),
-      pressControl('machines.add.submit'),
+      submitMachine,
       captureScreen('addMachine', 'invalid'),
       fillField('machines.form.name', 'Market'),
-      pressControl('machines.add.submit'),
+      submitMachine,
       captureScreen('duplicateMachine'),
       closeSheet,
       closeSheet,
@@ -55,6 +72,8 @@ export const MACHINES_SCENARIOS: Record<string, Scenario> = {
       closeSheet,
       goBack,
       pressControl('machines.detail.logReturn'),
+      pressControl('returns.log.submit'),
+      captureScreen('logReturn', 'invalid'),
       pressControl(/^15[,.]00/, 'checkbox'),
       captureScreen('logReturn'),
       failCallable('logReturn'),
@@ -75,6 +94,49 @@ export const MACHINES_SCENARIOS: Record<string, Scenario> = {
       captureScreen('machineDetail', 'offline'),
       pressControl('machines.detail.logReturn'),
       captureScreen('logReturn', 'offline'),
+    ],
+  },
+  missingMachine: {
+    account: 'newcomer',
+    steps: [
+      showMachines,
+      ...fillMachineForm,
+      failCallable('addMachine'),
+      submitMachine,
+      captureScreen('addMachine', 'error'),
+      ...openUnstoredMachine,
+      waitForText('machines.detail.removedTitle'),
+      captureScreen('machineDetail', 'removed'),
+      goBack,
+      ...fillMachineForm,
+      stallFirestore,
+      ...openUnstoredMachine,
+      captureScreen('machineDetail', 'loading'),
+      goOffline,
+      captureScreen('machineDetail', 'error'),
+      goBack,
+      pressControl('map.machines.add'),
+      captureScreen('addMachine', 'offline'),
+    ],
+  },
+  addMachineWithoutLocation: {
+    account: 'newcomer',
+    settings: { location: 'blocked' },
+    steps: [
+      showMachines,
+      pressControl('map.machines.add'),
+      submitMachine,
+      captureScreen('addMachine', 'permissionDenied'),
+    ],
+  },
+  offlineReturnHistory: {
+    account: 'collector',
+    steps: [
+      selectTab('navigation.tabs.Profile.title'),
+      pressControl('profile.links.returnHistory'),
+      waitForText('returns.history.total'),
+      goOffline,
+      captureScreen('returnHistory', 'offlineContent'),
     ],
   },
 };

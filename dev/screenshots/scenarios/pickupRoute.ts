@@ -1,0 +1,47 @@
+import { DAY_MS } from '@kapsel/domain/common';
+import { getPoint } from '../data/scenarioIds';
+import type { Action, Scenario } from '../scenario.types';
+import {
+  captureScreen,
+  goOffline,
+  pressControl,
+  selectTab,
+  stallFirestore,
+  waitForText,
+} from '../steps';
+
+const openMyPackages = selectTab('navigation.tabs.MyPackages.title');
+
+/** Ends every reservation, and completes every pickup, on this phone alone. */
+const advanceClockFourDays: Action = ({ page }) =>
+  page.clock.setSystemTime(Date.now() + 4 * DAY_MS);
+
+export const PICKUP_ROUTE_SCENARIOS: Record<string, Scenario> = {
+  distantRoute: {
+    account: 'collector',
+    settings: { position: getPoint(-8000, -7000).join() },
+    steps: [
+      openMyPackages,
+      pressControl('route.card.withMachine'),
+      waitForText('route.late'),
+      captureScreen('pickupRoute', 'late'),
+      advanceClockFourDays,
+      waitForText('route.emptyTitle'),
+      captureScreen('pickupRoute', 'empty'),
+    ],
+  },
+  routeWithoutMachines: {
+    account: 'collector',
+    steps: [
+      waitForText(/^15\s(zł|PLN)/),
+      stallFirestore,
+      openMyPackages,
+      pressControl('route.card.packagesOnly'),
+      captureScreen('pickupRoute', 'loading'),
+      waitForText('route.machinesFailed'),
+      captureScreen('pickupRoute', 'error'),
+      goOffline,
+      captureScreen('pickupRoute', 'offlineWithoutMachine'),
+    ],
+  },
+};
