@@ -1,5 +1,5 @@
 import protos from '@google-cloud/firestore/build/protos/v1.json';
-import { fromJSON, type ServiceDefinition } from '@grpc/proto-loader';
+import { fromJSON, type MethodDefinition } from '@grpc/proto-loader';
 import { createCreationOrderer, type ListenResponse } from './orderCreations';
 
 /** A gRPC frame starts with a compression flag and a 32-bit message length. */
@@ -8,7 +8,7 @@ const MAX_MESSAGE_SIZE = 2 * 1024 * 1024;
 
 export const { Listen: LISTEN_METHOD } = fromJSON(protos, { longs: String })[
   'google.firestore.v1.Firestore'
-] as ServiceDefinition;
+] as Record<'Listen', MethodDefinition<object, ListenResponse>>;
 
 export function encodeFrame(response: ListenResponse): Buffer {
   const message = LISTEN_METHOD.responseSerialize(response);
