@@ -1,8 +1,9 @@
-import type { Scenario } from '../scenario.types';
+import type { Action, Scenario } from '../scenario.types';
 import {
   captureScreen,
   closeSheet,
   failCallable,
+  goBack,
   goOffline,
   openLink,
   pressControl,
@@ -12,6 +13,16 @@ import {
 } from '../steps';
 
 const openMyPackages = selectTab('navigation.tabs.MyPackages.title');
+
+/** Restarts the app without its offline copy of the lists. */
+const restartWithoutLists: Action = async ({ page }) => {
+  await page.addInitScript(() =>
+    Object.keys(localStorage)
+      .filter(key => key.endsWith('/myPackages'))
+      .forEach(key => localStorage.removeItem(key)),
+  );
+  await page.reload();
+};
 
 export const PACKAGES_SCENARIOS: Record<string, Scenario> = {
   giving: {
@@ -41,6 +52,48 @@ export const PACKAGES_SCENARIOS: Record<string, Scenario> = {
       captureScreen('ownPackage', 'completed'),
     ],
   },
+  giverNotices: {
+    account: 'neighbor',
+    steps: [
+      openMyPackages,
+      captureScreen('postedPackages', 'notices'),
+      openLink('package', 'ownHidden'),
+      captureScreen('ownPackage', 'hidden'),
+      openLink('package', 'disputed'),
+      captureScreen('ownPackage', 'disputed'),
+      openLink('package', 'unconfirmed'),
+      captureScreen('ownPackage', 'unconfirmed'),
+      pressControl('packages.actions.disputePickup'),
+      captureScreen('disputePickup'),
+      closeSheet,
+      pressControl('packages.actions.block'),
+      captureScreen('blockUser'),
+    ],
+  },
+  givingLongText: {
+    account: 'longText',
+    steps: [
+      openMyPackages,
+      captureScreen('postedPackages', 'longText'),
+      openLink('package', 'longText'),
+      captureScreen('ownPackage', 'longText'),
+      goOffline,
+      pressControl('packages.actions.correctCounts'),
+      captureScreen('correctCounts', 'offline'),
+    ],
+  },
+  weeklyReminder: {
+    account: 'business',
+    settings: { notifications: 'blocked' },
+    steps: [
+      openMyPackages,
+      captureScreen('postedPackages', 'business'),
+      pressControl('packages.reminder.title'),
+      captureScreen('weeklyReminder'),
+      pressControl('packages.reminder.turnOn'),
+      captureScreen('weeklyReminder', 'permissionDenied'),
+    ],
+  },
   collecting: {
     account: 'collector',
     steps: [
@@ -50,6 +103,9 @@ export const PACKAGES_SCENARIOS: Record<string, Scenario> = {
       captureScreen('pickupRoute'),
       openLink('package', 'reserved'),
       captureScreen('reservation'),
+      pressControl('packages.actions.reportMissing'),
+      captureScreen('reservation', 'confirmation'),
+      closeSheet,
       openLink('messages', 'reserved'),
       captureScreen('conversation'),
       openLink('package', 'open'),
@@ -80,7 +136,11 @@ export const PACKAGES_SCENARIOS: Record<string, Scenario> = {
       openLink('package', 'pickedUp'),
       captureScreen('reservation', 'pickedUp'),
       openLink('messages', 'pickedUp'),
-      captureScreen('conversation', 'empty'),
+      captureScreen('conversation', 'closed'),
+      openLink('package', 'returned'),
+      captureScreen('reservation', 'returned'),
+      openLink('package', 'missing'),
+      captureScreen('packageDetail', 'missing'),
       openLink('package', 'deleted'),
       captureScreen('packageDetail', 'empty'),
       stallFirestore,
@@ -94,6 +154,13 @@ export const PACKAGES_SCENARIOS: Record<string, Scenario> = {
       captureScreen('reservation', 'offline'),
     ],
   },
+  newConversation: {
+    account: 'moderator',
+    steps: [
+      openLink('messages', 'noMessages'),
+      captureScreen('conversation', 'empty'),
+    ],
+  },
   offlinePackages: {
     account: 'collector',
     steps: [
@@ -105,6 +172,30 @@ export const PACKAGES_SCENARIOS: Record<string, Scenario> = {
       captureScreen('pickupRoute', 'offline'),
     ],
   },
+  unloadedPackages: {
+    account: 'giver',
+    steps: [
+      openMyPackages,
+      waitForText('packages.list.sections.onMap'),
+      stallFirestore,
+      restartWithoutLists,
+      openMyPackages,
+      captureScreen('postedPackages', 'loading'),
+      openLink('repost', 'open'),
+      captureScreen('postPackage', 'loading'),
+      closeSheet,
+      selectTab('navigation.tabs.Profile.title'),
+      pressControl('profile.settings.title'),
+      pressControl('profile.settings.blockedUsers'),
+      captureScreen('blockedUsers', 'loading'),
+      goOffline,
+      captureScreen('blockedUsers', 'offline'),
+      goBack,
+      goBack,
+      openMyPackages,
+      captureScreen('postedPackages', 'error'),
+    ],
+  },
   noPackages: {
     account: 'newcomer',
     steps: [
@@ -112,6 +203,8 @@ export const PACKAGES_SCENARIOS: Record<string, Scenario> = {
       captureScreen('postedPackages', 'empty'),
       selectTab('packages.list.reserved'),
       captureScreen('reservations', 'empty'),
+      openLink('package', 'reserved'),
+      captureScreen('packageDetail', 'reserved'),
     ],
   },
 };

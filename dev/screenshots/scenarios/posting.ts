@@ -1,5 +1,6 @@
 import { PHOTO_FILE } from '../../seed/packages.seed';
 import { LONG_TEXT } from '../data/packages';
+import { CENTER } from '../data/scenarioIds';
 import type { Scenario } from '../scenario.types';
 import {
   attachFile,
@@ -52,6 +53,9 @@ export const POSTING_SCENARIOS: Record<string, Scenario> = {
       fillField('location.search.addressLabel', 'Wrocław'),
       waitForText(/dolnośląskie/),
       captureScreen('addressSearch'),
+      fillField('location.search.addressLabel', 'Qxzqx'),
+      waitForText('location.search.emptyTitle'),
+      captureScreen('addressSearch', 'empty'),
       goBack,
       closeSheet,
       closeSheet,
@@ -76,9 +80,30 @@ export const POSTING_SCENARIOS: Record<string, Scenario> = {
       captureScreen('photoSource', 'permissionDenied'),
       closeSheet,
       pressControl('location.field.chooseLabel'),
+      captureScreen('locationPicker', 'empty'),
       pressControl('location.picker.myLocation'),
       captureScreen('locationPicker', 'permissionDenied'),
-      closeSheet,
+    ],
+  },
+  postingWithPoorGps: {
+    account: 'newcomer',
+    settings: { position: `${CENTER.lat},${CENTER.lng},900` },
+    steps: [
+      openForm,
+      waitForText('location.field.imprecise'),
+      captureScreen('postPackage', 'imprecise'),
+    ],
+  },
+  postingWithoutAddress: {
+    account: 'newcomer',
+    steps: [
+      failCallable('reverseGeocode'),
+      openForm,
+      waitForText('location.field.noAddress'),
+      captureScreen('postPackage', 'noAddress'),
+      pressControl('location.field.changeLabel'),
+      waitForText('location.picker.errorHint'),
+      captureScreen('locationPicker', 'error'),
       goOffline,
       captureScreen('locationPicker', 'offline'),
     ],
