@@ -14,7 +14,7 @@ export const auth = {
   code: {
     header: 'Sign in',
     title: 'Check your e-mail',
-    sentTo: 'We sent a code to {{email}}.',
+    sentTo: 'We sent a code to {{email}}',
     label: 'Code from the e-mail',
     submit: 'Sign in',
     resend: 'Send a new code',

@@ -14,7 +14,7 @@ export const auth = {
   code: {
     header: 'Logowanie',
     title: 'Sprawdź pocztę',
-    sentTo: 'Wysłaliśmy kod na adres {{email}}.',
+    sentTo: 'Wysłaliśmy kod na {{email}}',
     label: 'Kod z wiadomości',
     submit: 'Zaloguj się',
     resend: 'Wyślij nowy kod',
