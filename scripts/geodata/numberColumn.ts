@@ -1,4 +1,4 @@
-const PAGE_LENGTH = 2 ** 16;
+const PAGE_LENGTH = 2 ** 12;
 
 type Page = Float32Array | Uint32Array;
 

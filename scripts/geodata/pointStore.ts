@@ -19,31 +19,38 @@ export interface SourcePoint extends Coordinates {
 
 export type AddPoint = (point: SourcePoint) => void;
 
-/** Holds tens of millions of points, grouped by grid cell, in typed columns. */
+function createCellColumns() {
+  return {
+    lats: new NumberColumn(Float32Array),
+    lngs: new NumberColumn(Float32Array),
+    streetIds: new NumberColumn(Uint32Array),
+    houseNumberIds: new NumberColumn(Uint32Array),
+    localityIds: new NumberColumn(Uint32Array),
+  };
+}
+
+/** Holds tens of millions of points, grouped by grid cell, in 20 bytes a point. */
 export class PointStore {
   addressCount = 0;
   streetSampleCount = 0;
   private readonly textPool = new TextPool();
-  private readonly lats = new NumberColumn(Float32Array);
-  private readonly lngs = new NumberColumn(Float32Array);
-  private readonly streetIds = new NumberColumn(Uint32Array);
-  private readonly houseNumberIds = new NumberColumn(Uint32Array);
-  private readonly localityIds = new NumberColumn(Uint32Array);
-  private readonly indexesByCellId = new Map<number, number[]>();
+  private readonly columnsByCellId = new Map<
+    number,
+    ReturnType<typeof createCellColumns>
+  >();
 
   add(point: SourcePoint): void {
     // A point near an edge joins the next cell too, so a lookup needs one cell.
     const reach = getBoundsAround(point, LOOKUP_RADIUS_METERS);
     for (const cellId of getCellIdsInBounds(reach)) {
-      const indexes = this.indexesByCellId.get(cellId) ?? [];
-      indexes.push(this.lats.length);
-      this.indexesByCellId.set(cellId, indexes);
+      const columns = this.columnsByCellId.get(cellId) ?? createCellColumns();
+      this.columnsByCellId.set(cellId, columns);
+      columns.lats.push(point.lat);
+      columns.lngs.push(point.lng);
+      columns.streetIds.push(this.textPool.getId(point.street));
+      columns.houseNumberIds.push(this.textPool.getId(point.houseNumber));
+      columns.localityIds.push(this.textPool.getId(point.locality));
     }
-    this.lats.push(point.lat);
-    this.lngs.push(point.lng);
-    this.streetIds.push(this.textPool.getId(point.street));
-    this.houseNumberIds.push(this.textPool.getId(point.houseNumber));
-    this.localityIds.push(this.textPool.getId(point.locality));
     if (point.houseNumber === '') {
       this.streetSampleCount += 1;
     } else {
@@ -52,17 +59,18 @@ export class PointStore {
   }
 
   getCellIds(): number[] {
-    return [...this.indexesByCellId.keys()];
+    return [...this.columnsByCellId.keys()];
   }
 
   getCellPoints(cellId: number): SourcePoint[] {
     const { texts } = this.textPool;
-    return (this.indexesByCellId.get(cellId) ?? []).map(index => ({
-      lat: this.lats.get(index),
-      lng: this.lngs.get(index),
-      street: texts[this.streetIds.get(index)]!,
-      houseNumber: texts[this.houseNumberIds.get(index)]!,
-      locality: texts[this.localityIds.get(index)]!,
+    const columns = this.columnsByCellId.get(cellId) ?? createCellColumns();
+    return Array.from({ length: columns.lats.length }, (_, index) => ({
+      lat: columns.lats.get(index),
+      lng: columns.lngs.get(index),
+      street: texts[columns.streetIds.get(index)]!,
+      houseNumber: texts[columns.houseNumberIds.get(index)]!,
+      locality: texts[columns.localityIds.get(index)]!,
     }));
   }
 }
