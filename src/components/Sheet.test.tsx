@@ -1,6 +1,8 @@
+import BottomSheet from '@gorhom/bottom-sheet';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Modal, Text } from 'react-native';
 import { renderWithProviders } from '../../test/support/renderWithProviders';
+import { spacing } from '../libs/theme';
 import { FontScaleLimitContext } from './FontScaleLimitContext';
 import { Sheet } from './Sheet';
 
@@ -70,4 +72,15 @@ test('the font scale limit of a bar does not reach its sheet', () => {
   expect(
     screen.getByText('Filters').props.maxFontSizeMultiplier,
   ).toBeGreaterThan(1);
+});
+
+test('stays below the top of a container that shrinks', () => {
+  renderSheet(true);
+
+  fireEvent(screen.getByTestId('bottom-sheet'), 'layout', {
+    nativeEvent: { layout: { height: 400 } },
+  });
+
+  const { props } = screen.UNSAFE_getByType(BottomSheet);
+  expect(props.topInset + props.maxDynamicContentSize).toBe(400 - spacing.sm);
 });

@@ -33,6 +33,12 @@ function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'isOpen'>) {
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
   const [swipeCount, setSwipeCount] = useState(0);
+  const [containerHeight, setContainerHeight] = useState<number>();
+
+  // After its container shrinks, as it does for the keyboard, the library ignores
+  // a move to position 0. The gap keeps a full-height sheet below that position.
+  const maxHeight =
+    containerHeight && containerHeight - insets.top - spacing.sm;
 
   // Still being mounted after a swipe down means that the parent refused it.
   useEffect(() => {
@@ -52,7 +58,12 @@ function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'isOpen'>) {
         behavior="padding"
         style={[styles.fill, { backgroundColor: colors.backdrop }]}
       >
-        <View style={styles.fill}>
+        <View
+          onLayout={event =>
+            setContainerHeight(event.nativeEvent.layout.height)
+          }
+          style={styles.fill}
+        >
           <Pressable
             accessible={false}
             tabIndex={-1}
@@ -65,7 +76,8 @@ function OpenSheet({ onClose, title, children }: Omit<SheetProps, 'isOpen'>) {
             accessibilityLabel={null}
             accessibilityRole={null}
             enablePanDownToClose
-            topInset={insets.top + spacing.sm}
+            topInset={insets.top}
+            maxDynamicContentSize={maxHeight}
             backgroundComponent={SheetBackground}
             handleComponent={SheetHandle}
             onClose={handleSwipeDown}
