@@ -1,5 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { getToneColors, spacing, useTheme, type Tone } from '../libs/theme';
+import {
+  getToneColors,
+  spacing,
+  useHasLargeText,
+  useTheme,
+  type Tone,
+} from '../libs/theme';
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
 import { Card } from './Card';
@@ -24,12 +30,13 @@ export function Notice({
 }: NoticeProps) {
   const { colors } = useTheme();
   const { foreground } = getToneColors(colors, tone);
+  const hasLargeText = useHasLargeText();
   const isError = tone === 'error';
   useAnnouncement(isError ? message : undefined);
 
   return (
     <Card tone={tone} style={styles.notice}>
-      <Icon name={icon} size={20} color={foreground} />
+      {!hasLargeText && <Icon name={icon} size={20} color={foreground} />}
       <View style={styles.body}>
         <View
           accessible

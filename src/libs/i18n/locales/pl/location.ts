@@ -18,7 +18,7 @@ export const location = {
   },
   picker: {
     title: 'Wskaż miejsce',
-    search: 'Szukaj adresu lub miejscowości',
+    search: 'Szukaj miejsca',
     myLocation: 'Pokaż moją lokalizację',
     address: 'Adres',
     addressLoading: 'Szukamy adresu…',
@@ -41,7 +41,7 @@ export const location = {
     addressPlaceholder: 'np. Dobra 31, Warszawa',
     cityTitle: 'Wybierz miejscowość',
     cityLabel: 'Miejscowość',
-    cityPlaceholder: 'Szukaj miasta lub wsi',
+    cityPlaceholder: 'Miasto lub wieś',
     largestCities: 'Największe miasta',
     offline: 'Możesz wybrać jedno z największych miast.',
     emptyTitle: 'Brak wyników',
