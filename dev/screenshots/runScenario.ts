@@ -81,6 +81,7 @@ async function captureVariants(
     if (filter.test(name)) {
       currentVariant = variant;
       await applyVariant(phone, variant);
+      await step.restoreState?.(phone);
       await onCapture(phone.page, name);
     }
   }

@@ -14,6 +14,8 @@ export interface Capture {
   screen: string;
   /** `content` is the screen's main state. A `loading` state may show skeletons. */
   state: string;
+  /** Runs before each variant, for a state that a resize interrupts or moves off screen. */
+  restoreState?: Action;
 }
 
 export type Step = Action | Capture;

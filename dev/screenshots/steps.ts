@@ -1,4 +1,4 @@
-import type { ErrorCode } from '@kapsel/domain/common';
+import { type ErrorCode, MAX_QUERY_LIMIT } from '@kapsel/domain/common';
 import type { Page } from 'playwright-core';
 import {
   type DeepLink,
@@ -6,13 +6,17 @@ import {
 } from '../../src/libs/utils/deepLink.utils';
 import type { PhoneSettings } from '../preview/phoneSettings';
 import { getId } from './data/scenarioIds';
-import type { Action, Capture } from './scenario.types';
+import type { Action, Capture, ScenarioPhone } from './scenario.types';
 import { getTextPattern, type Text } from './texts';
 
 const FIRESTORE_URL = /\/google\.firestore\.v1\.Firestore\//;
 
-export function captureScreen(screen: string, state = 'content'): Capture {
-  return { screen, state };
+export function captureScreen(
+  screen: string,
+  state = 'content',
+  restoreState?: Action,
+): Capture {
+  return { screen, state, restoreState };
 }
 
 /** Presses the last match, which is the one in the topmost sheet. */
@@ -39,13 +43,19 @@ export function fillField(label: Text, value: string): Action {
       .fill(value);
 }
 
+function locateText({ page, language }: ScenarioPhone, text: Text) {
+  return page
+    .getByText(getTextPattern(text, language))
+    .filter({ visible: true })
+    .first();
+}
+
 export function waitForText(text: Text): Action {
-  return ({ page, language }) =>
-    page
-      .getByText(getTextPattern(text, language))
-      .filter({ visible: true })
-      .first()
-      .waitFor();
+  return phone => locateText(phone, text).waitFor();
+}
+
+export function scrollToText(text: Text): Action {
+  return phone => locateText(phone, text).scrollIntoViewIfNeeded();
 }
 
 export function updateSettings(settings: Partial<PhoneSettings>): Action {
@@ -81,6 +91,17 @@ export function attachFile(file: string, openPicker: Action): Action {
 /** Leaves Firestore's new requests unanswered, so that screens keep loading. */
 export const stallFirestore: Action = ({ page }) =>
   page.route(FIRESTORE_URL, () => {});
+
+/** Raises the limit of each new query to one that the security rules refuse. */
+export const failQueries: Action = ({ page }) =>
+  page.route(FIRESTORE_URL, route =>
+    route.continue({
+      postData: route
+        .request()
+        .postData()
+        ?.replace(/(?<=%22limit%22%3A)\d+/g, String(MAX_QUERY_LIMIT + 1)),
+    }),
+  );
 
 export function stallCallable(name: string): Action {
   return ({ page }) => page.route(`**/${name}`, () => {});

@@ -12,6 +12,7 @@ const PROFILE_FORMS = {
   neighbor: { accountType: 'private', displayName: 'Pani Zofia' },
   newcomer: { accountType: 'private', displayName: 'Iryna' },
   dormitory: { accountType: 'private', displayName: 'Akademik Ołówek' },
+  remoteCollector: { accountType: 'private', displayName: 'Tomek' },
   moderator: { accountType: 'private', displayName: 'Marta' },
   suspended: { accountType: 'private', displayName: 'Janusz' },
   business: {

@@ -47,10 +47,15 @@ export async function createMachines(now: number): Promise<void> {
   }
 }
 
+export async function removeMachine(
+  machineId: string,
+  now: number,
+): Promise<void> {
+  await callAt(now, getId('moderator'), removeMachineCallable, { machineId });
+}
+
 export async function removeMachines(now: number): Promise<void> {
   for (const { id } of MACHINES) {
-    await callAt(now, getId('moderator'), removeMachineCallable, {
-      machineId: id,
-    });
+    await removeMachine(id, now);
   }
 }

@@ -10,6 +10,11 @@ import { createAccounts, eraseAccounts } from './accounts';
 import { createMachines, removeMachines } from './machines';
 import { createPackages } from './packages';
 import { createProducts, removeProducts } from './products';
+import {
+  createMutedAlerts,
+  createRemoteReservation,
+  removeDenseMachines,
+} from './remoteAreas';
 import { CENTER, getId } from './scenarioIds';
 
 function flagPackage(time: number, packageName: string) {
@@ -36,6 +41,8 @@ export async function createScenarioData(now: number): Promise<void> {
   await createAccounts(now);
   await createMachines(now);
   await createPackages(now);
+  await createRemoteReservation(now);
+  await createMutedAlerts(now);
   await createProducts(now);
   await seedInspectorates(now);
   await flagPackage(now - 2 * HOUR_MS, 'flagged');
@@ -55,6 +62,7 @@ export async function createScenarioData(now: number): Promise<void> {
 export async function removeScenarioData(now: number): Promise<void> {
   // An interrupted `createScenarioData` leaves no cases to decide.
   try {
+    await removeDenseMachines(now);
     await removeProducts(now);
     await removeMachines(now);
     await decidePackageCase(now, 'flagged', 'approve');

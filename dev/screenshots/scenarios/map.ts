@@ -1,6 +1,11 @@
+import { MINUTE_MS } from '@kapsel/domain/common';
 import { buildMachine } from '../../../test/factories/buildMachine';
+import { seedMachine } from '../../seed/machines.seed';
+import { removeMachine } from '../data/machines';
 import { SAME_SPOT_POINT } from '../data/packages';
-import type { Scenario } from '../scenario.types';
+import { createDenseMachines, DENSE_POINT } from '../data/remoteAreas';
+import { getId, getPoint } from '../data/scenarioIds';
+import type { Action, Scenario } from '../scenario.types';
 import {
   answerCallable,
   captureScreen,
@@ -19,6 +24,27 @@ import {
 
 const showMachines = selectTab('map.machines.layer');
 const openList = pressControl('map.list.open');
+
+/** The neighbor's report precedes this process by 12 minutes, and its cooldown lasts 10. */
+const rewindClockIntoCooldown: Action = ({ page }) =>
+  page.clock.setSystemTime(performance.timeOrigin - 5 * MINUTE_MS);
+
+/** The languages run at the same time, so each adds a machine of its own. */
+const selectAndRemoveMachine: Action = async phone => {
+  const id = getId(`removed-${phone.language}`);
+  const name = `Kiosk ${phone.language}`;
+  const at = getPoint(-150, phone.language === 'pl' ? 0 : 200);
+  await seedMachine(
+    { id, name, at, kind: 'manual', reports: [] },
+    getId('giver'),
+    Date.now(),
+  );
+  try {
+    await pressControl(new RegExp(`^${name}`))(phone);
+  } finally {
+    await removeMachine(id, Date.now());
+  }
+};
 
 export const MAP_SCENARIOS: Record<string, Scenario> = {
   map: {
@@ -82,8 +108,7 @@ export const MAP_SCENARIOS: Record<string, Scenario> = {
       waitForText('common.loadFailed'),
       captureScreen('machineList', 'error'),
       goBack,
-      waitForText('map.loadFailed'),
-      captureScreen('map', 'loadFailed'),
+      captureScreen('map', 'loadFailed', waitForText('map.loadFailed')),
       goOffline,
       captureScreen('map', 'offlineEmpty'),
     ],
@@ -100,6 +125,15 @@ export const MAP_SCENARIOS: Record<string, Scenario> = {
       goBack,
       pressControl('map.showTowns'),
       captureScreen('map', 'towns'),
+    ],
+  },
+  denseMap: {
+    account: 'newcomer',
+    settings: { position: `${DENSE_POINT.lat},${DENSE_POINT.lng}` },
+    steps: [
+      createDenseMachines,
+      showMachines,
+      captureScreen('map', 'truncated', waitForText('map.truncated')),
     ],
   },
   sameSpot: {
@@ -129,6 +163,33 @@ export const MAP_SCENARIOS: Record<string, Scenario> = {
       captureScreen('packageSheet', 'offline'),
       openList,
       captureScreen('packageList', 'offline'),
+    ],
+  },
+  ownPackageSheet: {
+    account: 'giver',
+    steps: [
+      pressControl(/^(Twoja paczka|Your package), 9[,.]00/),
+      captureScreen('packageSheet', 'own'),
+    ],
+  },
+  removedPin: {
+    account: 'newcomer',
+    steps: [
+      showMachines,
+      selectAndRemoveMachine,
+      waitForText('map.machines.removed'),
+      captureScreen('machineSheet', 'removed'),
+    ],
+  },
+  reportCooldown: {
+    account: 'neighbor',
+    steps: [
+      rewindClockIntoCooldown,
+      showMachines,
+      pressControl(/^Market Oławska/),
+      pressControl('map.machines.report'),
+      waitForText('machines.report.cooldown'),
+      captureScreen('reportStatus', 'cooldown'),
     ],
   },
   mapBeforePermission: {

@@ -6,6 +6,7 @@ import {
   goOffline,
   pressControl,
   selectTab,
+  waitForText,
 } from '../steps';
 
 const openProfile = selectTab('navigation.tabs.Profile.title');
@@ -33,6 +34,15 @@ export const NOTIFICATIONS_SCENARIOS: Record<string, Scenario> = {
       pressControl('profile.links.notifications'),
       pressControl('notifications.settings.title'),
       captureScreen('notificationSettings', 'offline'),
+    ],
+  },
+  mutedAlerts: {
+    account: 'remoteCollector',
+    steps: [
+      openProfile,
+      pressControl('profile.links.nearbyAlerts'),
+      waitForText('alerts.muted'),
+      captureScreen('nearbyAlerts', 'muted'),
     ],
   },
 };

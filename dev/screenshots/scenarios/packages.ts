@@ -3,6 +3,7 @@ import {
   captureScreen,
   closeSheet,
   failCallable,
+  failQueries,
   goBack,
   goOffline,
   openLink,
@@ -92,6 +93,18 @@ export const PACKAGES_SCENARIOS: Record<string, Scenario> = {
       captureScreen('weeklyReminder'),
       pressControl('packages.reminder.turnOn'),
       captureScreen('weeklyReminder', 'permissionDenied'),
+    ],
+  },
+  activeWeeklyReminder: {
+    account: 'business',
+    steps: [
+      openMyPackages,
+      pressControl('packages.reminder.title'),
+      pressControl('packages.reminder.turnOn'),
+      waitForText('packages.reminder.turnedOn'),
+      captureScreen('postedPackages', 'reminderOn'),
+      pressControl('packages.reminder.title'),
+      captureScreen('weeklyReminder', 'on'),
     ],
   },
   collecting: {
@@ -194,6 +207,18 @@ export const PACKAGES_SCENARIOS: Record<string, Scenario> = {
       goBack,
       openMyPackages,
       captureScreen('postedPackages', 'error'),
+    ],
+  },
+  stalePackages: {
+    account: 'giver',
+    steps: [
+      openMyPackages,
+      waitForText('packages.list.sections.onMap'),
+      failQueries,
+      ({ page }) => page.reload(),
+      openMyPackages,
+      waitForText('packages.list.staleMessage'),
+      captureScreen('postedPackages', 'stale'),
     ],
   },
   noPackages: {

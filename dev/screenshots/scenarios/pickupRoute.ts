@@ -1,10 +1,12 @@
 import { DAY_MS } from '@kapsel/domain/common';
+import { REMOTE_POINT } from '../data/remoteAreas';
 import { getPoint } from '../data/scenarioIds';
 import type { Action, Scenario } from '../scenario.types';
 import {
   captureScreen,
   goOffline,
   pressControl,
+  scrollToText,
   selectTab,
   stallFirestore,
   waitForText,
@@ -28,6 +30,25 @@ export const PICKUP_ROUTE_SCENARIOS: Record<string, Scenario> = {
       advanceClockFourDays,
       waitForText('route.emptyTitle'),
       captureScreen('pickupRoute', 'empty'),
+    ],
+  },
+  remoteRoute: {
+    account: 'remoteCollector',
+    settings: { position: `${REMOTE_POINT.lat},${REMOTE_POINT.lng}` },
+    steps: [
+      openMyPackages,
+      pressControl('route.card.packagesOnly'),
+      waitForText('route.noMachine'),
+      captureScreen(
+        'pickupRoute',
+        'outsideHours',
+        scrollToText('route.outsideHours'),
+      ),
+      captureScreen(
+        'pickupRoute',
+        'noMachine',
+        scrollToText('route.browseMachines'),
+      ),
     ],
   },
   routeWithoutMachines: {

@@ -1,7 +1,7 @@
 import { PHOTO_FILE } from '../../seed/packages.seed';
 import { LONG_TEXT } from '../data/packages';
 import { CENTER } from '../data/scenarioIds';
-import type { Scenario } from '../scenario.types';
+import type { Action, Scenario } from '../scenario.types';
 import {
   attachFile,
   captureScreen,
@@ -14,7 +14,14 @@ import {
   waitForText,
 } from '../steps';
 
+const NON_IMAGE_FILE = __filename;
+
 const openForm = pressControl('navigation.post');
+const openPickerWithoutChoosing: Action = phone =>
+  Promise.all([
+    phone.page.waitForEvent('filechooser'),
+    pressControl('post.photo.choose')(phone),
+  ]);
 
 export const POSTING_SCENARIOS: Record<string, Scenario> = {
   posting: {
@@ -92,6 +99,32 @@ export const POSTING_SCENARIOS: Record<string, Scenario> = {
       openForm,
       waitForText('location.field.imprecise'),
       captureScreen('postPackage', 'imprecise'),
+    ],
+  },
+  postingAbroad: {
+    account: 'newcomer',
+    settings: { position: '52.52,13.405' },
+    steps: [
+      openForm,
+      waitForText('location.field.outsidePoland'),
+      captureScreen('postPackage', 'outsidePoland'),
+      pressControl('location.field.chooseLabel'),
+      pressControl('location.picker.myLocation'),
+      waitForText('location.picker.outsidePoland'),
+      captureScreen('locationPicker', 'outsidePoland'),
+    ],
+  },
+  addingPhoto: {
+    account: 'newcomer',
+    steps: [
+      openForm,
+      pressControl('post.photo.title'),
+      attachFile(NON_IMAGE_FILE, pressControl('post.photo.choose')),
+      waitForText('post.photo.failed'),
+      captureScreen('photoSource', 'error'),
+      openPickerWithoutChoosing,
+      waitForText('post.photo.adding'),
+      captureScreen('photoSource', 'loading'),
     ],
   },
   postingWithoutAddress: {
