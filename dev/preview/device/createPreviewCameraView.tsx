@@ -7,7 +7,17 @@ const FRAMES_PER_SCAN = 3;
 
 export function createPreviewCameraView(phone: PhoneController) {
   return function PreviewCameraView(props: CameraViewProps) {
-    const { isActive, isTorchOn, onBarcodesRead, style } = props;
+    const { isActive, isTorchOn, onBarcodesRead, onUnavailable, style } = props;
+
+    useEffect(
+      () =>
+        phone.watchSetting('camera', status => {
+          if (status === 'unavailable') {
+            onUnavailable();
+          }
+        }),
+      [onUnavailable],
+    );
 
     useEffect(() => {
       if (!isActive) {

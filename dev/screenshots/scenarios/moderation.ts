@@ -1,3 +1,4 @@
+import { MACHINE_REPORT_CASE, PICKUP_CASE } from '../data/caseDetails';
 import type { Scenario } from '../scenario.types';
 import {
   answerCallable,
@@ -125,6 +126,25 @@ export const MODERATION_SCENARIOS: Record<string, Scenario> = {
       goOffline,
       pressControl('moderation.inspectorates.header'),
       captureScreen('inspectorateList', 'offline'),
+    ],
+  },
+  otherCaseTypes: {
+    account: 'moderator',
+    steps: [
+      answerCallable('moderate', {
+        items: [MACHINE_REPORT_CASE.flagCase, PICKUP_CASE.flagCase],
+        nextCursor: null,
+      }),
+      ...openModeration,
+      waitForText('moderation.case.type.pickup'),
+      captureScreen('moderationQueue', 'otherTypes'),
+      answerCallable('moderate', MACHINE_REPORT_CASE),
+      pressControl('moderation.case.type.machine_report'),
+      captureScreen('moderationCase', 'machineReport'),
+      goBack,
+      answerCallable('moderate', PICKUP_CASE),
+      pressControl('moderation.case.type.pickup'),
+      captureScreen('moderationCase', 'pickup'),
     ],
   },
   unloadedCase: {

@@ -12,6 +12,7 @@ import {
   stallFirestore,
   waitForText,
 } from '../steps';
+import { rewriteFirestoreRequests } from './rewriteFirestoreRequests';
 
 const openProfile = selectTab('navigation.tabs.Profile.title');
 
@@ -136,6 +137,22 @@ export const PROFILE_SCENARIOS: Record<string, Scenario> = {
       captureScreen('complaint', 'loading'),
       goOffline,
       captureScreen('complaint', 'offline'),
+    ],
+  },
+  noInspectorates: {
+    account: 'giver',
+    steps: [
+      selectTab('map.machines.layer'),
+      pressControl('map.list.open'),
+      pressControl(/^Market Oławska/),
+      // A query omits the documents that lack its `orderBy` field.
+      rewriteFirestoreRequests('"fieldPath":"id"', '"fieldPath":"absent"'),
+      pressControl('machines.detail.complaint'),
+      waitForText('inspectorates.complaint.noRecipientTitle'),
+      captureScreen('complaint', 'noRecipient'),
+      pressControl('inspectorates.complaint.showAll'),
+      waitForText('inspectorates.emptyTitle'),
+      captureScreen('inspectorates', 'empty'),
     ],
   },
   unloadedProfile: {

@@ -1,5 +1,5 @@
 import { BARCODES } from '../data/scenarioIds';
-import type { Scenario } from '../scenario.types';
+import type { Action, Scenario } from '../scenario.types';
 import {
   captureScreen,
   closeSheet,
@@ -11,11 +11,22 @@ import {
   scanBarcode,
   selectTab,
   stallFirestore,
+  updateSettings,
   waitForText,
 } from '../steps';
 
 const openScanner = selectTab('navigation.tabs.Scanner.title');
 const scanNext = pressControl('scanner.result.scanNext');
+
+/** Reverts the grant with which the preview answers a permission prompt. */
+const denyCameraPrompts: Action = ({ page }) =>
+  page.evaluate(() => {
+    window.phone?.subscribe(({ settings }) => {
+      if (settings.camera === 'granted') {
+        window.phone?.updateSettings({ camera: 'requestable' });
+      }
+    });
+  });
 
 export const SCANNER_SCENARIOS: Record<string, Scenario> = {
   scanning: {
@@ -98,6 +109,20 @@ export const SCANNER_SCENARIOS: Record<string, Scenario> = {
       openScanner,
       waitForText('scanner.camera.notAsked.title'),
       captureScreen('scanner', 'permissionRequest'),
+      denyCameraPrompts,
+      pressControl('scanner.camera.notAsked.action'),
+      waitForText('scanner.camera.denied.title'),
+      captureScreen('scanner', 'promptDenied'),
+    ],
+  },
+  scanningWithFailedCamera: {
+    account: 'newcomer',
+    steps: [
+      openScanner,
+      ({ page }) => page.locator('.camera').waitFor(),
+      updateSettings({ camera: 'unavailable' }),
+      waitForText('scanner.camera.failed.message'),
+      captureScreen('scanner', 'cameraFailed'),
     ],
   },
   scanningWithNoCamera: {

@@ -12,6 +12,7 @@ import {
   updateSettings,
   waitForText,
 } from '../steps';
+import { rewriteFirestoreRequests } from './rewriteFirestoreRequests';
 
 export const SIGN_IN_SCENARIOS: Record<string, Scenario> = {
   signIn: {
@@ -67,6 +68,18 @@ export const SIGN_IN_SCENARIOS: Record<string, Scenario> = {
       stallFirestore,
       updateSettings({ network: 'online' }),
       captureScreen('loadingProfile', 'loading'),
+    ],
+  },
+  failedSignIn: {
+    account: null,
+    settings: { login: getId('unregistered'), network: 'offline' },
+    steps: [
+      waitForText('auth.profile.waitingForNetwork'),
+      // The security rules refuse a read of another user's profile.
+      rewriteFirestoreRequests('/users/', '/users/other-'),
+      updateSettings({ network: 'online' }),
+      waitForText('common.loadFailed'),
+      captureScreen('loadingProfile', 'error'),
     ],
   },
 };
