@@ -4,7 +4,6 @@ import { EmptyState } from '../../components/EmptyState';
 import { Logo } from '../../components/Logo';
 import { Screen } from '../../components/Screen';
 import { useIsOnline } from '../../libs/hooks/useIsOnline';
-import { useErrorMessage } from '../../libs/i18n';
 import { spacing, useTheme } from '../../libs/theme';
 import { useAppSelector } from '../../store/hooks';
 import { selectProfileFailure } from '../../store/session.slice';
@@ -14,7 +13,6 @@ import { useRestartSignIn } from './useRestartSignIn';
 export function LoadingProfileScreen() {
   const { t } = useTranslation(['auth', 'common']);
   const { colors } = useTheme();
-  const getErrorMessage = useErrorMessage();
   const restartSignIn = useRestartSignIn();
   const isOnline = useIsOnline();
   const failure = useAppSelector(selectProfileFailure);
@@ -40,7 +38,7 @@ export function LoadingProfileScreen() {
         <EmptyState
           illustration="error"
           title={t('common:loadFailed')}
-          message={getErrorMessage(failure)}
+          message={t('profile.loadFailed')}
           primaryAction={{
             label: t('profile.signInAgain'),
             onPress: restartSignIn,

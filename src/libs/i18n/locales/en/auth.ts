@@ -38,6 +38,8 @@ export const auth = {
     termsNotice: 'By creating an account, you accept the terms of use.',
     waitingForNetwork:
       "We'll finish signing you in as soon as you're back online.",
+    loadFailed:
+      "Your profile isn't available right now. Signing in again should fix it.",
     useAnotherEmail: 'Use another e-mail address',
     signInAgain: 'Sign in again',
   },

@@ -2,7 +2,7 @@ export const auth = {
   welcome: {
     tagline: 'Wystaw butelki. Sąsiad je odbierze i\u00a0zatrzyma kaucję.',
     title: 'Zaloguj się lub załóż konto',
-    subtitle: 'Wyślemy Ci 6-cyfrowy kod. Bez hasła.',
+    subtitle: 'Wyślemy Ci sześciocyfrowy kod. Bez hasła.',
     email: 'Adres e-mail',
     emailPlaceholder: 'ty@example.com',
     sendCode: 'Wyślij kod',
@@ -37,6 +37,8 @@ export const auth = {
     submit: 'Zaczynamy',
     termsNotice: 'Zakładając konto, akceptujesz regulamin.',
     waitingForNetwork: 'Dokończymy logowanie, gdy tylko wróci połączenie.',
+    loadFailed:
+      'Twój profil jest chwilowo niedostępny. Ponowne logowanie powinno pomóc.',
     useAnotherEmail: 'Użyj innego adresu e-mail',
     signInAgain: 'Zaloguj się ponownie',
   },

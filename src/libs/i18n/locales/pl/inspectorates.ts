@@ -18,7 +18,7 @@ export const inspectorates = {
   complaint: {
     header: 'Odmowa przyjęcia',
     intro:
-      'Przygotowaliśmy zgłoszenie. W aplikacji pocztowej dopisz swoje imię, nazwisko i adres, a potem je wyślij.',
+      'Przygotowaliśmy zgłoszenie. W aplikacji pocztowej dopisz swoje imię, nazwisko i adres, a potem wyślij wiadomość.',
     when: 'Kiedy',
     description: 'Co się stało? (opcjonalnie)',
     descriptionPlaceholder: 'Jakie opakowania i jaki powód odmowy',

@@ -40,7 +40,7 @@ export const moderation = {
     author: {
       package: 'Osoba oddająca',
       pickup: 'Osoba odbierająca',
-      machine_report: 'Wpis z konta',
+      machine_report: 'Osoba dodająca wpis',
     },
     flagCount_one: '{{count}} zgłoszenie',
     flagCount_few: '{{count}} zgłoszenia',

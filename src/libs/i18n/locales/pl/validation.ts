@@ -3,7 +3,7 @@ export const validation = {
   too_short: 'To za krótko. Dopisz kilka znaków.',
   too_long: 'To za długo. Skróć tekst.',
   invalid_characters: 'Usuń nieobsługiwane znaki.',
-  invalid_email: 'Wpisz adres e-mail, np. ola@example.com.',
+  invalid_email: 'Wpisz adres e-mail, na przykład ola@example.com.',
   invalid_tax_id: 'Ten NIP jest nieprawidłowy. Sprawdź wszystkie 10 cyfr.',
   no_containers: 'Dodaj co najmniej jedno opakowanie.',
   period_reversed: 'Data końcowa nie może być wcześniejsza niż początkowa.',
