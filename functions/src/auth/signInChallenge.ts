@@ -6,7 +6,11 @@ import {
 import { DomainError } from '@kapsel/domain/common';
 import type { Firestore } from 'firebase-admin/firestore';
 import { type Expiring, getCollection } from '../runtime/collections';
+import { retryOnConflict } from '../runtime/retryOnConflict';
 import type { ServerContext } from '../runtime/serverContext';
+
+/** A challenge changes at each wrong guess, and once when it is redeemed. */
+const MAX_CHALLENGE_CHANGES = SIGN_IN_CODE_MAX_ATTEMPTS + 1;
 
 export interface SignInChallenge extends Expiring {
   email: string;
@@ -35,50 +39,57 @@ export function computeCodeHmac(
 }
 
 /**
- * Counts one attempt and returns the challenge's address. A code serves one
- * `requestId`, which may repeat the call when its reply was lost.
+ * Each write requires the version that was read, so parallel guesses are counted
+ * one by one. A transaction would abort them, since their read locks conflict.
  */
-export async function redeemSignInCode(
+async function checkSignInCode(
   context: ServerContext,
   proof: SignInProof,
   requestId: string,
 ): Promise<string> {
   const { firestore, now } = context;
   const challengeRef = getChallengesRef(firestore).doc(proof.challengeId);
-  const email = await firestore.runTransaction(async transaction => {
-    const challenge = (await transaction.get(challengeRef)).data();
-    if (
-      !challenge ||
-      now >= challenge.expiresAt ||
-      (challenge.redeemedBy ?? requestId) !== requestId
-    ) {
-      throw new DomainError(
-        'code_expired',
-        'The challenge is used or expired.',
-      );
-    }
-    if (challenge.attemptCount >= SIGN_IN_CODE_MAX_ATTEMPTS) {
-      throw new DomainError(
-        'code_attempts_exceeded',
-        `attemptCount reached ${SIGN_IN_CODE_MAX_ATTEMPTS}.`,
-      );
-    }
-    const isMatch = timingSafeEqual(
-      Buffer.from(challenge.codeHmac),
-      Buffer.from(computeCodeHmac(context, proof)),
+  const snapshot = await challengeRef.get();
+  const challenge = snapshot.data();
+  if (
+    !challenge ||
+    now >= challenge.expiresAt ||
+    (challenge.redeemedBy ?? requestId) !== requestId
+  ) {
+    throw new DomainError('code_expired', 'The challenge is used or expired.');
+  }
+  if (challenge.attemptCount >= SIGN_IN_CODE_MAX_ATTEMPTS) {
+    throw new DomainError(
+      'code_attempts_exceeded',
+      `attemptCount reached ${SIGN_IN_CODE_MAX_ATTEMPTS}.`,
     );
-    if (!isMatch) {
-      // Throwing here would roll the increment back.
-      transaction.update(challengeRef, {
-        attemptCount: challenge.attemptCount + 1,
-      });
-      return null;
-    }
-    transaction.update(challengeRef, { redeemedBy: requestId });
-    return challenge.email;
-  });
-  if (email === null) {
+  }
+  const isMatch = timingSafeEqual(
+    Buffer.from(challenge.codeHmac),
+    Buffer.from(computeCodeHmac(context, proof)),
+  );
+  await challengeRef.update(
+    isMatch
+      ? { redeemedBy: requestId }
+      : { attemptCount: challenge.attemptCount + 1 },
+    { lastUpdateTime: snapshot.updateTime },
+  );
+  if (!isMatch) {
     throw new DomainError('code_invalid', 'code does not match the challenge.');
   }
-  return email;
+  return challenge.email;
+}
+
+/**
+ * Counts one attempt and returns the challenge's address. A code serves one
+ * `requestId`, which may repeat the call when its reply was lost.
+ */
+export function redeemSignInCode(
+  context: ServerContext,
+  proof: SignInProof,
+  requestId: string,
+): Promise<string> {
+  return retryOnConflict(MAX_CHALLENGE_CHANGES + 1, () =>
+    checkSignInCode(context, proof, requestId),
+  );
 }

@@ -1,11 +1,12 @@
 import { DomainError } from '@kapsel/domain/common';
 import { applyElapsedTime, type PackageState } from '@kapsel/domain/packages';
-import { GrpcStatus, type Transaction } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
 import {
   deliverNotification,
   type OutgoingNotification,
   queueNotification,
 } from '../../notifications/outbox';
+import { retryOnConflict } from '../../runtime/retryOnConflict';
 import type { ServerContext } from '../../runtime/serverContext';
 import { listNotifications } from './listNotifications';
 import {
@@ -112,21 +113,13 @@ export function runPackageTransaction<Result>(
  * block every commit. It reads packages without a lock, and runs `update`
  * again when a saved package has changed in the meantime.
  */
-export async function runOptimisticPackageTransaction<Result>(
+export function runOptimisticPackageTransaction<Result>(
   context: ServerContext,
   update: PackageUpdate<Result>,
 ): Promise<Result> {
-  for (let attempt = 1; ; attempt += 1) {
-    try {
-      return await commitAndNotify(context, 'optimistic', update);
-    } catch (error) {
-      const isConflict =
-        (error as { code?: unknown }).code === GrpcStatus.FAILED_PRECONDITION;
-      if (!isConflict || attempt === MAX_OPTIMISTIC_ATTEMPTS) {
-        throw error;
-      }
-    }
-  }
+  return retryOnConflict(MAX_OPTIMISTIC_ATTEMPTS, () =>
+    commitAndNotify(context, 'optimistic', update),
+  );
 }
 
 /** Applies one transition to one package, on the server's own authority. */
