@@ -52,6 +52,18 @@ test('a product that the search does not find is added, and then listed', async 
   expect(await phone.findByText('Kwas chlebowy')).toBeOnTheScreen();
 });
 
+test('adding a product keeps the barcode that was just typed', async () => {
+  const barcode = buildBarcode();
+  const phone = await openTool(/Deposit registry/);
+  await typeText(phone, 'Start of a name or barcode', barcode);
+
+  clickElement(phone.getAllByRole('button', { name: 'Add product' })[0]);
+
+  expect(await phone.findByLabelText('Barcode number')).toHaveDisplayValue(
+    barcode,
+  );
+});
+
 test('a product is removed after a confirmation', async () => {
   const { barcode } = await createVerifiedProduct();
   const phone = await openTool(/Deposit registry/);

@@ -24,7 +24,8 @@ export function RegistryScreen({
   const query = useSearchProductsInfiniteQuery({ text });
   const addAction = {
     label: t('registry.add'),
-    onPress: () => navigation.navigate('AddProduct', { searchText: text }),
+    onPress: () =>
+      navigation.navigate('AddProduct', { searchText: typedText.trim() }),
   };
 
   return (
