@@ -86,7 +86,7 @@ test('the app recovers from each corruption of all its stored values', async () 
   for (const corrupt of Object.values(CORRUPTIONS)) {
     phone.unmount();
     validItems.forEach((json, key) => items.set(key, corrupt(json)));
-    phone = await phone.restart();
+    phone = await phone.restartApp();
 
     await phone.findByRole('button', { name: /^Your reservation/ });
     await pressTab(phone, 'Scanner');
@@ -104,7 +104,7 @@ test.each(['cut in half', 'another shape'])(
     await phone.findByRole('tab', { name: 'Map' });
     items.forEach((json, key) => items.set(key, CORRUPTIONS[name](json)));
 
-    const restartedPhone = await phone.restart();
+    const restartedPhone = await phone.restartApp();
 
     expect(
       await restartedPhone.findByLabelText('E-mail address'),

@@ -19,7 +19,7 @@ async function openAppWithCachedPin() {
 test('acceptance check 12: offline, the map shows cached pins and a banner, and Post is disabled', async () => {
   const { phone: onlinePhone } = await openAppWithCachedPin();
 
-  const phone = await onlinePhone.restart({ isOnline: false });
+  const phone = await onlinePhone.restartApp({ isOnline: false });
 
   expect(await phone.findByRole('button', PIN)).toBeOnTheScreen();
   expect(await phone.findByText('Offline')).toBeOnTheScreen();
@@ -44,7 +44,7 @@ test('an offline start without a position shows cached pins on the map and in th
   const { phone: onlinePhone } = await openAppWithCachedPin();
   onlinePhone.device.permissions.setStatus('location', 'blocked');
 
-  const phone = await onlinePhone.restart({ isOnline: false });
+  const phone = await onlinePhone.restartApp({ isOnline: false });
 
   expect(await phone.findByRole('button', PIN)).toBeOnTheScreen();
   await userEvent.press(phone.getByRole('button', { name: 'List' }));
@@ -53,7 +53,7 @@ test('an offline start without a position shows cached pins on the map and in th
 
 test('a cached pin that no longer exists vanishes when the connection returns', async () => {
   const { phone: onlinePhone, listing } = await openAppWithCachedPin();
-  const phone = await onlinePhone.restart({ isOnline: false });
+  const phone = await onlinePhone.restartApp({ isOnline: false });
   await adminFirestore.doc(`packages/${listing.id}`).delete();
   await phone.findByRole('button', PIN);
 
@@ -68,7 +68,7 @@ test('counts stay on the zoomed-out map after an offline start', async () => {
   await waitUntilCached(onlinePhone, '"count":1');
   onlinePhone.device.permissions.setStatus('location', 'blocked');
 
-  const phone = await onlinePhone.restart({ isOnline: false });
+  const phone = await onlinePhone.restartApp({ isOnline: false });
 
   expect(
     await phone.findByRole('button', { name: '1 package' }),
@@ -81,7 +81,7 @@ test('a corrupt cache does not stop the map from loading', async () => {
   const cacheKey = [...items.keys()].find(key => key.endsWith('/map'));
   items.set(cacheKey, '{"camera":');
 
-  const phone = await firstPhone.restart();
+  const phone = await firstPhone.restartApp();
 
   expect(await phone.findByRole('button', PIN)).toBeOnTheScreen();
 });

@@ -88,7 +88,7 @@ test('neither a restart nor the background task displays a notification again', 
   const firstId = await storeNotification(firstLaunch.user);
   await waitForDisplay(firstLaunch, firstId);
 
-  const phone = await firstLaunch.restart();
+  const phone = await firstLaunch.restartApp();
   const secondId = await storeNotification(phone.user);
   await runBackgroundTask(phone);
   await waitForDisplay(phone, secondId);

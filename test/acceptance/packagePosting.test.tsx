@@ -256,7 +256,7 @@ describe('the weekly reminder of a business', () => {
   });
 
   test('can be turned off after a restart', async () => {
-    const phone = await (await setReminder()).restart();
+    const phone = await (await setReminder()).restartApp();
     await pressTab(phone, 'My packages');
 
     await pressButton(phone, /Friday, 9:00/);

@@ -224,7 +224,7 @@ describe('the offline copy of a reservation', () => {
   async function openReservationOffline() {
     const phone = await (
       await cacheReservation()
-    ).phone.restart({ isOnline: false });
+    ).phone.restartApp({ isOnline: false });
     await pressTab(phone, 'My packages');
     await pressButton(phone, /ul\. Dobra 31/);
     return phone;

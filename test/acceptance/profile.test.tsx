@@ -108,7 +108,7 @@ test('the chosen theme survives a restart', async () => {
   await chooseSetting(phone, /^Theme/, 'Dark');
   await waitFor(() => expect(getStoredText(phone)).toContain('"theme":"dark"'));
 
-  const restartedPhone = await phone.restart();
+  const restartedPhone = await phone.restartApp();
   await pressTab(restartedPhone, 'Profile');
   await pressButton(restartedPhone, 'Settings');
 

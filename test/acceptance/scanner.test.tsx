@@ -137,7 +137,7 @@ describe('registry sync', () => {
       cache.getProduct(product.barcode),
     );
 
-    const phone = await onlinePhone.restart({ isOnline: false });
+    const phone = await onlinePhone.restartApp({ isOnline: false });
     await pressTab(phone, 'Scanner');
     await scanBarcode(phone, product.barcode);
 

@@ -47,7 +47,7 @@ test('the onboarding does not return after a restart', async () => {
   await pressButton(phone, 'Get started');
   await phone.findByRole('button', { name: 'Skip' });
 
-  const restartedPhone = await phone.restart();
+  const restartedPhone = await phone.restartApp();
 
   expect(
     await restartedPhone.findByRole('tab', { name: 'Map' }),
@@ -143,7 +143,7 @@ test('the terms open from the profile step', async () => {
 test('the profile step resumes after a restart', async () => {
   const phone = await openProfileStep();
 
-  const restartedPhone = await phone.restart();
+  const restartedPhone = await phone.restartApp();
 
   expect(
     await restartedPhone.findByLabelText('Display name'),
@@ -174,7 +174,7 @@ test('the user is still signed in when the app starts offline', async () => {
   const phone = await renderApp();
   await phone.findByRole('tab', { name: 'Map' });
 
-  const offlinePhone = await phone.restart({ isOnline: false });
+  const offlinePhone = await phone.restartApp({ isOnline: false });
 
   expect(await offlinePhone.findByRole('tab', { name: 'Map' })).toBeSelected();
 });

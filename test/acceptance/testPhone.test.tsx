@@ -60,7 +60,7 @@ test('a restart while offline keeps the session', async () => {
   const phone = await renderApp();
   await phone.findByLabelText('Profile');
 
-  const restartedPhone = await phone.restart({ isOnline: false });
+  const restartedPhone = await phone.restartApp({ isOnline: false });
 
   expect(await restartedPhone.findByLabelText('Profile')).toBeOnTheScreen();
 });

@@ -26,7 +26,7 @@ export type Phone = ReturnType<typeof render> &
     user: Profile;
     device: FakeDevice;
     /** Ends the app and launches it again with the same storage. */
-    restart(options?: { isOnline?: boolean }): Promise<Phone>;
+    restartApp(options?: { isOnline?: boolean }): Promise<Phone>;
   };
 
 const runningApps = new Set<() => Promise<void>>();
@@ -53,11 +53,11 @@ function launchApp(
   }
   runningApps.add(stopApp);
 
-  async function restart({ isOnline = true } = {}) {
+  async function restartApp({ isOnline = true } = {}) {
     await stopApp();
     return launchApp(device, user, await connectPhone(device, isOnline));
   }
-  return Object.assign(view, connection, { user, device, restart });
+  return Object.assign(view, connection, { user, device, restartApp });
 }
 
 /**

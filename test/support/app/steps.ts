@@ -8,8 +8,15 @@ export function clickElement(element: ReactTestInstance) {
   act(() => element.props.onClick({}));
 }
 
+/** Finds and clicks in one tick, since a list may replace its rows right after. */
 export async function pressButton(phone: Phone, name: string | RegExp) {
-  clickElement(await phone.findByRole('button', { name, disabled: false }));
+  await waitUntil(`an enabled button named ${name}`, async () => {
+    const button = phone.queryByRole('button', { name, disabled: false });
+    if (button) {
+      clickElement(button);
+    }
+    return button !== null;
+  });
 }
 
 export async function pressTab(phone: Phone, name: string) {
