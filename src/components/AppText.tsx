@@ -21,7 +21,7 @@ const TONE_COLORS = {
 
 /** Headings grow less than body text, as they do in the system's own apps. */
 const MAX_HEADING_FONT_SCALES: Partial<Record<TextVariant, number>> = {
-  largeTitle: 1.5,
+  largeTitle: 1.3,
   title: 1.65,
   heading: 1.7,
 };

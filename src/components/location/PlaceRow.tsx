@@ -1,6 +1,6 @@
 import type { Place } from '@kapsel/domain/geocoding';
 import { StyleSheet, View } from 'react-native';
-import { radius, useTheme } from '../../libs/theme';
+import { radius, useHasLargeText, useTheme } from '../../libs/theme';
 import { Icon, type IconName } from '../Icon';
 import { ListRow } from '../ListRow';
 
@@ -17,6 +17,7 @@ interface PlaceRowProps {
 
 export function PlaceRow({ place, onPress }: PlaceRowProps) {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
 
   return (
     <ListRow
@@ -24,9 +25,11 @@ export function PlaceRow({ place, onPress }: PlaceRowProps) {
       subtitle={place.description}
       accessibilityLabel={`${place.name}, ${place.description}`}
       leading={
-        <View style={[styles.icon, { backgroundColor: colors.card }]}>
-          <Icon name={ICONS[place.kind]} size={18} />
-        </View>
+        !hasLargeText && (
+          <View style={[styles.icon, { backgroundColor: colors.card }]}>
+            <Icon name={ICONS[place.kind]} size={18} />
+          </View>
+        )
       }
       onPress={onPress}
     />

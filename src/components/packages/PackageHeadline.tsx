@@ -13,12 +13,7 @@ export function PackageHeadline(
 
   return (
     <View style={styles.row}>
-      <AppText
-        role="heading"
-        variant="largeTitle"
-        isTabular
-        maxFontSizeMultiplier={1.4}
-      >
+      <AppText role="heading" variant="largeTitle" isTabular>
         {format.money(props.listing.estValue)}
       </AppText>
       <PackageStatusChip {...props} />
