@@ -17,6 +17,8 @@ import {
 import { writePackage } from './writePackage';
 
 const MAX_OPTIMISTIC_ATTEMPTS = 5;
+/** Ten parallel calls of one collector can use up most of the SDK's default of 5. */
+const MAX_TRANSACTION_ATTEMPTS = 8;
 
 export interface PackageTransaction {
   /** For other documents that must change atomically with the packages. */
@@ -93,6 +95,7 @@ async function commitAndNotify<Result>(
       const reader = mode === 'locking' ? transaction : firestore;
       return runAttempt(context, transaction, reader, update);
     },
+    { maxAttempts: MAX_TRANSACTION_ATTEMPTS },
   );
   for (const notification of notifications) {
     await deliverNotification(context, notification);
