@@ -50,4 +50,13 @@ export const BUSINESS_SCENARIOS: Record<string, Scenario> = {
       captureScreen('businessReport', 'offline'),
     ],
   },
+  quarterlyReport: {
+    account: 'business',
+    steps: [
+      openProfile,
+      pressControl('profile.links.businessReport'),
+      selectTab('report.modes.quarter'),
+      captureScreen('businessReport', 'quarter'),
+    ],
+  },
 };
