@@ -92,16 +92,29 @@ export function attachFile(file: string, openPicker: Action): Action {
 export const stallFirestore: Action = ({ page }) =>
   page.route(FIRESTORE_URL, () => {});
 
+/** Replaces `search` with `replacement` in the JSON of Firestore's new requests. */
+export function rewriteFirestoreRequests(
+  search: string | RegExp,
+  replacement: string,
+): Action {
+  return ({ page }) =>
+    page.route(FIRESTORE_URL, route => {
+      const fields = new URLSearchParams(route.request().postData() ?? '');
+      const rewrittenFields = new URLSearchParams();
+      for (const [name, json] of fields) {
+        rewrittenFields.append(name, json.replaceAll(search, replacement));
+      }
+      return route.continue({
+        postData: rewrittenFields.toString() || undefined,
+      });
+    });
+}
+
 /** Raises the limit of each new query to one that the security rules refuse. */
-export const failQueries: Action = ({ page }) =>
-  page.route(FIRESTORE_URL, route =>
-    route.continue({
-      postData: route
-        .request()
-        .postData()
-        ?.replace(/(?<=%22limit%22%3A)\d+/g, String(MAX_QUERY_LIMIT + 1)),
-    }),
-  );
+export const failQueries = rewriteFirestoreRequests(
+  /"limit":\d+/g,
+  `"limit":${MAX_QUERY_LIMIT + 1}`,
+);
 
 export function stallCallable(name: string): Action {
   return ({ page }) => page.route(`**/${name}`, () => {});

@@ -8,11 +8,11 @@ import {
   goBack,
   goOffline,
   pressControl,
+  rewriteFirestoreRequests,
   selectTab,
   stallFirestore,
   waitForText,
 } from '../steps';
-import { rewriteFirestoreRequests } from './rewriteFirestoreRequests';
 
 const openProfile = selectTab('navigation.tabs.Profile.title');
 

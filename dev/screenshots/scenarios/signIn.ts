@@ -8,11 +8,11 @@ import {
   goBack,
   goOffline,
   pressControl,
+  rewriteFirestoreRequests,
   stallFirestore,
   updateSettings,
   waitForText,
 } from '../steps';
-import { rewriteFirestoreRequests } from './rewriteFirestoreRequests';
 
 export const SIGN_IN_SCENARIOS: Record<string, Scenario> = {
   signIn: {
