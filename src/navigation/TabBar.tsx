@@ -42,7 +42,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           variant="caption"
           color={color}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.1}
+          maxFontSizeMultiplier={1}
           style={styles.label}
         >
           {t(`tabs.${name}.label`)}
