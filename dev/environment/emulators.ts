@@ -103,7 +103,7 @@ export async function startEmulators(
   const logFile = path.join(directory, 'emulators.log');
   await new Promise<void>((resolve, reject) => {
     let lastLine = '';
-    const fail = () =>
+    const rejectStart = () =>
       reject(
         new CommandError(
           `The emulators did not start: ${lastLine} (${logFile})`,
@@ -116,9 +116,9 @@ export async function startEmulators(
       if (line.includes(READY_MESSAGE)) {
         resolve();
       } else if (line.includes(LOAD_FAILURE_MESSAGE)) {
-        fail();
+        rejectStart();
       }
     });
-    child.on('close', fail);
+    child.on('close', rejectStart);
   });
 }

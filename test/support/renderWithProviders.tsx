@@ -63,7 +63,7 @@ export function createProviders(options: ProviderOptions = {}) {
   store.dispatch(preferencesChanged({ language, theme: colorScheme }));
   store.dispatch(profileReceived(profile));
 
-  function wrapper({ children }: { children: ReactNode }) {
+  function Providers({ children }: { children: ReactNode }) {
     return (
       <AppProviders
         device={device}
@@ -78,7 +78,7 @@ export function createProviders(options: ProviderOptions = {}) {
       </AppProviders>
     );
   }
-  return { wrapper, device, store, profile };
+  return { wrapper: Providers, device, store, profile };
 }
 
 export function renderWithProviders(

@@ -13,7 +13,7 @@ async function createPhone(signedInAt = NOW - 7 * DAY_MS) {
   const { localNotifications, storage: deviceStorage } = createFakeDevice();
   const storage = createAccountStorage(deviceStorage, 'user-1');
   await startDisplayLog(storage, signedInAt);
-  const receive = (overrides = {}, isSilent = false) =>
+  const receiveNotification = (overrides = {}, isSilent = false) =>
     displayNotificationOnce(
       buildNotification({ createdAt: NOW, ...overrides }),
       {
@@ -24,15 +24,15 @@ async function createPhone(signedInAt = NOW - 7 * DAY_MS) {
         now: NOW,
       },
     );
-  return { ...localNotifications, receive };
+  return { ...localNotifications, receiveNotification };
 }
 
 test('concurrent deliveries display a notification once', async () => {
   const phone = await createPhone();
 
   await Promise.all([
-    phone.receive({ id: 'same' }),
-    phone.receive({ id: 'same' }),
+    phone.receiveNotification({ id: 'same' }),
+    phone.receiveNotification({ id: 'same' }),
   ]);
 
   expect(phone.display).toHaveBeenCalledTimes(1);
@@ -41,7 +41,7 @@ test('concurrent deliveries display a notification once', async () => {
 test('a new phone does not display what predates its sign-in', async () => {
   const phone = await createPhone(NOW);
 
-  await phone.receive({ createdAt: NOW - HOUR_MS });
+  await phone.receiveNotification({ createdAt: NOW - HOUR_MS });
 
   expect(phone.getDisplayed()).toEqual([]);
 });
@@ -53,16 +53,16 @@ test.each([
 ])('%s aged %i ms is displayed %i times', async (kind, ageMs, displayCount) => {
   const phone = await createPhone();
 
-  await phone.receive({ kind, createdAt: NOW - ageMs });
+  await phone.receiveNotification({ kind, createdAt: NOW - ageMs });
 
   expect(phone.display).toHaveBeenCalledTimes(displayCount);
 });
 
 test('a notification received silently is not displayed later', async () => {
   const phone = await createPhone();
-  await phone.receive({ id: 'muted' }, true);
+  await phone.receiveNotification({ id: 'muted' }, true);
 
-  await phone.receive({ id: 'muted' });
+  await phone.receiveNotification({ id: 'muted' });
 
   expect(phone.getDisplayed()).toEqual([]);
 });
@@ -70,8 +70,8 @@ test('a notification received silently is not displayed later', async () => {
 test('messages about one package share a notification', async () => {
   const phone = await createPhone();
 
-  await phone.receive({ kind: 'message_received' });
-  await phone.receive({ kind: 'message_received' });
+  await phone.receiveNotification({ kind: 'message_received' });
+  await phone.receiveNotification({ kind: 'message_received' });
 
   expect(phone.getDisplayed()).toMatchObject([
     { url: 'kapsel://messages/package-1' },

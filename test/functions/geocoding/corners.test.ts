@@ -8,15 +8,15 @@ import {
 } from './testGazetteer';
 
 const buildGazetteer = setUpGazetteerBuilder();
-const at = (east, north = 0) => movePoint(POWISLE, { east, north });
+const getPoint = (east, north = 0) => movePoint(POWISLE, { east, north });
 
 /** Enough distant houses and streets to make the square dense. */
 const DISTANT_POINTS = [
   ...Array.from({ length: 100 }, (_, index) =>
-    createAddress(at(index - 50, -400), 'ul. Daleka', `${index + 1}`),
+    createAddress(getPoint(index - 50, -400), 'ul. Daleka', `${index + 1}`),
   ),
   ...[-400, -450, -500, -550, -600].flatMap(north =>
-    createStreetLine('Daleka', at(-300, north), at(300, north)),
+    createStreetLine('Daleka', getPoint(-300, north), getPoint(300, north)),
   ),
 ];
 
@@ -28,17 +28,25 @@ function buildCorner(
 ) {
   return buildGazetteer(
     [
-      ...createStreetLine('Dobra', at(0), at(200)),
-      ...createStreetLine('Tamka', at(0), at(0, 200)),
+      ...createStreetLine('Dobra', getPoint(0), getPoint(200)),
+      ...createStreetLine('Tamka', getPoint(0), getPoint(0, 200)),
       ...dobraNumbers
         .split(' ')
         .map((houseNumber, index) =>
-          createAddress(at(35 + 20 * index, 15), 'ul. Dobra', houseNumber),
+          createAddress(
+            getPoint(35 + 20 * index, 15),
+            'ul. Dobra',
+            houseNumber,
+          ),
         ),
       ...tamkaNumbers
         .split(' ')
         .map((houseNumber, index) =>
-          createAddress(at(15, 35 + 20 * index), 'ul. Tamka', houseNumber),
+          createAddress(
+            getPoint(15, 35 + 20 * index),
+            'ul. Tamka',
+            houseNumber,
+          ),
         ),
       ...extraPoints,
       ...DISTANT_POINTS,
@@ -54,7 +62,9 @@ test.each([
   'between Dobra %s and Tamka %s, the missing number is on %s',
   (dobraNumbers, tamkaNumbers, expectedStreet) => {
     const gazetteer = buildCorner(dobraNumbers, tamkaNumbers);
-    expect(gazetteer.getAddressLabel(at(15, 15))).toContain(expectedStreet);
+    expect(gazetteer.getAddressLabel(getPoint(15, 15))).toContain(
+      expectedStreet,
+    );
   },
 );
 
@@ -65,34 +75,40 @@ test.each([
   'between Dobra %s and Tamka %s, the missing letter is on %s',
   (dobraNumbers, tamkaNumbers, expectedStreet) => {
     const gazetteer = buildCorner(dobraNumbers, tamkaNumbers);
-    expect(gazetteer.getAddressLabel(at(15, 15))).toContain(expectedStreet);
+    expect(gazetteer.getAddressLabel(getPoint(15, 15))).toContain(
+      expectedStreet,
+    );
   },
 );
 
 test('a point a few metres from a known house takes its address, not a missing number', () => {
   const gazetteer = buildCorner('4 6 8 10', '1 3 5 7');
-  expect(gazetteer.getAddressLabel(at(15, 29))).toBe('ul. Tamka 1, Warszawa');
+  expect(gazetteer.getAddressLabel(getPoint(15, 29))).toBe(
+    'ul. Tamka 1, Warszawa',
+  );
 });
 
 test('a point among the blocks of an estate belongs to it, although it has no centre line', () => {
   const gazetteer = buildCorner('2 4 6 8', '1 3 5 7', {
     extraPoints: [
-      createAddress(at(80, 70), 'os. Zielone', '3'),
-      createAddress(at(120, 70), 'os. Zielone', '5'),
+      createAddress(getPoint(80, 70), 'os. Zielone', '3'),
+      createAddress(getPoint(120, 70), 'os. Zielone', '5'),
     ],
   });
-  expect(gazetteer.getAddressLabel(at(80, 45))).toContain('os. Zielone');
+  expect(gazetteer.getAddressLabel(getPoint(80, 45))).toContain('os. Zielone');
 });
 
 test.each([
-  ['south', at(9, 15), at(21, 27), 'ul. Dobra'],
-  ['west', at(15, 9), at(27, 21), 'ul. Tamka'],
+  ['south', getPoint(9, 15), getPoint(21, 27), 'ul. Dobra'],
+  ['west', getPoint(15, 9), getPoint(27, 21), 'ul. Tamka'],
 ])(
   'a point on the %s wall of a corner building belongs to the street that the wall faces',
   (_side, southWest, northEast, expectedStreet) => {
     const gazetteer = buildCorner('4 6 8 10', '4 6 8 10', {
       buildingOutlines: [createBuildingOutline(southWest, northEast)],
     });
-    expect(gazetteer.getAddressLabel(at(15, 15))).toContain(expectedStreet);
+    expect(gazetteer.getAddressLabel(getPoint(15, 15))).toContain(
+      expectedStreet,
+    );
   },
 );

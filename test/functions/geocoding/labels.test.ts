@@ -11,7 +11,7 @@ import {
 } from './testGazetteer';
 
 const buildGazetteer = setUpGazetteerBuilder();
-const at = (east, north = 0) => movePoint(POWISLE, { east, north });
+const getPoint = (east, north = 0) => movePoint(POWISLE, { east, north });
 
 describe('address label among sparse address points', () => {
   const gazetteer = buildGazetteer([createAddress(POWISLE, 'ul. Dobra', '31')]);
@@ -23,46 +23,52 @@ describe('address label among sparse address points', () => {
     [38, 'ul. Dobra, Warszawa'],
     [42, 'Warszawa'],
   ])('%d m from the point it is "%s"', (meters, expectedLabel) => {
-    expect(gazetteer.getAddressLabel(at(meters))).toBe(expectedLabel);
+    expect(gazetteer.getAddressLabel(getPoint(meters))).toBe(expectedLabel);
   });
 
   test('names no street when two are about equally likely', () => {
     const ambiguous = buildGazetteer([
-      createAddress(at(-20), 'ul. Dobra', '31'),
-      createAddress(at(22), 'ul. Tamka', '2'),
+      createAddress(getPoint(-20), 'ul. Dobra', '31'),
+      createAddress(getPoint(22), 'ul. Tamka', '2'),
     ]);
-    expect(ambiguous.getAddressLabel(at(0))).toBe('Warszawa');
+    expect(ambiguous.getAddressLabel(getPoint(0))).toBe('Warszawa');
   });
 
   test('without a street, takes the locality of the adjacent addresses', () => {
     const ambiguous = buildGazetteer([
-      createAddress(at(-20), 'ul. Dobra', '31', 'Ząbki'),
-      createAddress(at(22), 'ul. Tamka', '2', 'Ząbki'),
+      createAddress(getPoint(-20), 'ul. Dobra', '31', 'Ząbki'),
+      createAddress(getPoint(22), 'ul. Tamka', '2', 'Ząbki'),
     ]);
-    expect(ambiguous.getAddressLabel(at(0))).toBe('Ząbki');
+    expect(ambiguous.getAddressLabel(getPoint(0))).toBe('Ząbki');
   });
 });
 
 describe('address label among dense data', () => {
   const houses = Array.from({ length: 120 }, (_, index) =>
-    createAddress(at(index * 5 - 300, 15), 'ul. Dobra', `${index + 1}`),
+    createAddress(getPoint(index * 5 - 300, 15), 'ul. Dobra', `${index + 1}`),
   );
   const points = [
     ...houses,
-    createAddress(at(100, 23), 'ul. Cicha', '1'),
-    ...createStreetLine('Dobra', at(-300), at(300)),
+    createAddress(getPoint(100, 23), 'ul. Cicha', '1'),
+    ...createStreetLine('Dobra', getPoint(-300), getPoint(300)),
     ...[-400, -450, -500, -550, -600].flatMap(north =>
-      createStreetLine(`Numer ${-north}`, at(-300, north), at(300, north)),
+      createStreetLine(
+        `Numer ${-north}`,
+        getPoint(-300, north),
+        getPoint(300, north),
+      ),
     ),
   ];
   const gazetteer = buildGazetteer(points);
 
   test('names the street from further away, without a number', () => {
-    expect(gazetteer.getAddressLabel(at(0, 100))).toBe('ul. Dobra, Warszawa');
+    expect(gazetteer.getAddressLabel(getPoint(0, 100))).toBe(
+      'ul. Dobra, Warszawa',
+    );
   });
 
   test('prefers a row of houses on a street to one slightly nearer house', () => {
-    expect(gazetteer.getAddressLabel(at(115, 27))).toBe(
+    expect(gazetteer.getAddressLabel(getPoint(115, 27))).toBe(
       'ul. Dobra 84, Warszawa',
     );
   });
@@ -70,16 +76,20 @@ describe('address label among dense data', () => {
   test("a short street takes the register's spelling", () => {
     const spelled = buildGazetteer([
       ...points,
-      ...createStreetLine('Adama Asnyka', at(-100, -200), at(100, -200)),
-      createAddress(at(0, -190), 'ul. A. Asnyka', '7'),
+      ...createStreetLine(
+        'Adama Asnyka',
+        getPoint(-100, -200),
+        getPoint(100, -200),
+      ),
+      createAddress(getPoint(0, -190), 'ul. A. Asnyka', '7'),
     ]);
-    expect(spelled.getAddressLabel(at(0, -190))).toBe(
+    expect(spelled.getAddressLabel(getPoint(0, -190))).toBe(
       'ul. A. Asnyka 7, Warszawa',
     );
   });
 
   test('gives a pin on an address point that address', () => {
-    expect(gazetteer.getAddressLabel(at(100, 23))).toBe(
+    expect(gazetteer.getAddressLabel(getPoint(100, 23))).toBe(
       'ul. Cicha 1, Warszawa',
     );
   });
@@ -87,20 +97,26 @@ describe('address label among dense data', () => {
 
 test('a square with only scattered addresses names no street from afar', () => {
   const shelters = Array.from({ length: 120 }, (_, index) =>
-    createAddress(at(index * 5 - 300, 15), 'ul. Dobra', `${7 * index + 1}`),
+    createAddress(
+      getPoint(index * 5 - 300, 15),
+      'ul. Dobra',
+      `${7 * index + 1}`,
+    ),
   );
   const lines = [0, -400, -450, -500, -550, -600].flatMap(north =>
-    createStreetLine('Dobra', at(-300, north), at(300, north)),
+    createStreetLine('Dobra', getPoint(-300, north), getPoint(300, north)),
   );
   const gazetteer = buildGazetteer([...shelters, ...lines]);
-  expect(gazetteer.getAddressLabel(at(0, 100))).toBe('Warszawa');
+  expect(gazetteer.getAddressLabel(getPoint(0, 100))).toBe('Warszawa');
 });
 
 test('a street line without addresses gives the street', () => {
   const gazetteer = buildGazetteer(
-    createStreetLine('Tamka', at(-100), at(100)),
+    createStreetLine('Tamka', getPoint(-100), getPoint(100)),
   );
-  expect(gazetteer.getAddressLabel(at(0, 15))).toBe('ul. Tamka, Warszawa');
+  expect(gazetteer.getAddressLabel(getPoint(0, 15))).toBe(
+    'ul. Tamka, Warszawa',
+  );
 });
 
 test('a house in a village without streets is named after the village', () => {
@@ -120,10 +136,10 @@ test('an address just across a cell edge is found', () => {
 
 test("a stray spelling of a street takes the map's spelling", () => {
   const gazetteer = buildGazetteer([
-    ...createStreetLine('Szymona Koszyka', at(-100), at(100)),
-    createAddress(at(0, 15), 'ul. Koszyka S.', '7'),
+    ...createStreetLine('Szymona Koszyka', getPoint(-100), getPoint(100)),
+    createAddress(getPoint(0, 15), 'ul. Koszyka S.', '7'),
   ]);
-  expect(gazetteer.getAddressLabel(at(0, 15))).toBe(
+  expect(gazetteer.getAddressLabel(getPoint(0, 15))).toBe(
     'ul. Szymona Koszyka 7, Warszawa',
   );
 });
@@ -136,10 +152,10 @@ test.each([
   'the line "%s" and an address on "%s" are one street',
   (lineName, street) => {
     const gazetteer = buildGazetteer([
-      ...createStreetLine(lineName, at(-100), at(100)),
-      createAddress(at(0, 15), street, '7'),
+      ...createStreetLine(lineName, getPoint(-100), getPoint(100)),
+      createAddress(getPoint(0, 15), street, '7'),
     ]);
-    expect(gazetteer.getAddressLabel(at(0, 15))).toBe(
+    expect(gazetteer.getAddressLabel(getPoint(0, 15))).toBe(
       `ul. ${lineName} 7, Warszawa`,
     );
   },

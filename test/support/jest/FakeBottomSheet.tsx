@@ -27,19 +27,19 @@ export function FakeBottomSheet(
       onClose?.();
     }
   }
-  const close = () => snapToIndex(CLOSED_INDEX);
-  const open = () => snapToIndex(0);
+  const closeSheet = () => snapToIndex(CLOSED_INDEX);
+  const openSheet = () => snapToIndex(0);
   useImperativeHandle(ref, () => ({
     snapToIndex,
-    expand: open,
-    collapse: open,
-    close,
-    forceClose: close,
+    expand: openSheet,
+    collapse: openSheet,
+    close: closeSheet,
+    forceClose: closeSheet,
   }));
 
   const display = position.index === CLOSED_INDEX ? 'none' : 'flex';
   return (
-    <View testID="bottom-sheet" style={{ display }} onSwipeDown={close}>
+    <View testID="bottom-sheet" style={{ display }} onSwipeDown={closeSheet}>
       {children}
     </View>
   );
